@@ -1,0 +1,7 @@
+from pathlib import Path
+
+from sabat.runtime import Runtime
+
+
+async def prepare_geodata(runtime: Runtime, osm_file: Path | None) -> None:
+    pass

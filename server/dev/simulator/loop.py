@@ -1,0 +1,5 @@
+from sabat.runtime import Runtime
+
+
+async def run_simulator(runtime: Runtime) -> None:
+    pass

@@ -1,0 +1,5 @@
+from sabat.core.errors import ConflictError
+
+
+class InsufficientBalanceError(ConflictError):
+    code = "insufficient_balance"

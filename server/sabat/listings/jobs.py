@@ -1,0 +1,3 @@
+from sabat.runtime import Job
+
+JOBS: list[Job] = []

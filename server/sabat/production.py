@@ -1,0 +1,39 @@
+"""The production entry: real senders, configured from the environment."""
+
+from collections.abc import Callable
+
+from fastapi import FastAPI
+from pydantic import ImportString
+from pydantic_settings import BaseSettings
+
+from sabat.app import create_app
+from sabat.core.clock import SystemClock
+from sabat.core.logging import configure_json_logging
+from sabat.core.settings import Settings, SmtpSettings
+from sabat.integrations.card_gateway import CardGateway
+from sabat.integrations.push import PushSender
+from sabat.integrations.sms import SmtpSmsSender
+from sabat.runtime import Runtime
+
+
+class IntegrationSettings(BaseSettings):
+    """Each value is the import path of a callable that returns the implementation, such as `paymob:Gateway`."""
+
+    card_gateway: ImportString[Callable[[], CardGateway]] | None = None
+    push_sender: ImportString[Callable[[], PushSender]] | None = None
+
+
+def create_production_runtime() -> Runtime:
+    integrations = IntegrationSettings()
+    return Runtime(
+        Settings(),
+        clock=SystemClock(),
+        sms_sender=SmtpSmsSender(SmtpSettings()),
+        card_gateway=integrations.card_gateway() if integrations.card_gateway else None,
+        push_sender=integrations.push_sender() if integrations.push_sender else None,
+    )
+
+
+def create_production_app() -> FastAPI:
+    configure_json_logging()
+    return create_app(create_production_runtime())

@@ -1,0 +1,5 @@
+"""Imports every table, so that `metadata` describes the whole database."""
+
+from sqlmodel import SQLModel
+
+metadata = SQLModel.metadata

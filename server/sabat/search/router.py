@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from sabat.core.events import Topic
+
+router = APIRouter(tags=[Topic.SEARCH])
