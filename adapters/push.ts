@@ -1,0 +1,3 @@
+import type { PushService } from '@/lib/services/push';
+
+export const push: PushService = {};

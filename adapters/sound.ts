@@ -1,0 +1,3 @@
+import type { SoundService } from '@/lib/services/sound';
+
+export const sound: SoundService = {};

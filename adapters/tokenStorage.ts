@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from '@/lib/services/tokenStorage';
+
+const STORAGE_KEY = 'tokens';
+// The captain's location task reads the tokens while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStorage: TokenStorage = {
+  read: () => SecureStore.getItemAsync(STORAGE_KEY, OPTIONS),
+  write: (value) => SecureStore.setItemAsync(STORAGE_KEY, value, OPTIONS),
+  clear: () => SecureStore.deleteItemAsync(STORAGE_KEY, OPTIONS),
+};

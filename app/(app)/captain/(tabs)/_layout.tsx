@@ -1,0 +1,1 @@
+export { CaptainTabs as default } from '@/components/shell/CaptainLayout';

@@ -1,0 +1,3 @@
+export { CaptainLayout as default } from '@/components/shell/CaptainLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,3 @@
+export function BookingsTab() {
+  return null;
+}

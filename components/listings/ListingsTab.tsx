@@ -1,0 +1,3 @@
+export function ListingsTab() {
+  return null;
+}

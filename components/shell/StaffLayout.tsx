@@ -1,0 +1,63 @@
+import { Redirect, Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IncomingScreen } from '@/components/incoming/IncomingScreen';
+import { OwnerListingsScreen } from '@/components/listings/OwnerListingsScreen';
+import { AgendaScreen } from '@/components/medicalStaff/AgendaScreen';
+import { useStaffVendor } from '@/lib/account/profile';
+import { StaffVendorContext, useCurrentVendor } from '@/lib/account/staffVendor';
+import type { VendorCategory } from '@/lib/api/generated';
+
+import { FloatingTabs, type Tab } from './TabBar';
+import { useStackOptions } from './useStackOptions';
+
+export function StaffLayout() {
+  const vendor = useStaffVendor();
+  const stackOptions = useStackOptions();
+  if (!vendor) return <Redirect href="/" />;
+  return (
+    <StaffVendorContext value={vendor}>
+      <Stack screenOptions={stackOptions} />
+    </StaffVendorContext>
+  );
+}
+
+export function StaffTabs() {
+  const { t } = useTranslation();
+  const { category } = useCurrentVendor();
+  const orders: Tab = { routeName: 'index', label: t('tabs.incoming'), icon: 'receipt' };
+  const catalog: Tab = { routeName: 'catalog', label: t('tabs.catalog'), icon: 'pricetags' };
+  const sales: Tab = { routeName: 'sales', label: t('tabs.sales'), icon: 'stats-chart' };
+  const tabsByCategory: Record<VendorCategory, Tab[]> = {
+    food: [orders, { ...catalog, label: t('tabs.menu'), icon: 'restaurant' }, sales],
+    grocery: [orders, catalog, sales],
+    store: [orders, catalog, sales],
+    pharmacy: [
+      orders,
+      { routeName: 'prescriptions', label: t('tabs.prescriptions'), icon: 'document-text' },
+      catalog,
+      sales,
+    ],
+    medical: [
+      { routeName: 'index', label: t('tabs.agenda'), icon: 'calendar' },
+      { routeName: 'services', label: t('tabs.services'), icon: 'medkit' },
+      { routeName: 'slots', label: t('tabs.slots'), icon: 'time' },
+    ],
+    rental: [
+      { routeName: 'index', label: t('tabs.listings'), icon: 'albums' },
+      { routeName: 'inquiries', label: t('tabs.inquiries'), icon: 'chatbubbles' },
+    ],
+  };
+  return (
+    <FloatingTabs
+      tabs={[...tabsByCategory[category], { routeName: 'account', label: t('tabs.account'), icon: 'person' }]}
+    />
+  );
+}
+
+export function StaffHomeScreen() {
+  const { category } = useCurrentVendor();
+  if (category === 'medical') return <AgendaScreen />;
+  if (category === 'rental') return <OwnerListingsScreen />;
+  return <IncomingScreen />;
+}

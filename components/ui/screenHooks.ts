@@ -1,0 +1,26 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createContext, use, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes } from '@/constants/theme';
+
+/** The height that the floating tab bar covers; zero outside the tabs. */
+export const TabBarSpaceContext = createContext(0);
+
+export function useContentBottomPadding(): number {
+  return useSafeAreaInsets().bottom + use(TabBarSpaceContext) + sizes.gutter;
+}
+
+export function usePullToRefresh(refetch: (() => Promise<unknown>) | undefined) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    // An offline refetch does not settle until the connection returns.
+    if (!onlineManager.isOnline()) return;
+    setIsRefreshing(true);
+    await refetch?.();
+    setIsRefreshing(false);
+  }
+
+  return { refreshing: isRefreshing, onRefresh: refresh };
+}

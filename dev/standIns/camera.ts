@@ -1,0 +1,3 @@
+import type { CameraService } from '@/lib/services/camera';
+
+export const camera: CameraService = {};

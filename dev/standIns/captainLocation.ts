@@ -1,0 +1,3 @@
+import type { CaptainLocationService } from '@/lib/services/captainLocation';
+
+export const captainLocation: CaptainLocationService = {};

@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@/lib/services/crashReporter';
+
+export const crashReporter: CrashReporter = {};

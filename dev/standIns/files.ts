@@ -1,0 +1,3 @@
+import type { FileService } from '@/lib/services/files';
+
+export const files: FileService = {};

@@ -1,0 +1,3 @@
+import type { LocalNotificationService } from '@/lib/services/localNotifications';
+
+export const localNotifications: LocalNotificationService = {};

@@ -1,0 +1,17 @@
+import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
+
+import { showToast } from '@/lib/toast';
+
+import { getFieldFailures, translateError, translateFieldFailure } from './errors';
+
+/**
+ * Shows each rule that the server reported beside its field, and any other failure as a toast.
+ * Input rules are declared on the server only, so form fields are named as in the request body.
+ */
+export function showFormError<Values extends FieldValues>(form: UseFormReturn<Values>, error: unknown): void {
+  const failures = getFieldFailures(error).filter(({ field }) => get(form.getValues(), field) !== undefined);
+  failures.forEach((failure, index) => {
+    form.setError(failure.field as Path<Values>, { message: translateFieldFailure(failure) }, { shouldFocus: !index });
+  });
+  if (failures.length === 0) showToast(translateError(error), 'danger');
+}

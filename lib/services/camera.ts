@@ -1,0 +1,1 @@
+export type CameraService = Record<string, never>;

@@ -1,0 +1,1 @@
+export type CaptainLocationService = Record<string, never>;

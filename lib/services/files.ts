@@ -1,0 +1,1 @@
+export type FileService = Record<string, never>;

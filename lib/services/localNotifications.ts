@@ -1,0 +1,1 @@
+export type LocalNotificationService = Record<string, never>;

@@ -1,0 +1,24 @@
+import type { ComponentType, ReactNode } from 'react';
+
+export type Coordinates = { lat: number; lng: number };
+
+export type MapMarker = {
+  id: string;
+  position: Coordinates;
+  label: string;
+  /** Drawn centred on `position`. A change of `position` is animated. */
+  content: ReactNode;
+};
+
+export type MapViewProps = {
+  /** The camera fits these points, and moves again when their values change. One point is shown at street level. */
+  focus: Coordinates[];
+  markers?: MapMarker[];
+  route?: Coordinates[];
+  /** Called with the centre after the user has moved the map. */
+  onCenterChange?: (center: Coordinates) => void;
+  isInteractive?: boolean;
+};
+
+/** `MapView` fills its parent. */
+export type MapService = { MapView: ComponentType<MapViewProps> };

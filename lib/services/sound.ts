@@ -1,0 +1,1 @@
+export type SoundService = Record<string, never>;

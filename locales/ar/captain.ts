@@ -1,0 +1,3 @@
+export const captain = {};
+
+export const captainErrors = {};

@@ -1,0 +1,3 @@
+export const catalogEditor = {};
+
+export const catalogEditorErrors = {};

@@ -1,0 +1,3 @@
+export const catalogFiles = {};
+
+export const catalogFilesErrors = {};

@@ -1,0 +1,3 @@
+export const earnings = {};
+
+export const earningsErrors = {};

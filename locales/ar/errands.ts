@@ -1,0 +1,3 @@
+export const errands = {};
+
+export const errandsErrors = {};

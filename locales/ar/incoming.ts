@@ -1,0 +1,3 @@
+export const incoming = {};
+
+export const incomingErrors = {};

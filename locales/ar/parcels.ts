@@ -1,0 +1,3 @@
+export const parcels = {};
+
+export const parcelsErrors = {};

@@ -1,0 +1,3 @@
+export const pharmacy = {};
+
+export const pharmacyErrors = {};

@@ -1,0 +1,3 @@
+export const vendorSettings = {};
+
+export const vendorSettingsErrors = {};

@@ -1,0 +1,3 @@
+export const cart = {};
+
+export const cartErrors = {};

@@ -1,0 +1,3 @@
+export const medicines = {};
+
+export const medicinesErrors = {};
