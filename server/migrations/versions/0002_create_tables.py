@@ -1,8 +1,356 @@
 """Create tables"""
 
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
 revision = "0002"
 down_revision = "0001"
 
 
 def upgrade() -> None:
-    pass
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("request_hash", sa.String(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(op.f("ix_idempotency_records_created_at"), "idempotency_records", ["created_at"], unique=False)
+    op.create_table(
+        "ledger_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("WALLET", "VENDOR", "CAPTAIN", "ESCROW", "CARD_CLEARING", "BANK", "PLATFORM", name="accountkind"),
+            nullable=False,
+        ),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.CheckConstraint("kind <> 'WALLET' OR balance >= 0", name=op.f("ck_ledger_accounts_wallet_not_negative")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_accounts")),
+        sa.UniqueConstraint("kind", "owner_id", name=op.f("uq_ledger_accounts_kind_owner_id")),
+    )
+    op.create_table(
+        "ledger_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "TOPUP",
+                "PAYMENT",
+                "REFUND",
+                "ADJUST",
+                "ERRAND_SETTLE",
+                "SETTLEMENT",
+                "DEPOSIT",
+                "PAYOUT",
+                name="transactionkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_transactions")),
+    )
+    op.create_index(op.f("ix_ledger_transactions_order_id"), "ledger_transactions", ["order_id"], unique=False)
+    op.create_table(
+        "queued_sms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("text_ar", sa.String(), nullable=False),
+        sa.Column("text_en", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_sms")),
+    )
+    op.create_index(op.f("ix_queued_sms_next_attempt_at"), "queued_sms", ["next_attempt_at"], unique=False)
+    op.create_table(
+        "rate_limit_windows",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("phone", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("locale", sa.Enum("AR", "EN", name="locale"), nullable=False),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("deleted = (phone IS NULL)", name=op.f("ck_users_phone_erased_on_deletion")),
+        sa.CheckConstraint("points >= 0", name=op.f("ck_users_points_not_negative")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("district_ar", sa.String(), nullable=False),
+        sa.Column("district_en", sa.String(), nullable=False),
+        sa.Column("building", sa.String(), nullable=False),
+        sa.Column("floor", sa.String(), nullable=False),
+        sa.Column("apt", sa.String(), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("recipient_name", sa.String(), nullable=False),
+        sa.Column("recipient_phone", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_addresses_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+    )
+    op.create_index(op.f("ix_addresses_user_id"), "addresses", ["user_id"], unique=False)
+    op.create_table(
+        "images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "PRODUCT", "VENDOR", "LISTING", "PRESCRIPTION", "RECEIPT", "DOCUMENT", "BOOKING", name="imagepurpose"
+            ),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_images_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_images")),
+    )
+    op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount <> 0", name=op.f("ck_ledger_entries_not_zero")),
+        sa.ForeignKeyConstraint(["account_id"], ["ledger_accounts.id"], name=op.f("fk_ledger_entries_account_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["ledger_transactions.id"], name=op.f("fk_ledger_entries_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_account_id_created_at_id"),
+        "ledger_entries",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ledger_entries_transaction_id"), "ledger_entries", ["transaction_id"], unique=False)
+    op.create_table(
+        "logins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_logins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
+    )
+    op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "ORDERS",
+                "PRESCRIPTIONS",
+                "BOOKINGS",
+                "LISTINGS",
+                "WALLET",
+                "WORK",
+                "ACCOUNT",
+                name="notificationcategory",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target",
+            sa.Enum(
+                "ACCOUNT",
+                "BOOKING",
+                "CAPTAIN_EARNINGS",
+                "CAPTAIN_JOB",
+                "CHRONIC_MEDICINES",
+                "INQUIRY",
+                "ORDER",
+                "PRESCRIPTION_REQUEST",
+                "VENDOR_BOOKING",
+                "VENDOR_ORDER",
+                "VENDOR_PRESCRIPTION_REQUEST",
+                "WALLET",
+                name="notificationtarget",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("vendor_id", sa.Uuid(), nullable=True),
+        sa.Column("title_ar", sa.String(), nullable=False),
+        sa.Column("title_en", sa.String(), nullable=False),
+        sa.Column("body_ar", sa.String(), nullable=False),
+        sa.Column("body_en", sa.String(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_push_pending",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_push_pending"),
+    )
+    op.create_index(
+        "ix_notifications_unread", "notifications", ["user_id"], unique=False, postgresql_where=sa.text("NOT is_read")
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"), "notifications", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "captains",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle", sa.Enum("MOTORCYCLE", "BICYCLE", "CAR", name="vehicle"), nullable=False),
+        sa.Column("plate", sa.String(), nullable=False),
+        sa.Column("id_image_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status", sa.Enum("PENDING", "APPROVED", "REJECTED", "SUSPENDED", name="approvalstatus"), nullable=False
+        ),
+        sa.Column("status_reason", sa.String(), nullable=False),
+        sa.Column("is_online", sa.Boolean(), nullable=False),
+        sa.Column("rating_avg", sa.Float(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["users.id"], name=op.f("fk_captains_id")),
+        sa.ForeignKeyConstraint(["id_image_id"], ["images.id"], name=op.f("fk_captains_id_image_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_captains")),
+    )
+    op.create_table(
+        "vendors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("FOOD", "GROCERY", "PHARMACY", "STORE", "MEDICAL", "RENTAL", name="vendorcategory"),
+            nullable=False,
+        ),
+        sa.Column("tags", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("address_text", sa.String(), nullable=False),
+        sa.Column("district_ar", sa.String(), nullable=False),
+        sa.Column("district_en", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("radius_km", sa.Float(), nullable=False),
+        sa.Column("open_hours", postgresql.JSONB(), nullable=False),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column("preparation_minutes", sa.Integer(), nullable=False),
+        sa.Column("illustration", sa.String(), nullable=True),
+        sa.Column("logo_image_id", sa.Uuid(), nullable=True),
+        sa.Column("cover_image_id", sa.Uuid(), nullable=True),
+        sa.Column("licence_image_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status", sa.Enum("PENDING", "APPROVED", "REJECTED", "SUSPENDED", name="approvalstatus"), nullable=False
+        ),
+        sa.Column("status_reason", sa.String(), nullable=False),
+        sa.Column("commission_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("rating_avg", sa.Float(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("commission_rate BETWEEN 0 AND 1", name=op.f("ck_vendors_commission_rate_range")),
+        sa.CheckConstraint("radius_km > 0", name=op.f("ck_vendors_radius_positive")),
+        sa.ForeignKeyConstraint(["cover_image_id"], ["images.id"], name=op.f("fk_vendors_cover_image_id")),
+        sa.ForeignKeyConstraint(["licence_image_id"], ["images.id"], name=op.f("fk_vendors_licence_image_id")),
+        sa.ForeignKeyConstraint(["logo_image_id"], ["images.id"], name=op.f("fk_vendors_logo_image_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_vendors_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vendors")),
+    )
+    op.create_index(op.f("ix_vendors_owner_id"), "vendors", ["owner_id"], unique=False)
+    op.create_table(
+        "captain_locations",
+        sa.Column("captain_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("heading", sa.Float(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["captain_id"], ["captains.id"], name=op.f("fk_captain_locations_captain_id")),
+        sa.PrimaryKeyConstraint("captain_id", name=op.f("pk_captain_locations")),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
+        "sections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_sections_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sections")),
+        sa.UniqueConstraint("vendor_id", "name_ar", name=op.f("uq_sections_vendor_id_name_ar")),
+    )
+    op.create_table(
+        "vendor_staff",
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_vendor_staff_user_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_vendor_staff_vendor_id")),
+        sa.PrimaryKeyConstraint("vendor_id", "user_id", name=op.f("pk_vendor_staff")),
+    )
+    op.create_index(op.f("ix_vendor_staff_user_id"), "vendor_staff", ["user_id"], unique=False)
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("description_ar", sa.String(), nullable=False),
+        sa.Column("description_en", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("price_egp", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("sale_unit", sa.Enum("PIECE", "BOX", "STRIP", "QUARTER_KG", "KG", name="saleunit"), nullable=False),
+        sa.Column("barcode", sa.String(), nullable=True),
+        sa.Column("options", postgresql.JSONB(), nullable=False),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column("requires_prescription", sa.Boolean(), nullable=False),
+        sa.Column("illustration", sa.String(), nullable=True),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("rating_avg", sa.Float(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("price_egp > 0", name=op.f("ck_products_price_positive")),
+        sa.ForeignKeyConstraint(["image_id"], ["images.id"], name=op.f("fk_products_image_id")),
+        sa.ForeignKeyConstraint(["section_id"], ["sections.id"], name=op.f("fk_products_section_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_products_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("vendor_id", "barcode", name=op.f("uq_products_vendor_id_barcode")),
+    )
+    op.create_index(
+        op.f("ix_products_section_id_sort_index_id"), "products", ["section_id", "sort_index", "id"], unique=False
+    )
