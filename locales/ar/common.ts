@@ -101,6 +101,7 @@ export const fieldErrors = {
   invalid_phone: 'اكتب رقم موبايل مصري، زي 01001234567.',
   invalid_number: 'اكتب رقم.',
   invalid_barcode: 'الباركود ده مش صحيح. راجع أرقامه.',
+  overlapping_hours: 'فيه فترتين داخلين في بعض. راجع كمان الفترات اللي بتعدّي نص الليل.',
   int_from_float: 'اكتب رقم من غير كسور.',
   decimal_max_places: 'الأرقام بعد العلامة العشرية كتير.',
   string_too_short: 'أقل عدد حروف {{limit}}.',

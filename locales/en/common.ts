@@ -90,6 +90,7 @@ export const fieldErrors = {
   invalid_phone: 'Enter an Egyptian mobile number, like 0100 123 4567.',
   invalid_number: 'Enter a number.',
   invalid_barcode: 'That barcode isn’t valid. Check its digits.',
+  overlapping_hours: 'Two periods overlap. Check the ones that run past midnight too.',
   int_from_float: 'Enter a whole number.',
   decimal_max_places: 'Too many digits after the decimal point.',
   string_too_short: 'Enter at least {{limit}} characters.',

@@ -4,6 +4,7 @@ import { account, accountErrors } from './account';
 import { addresses, addressesErrors } from './addresses';
 import { auth, authErrors } from './auth';
 import { bookings, bookingsErrors } from './bookings';
+import { camera } from './camera';
 import { captain, captainErrors } from './captain';
 import { cart, cartErrors } from './cart';
 import { catalogEditor, catalogEditorErrors } from './catalogEditor';
@@ -67,6 +68,7 @@ export const en = {
   addresses,
   auth,
   bookings,
+  camera,
   captain,
   cart,
   catalogEditor,

@@ -36,6 +36,7 @@ from sabat.ratings.router import router as ratings_router
 from sabat.runtime import Runtime, Session
 from sabat.search.router import router as search_router
 from sabat.tracking.router import router as tracking_router
+from sabat.vendors.application_router import router as vendor_applications_router
 from sabat.vendors.router import router as vendors_router
 from sabat.vendors.staff_router import router as vendors_staff_router
 from sabat.wallet.router import router as wallet_router
@@ -76,6 +77,7 @@ ROUTERS = (
     ratings_router,
     search_router,
     tracking_router,
+    vendor_applications_router,
     vendors_router,
     vendors_staff_router,
     wallet_router,

@@ -1,3 +1,0 @@
-import type { CameraService } from '@/lib/services/camera';
-
-export const camera: CameraService = {};
