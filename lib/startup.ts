@@ -8,5 +8,5 @@ import { restoreSession } from '@/lib/session/session';
 export async function startApp(services: Services): Promise<void> {
   configureApiClient(services.apiUrl);
   monitorConnectivity();
-  await restoreSession(services.tokenStorage, restoreLanguage());
+  await restoreSession(services, restoreLanguage());
 }

@@ -1,3 +1,4 @@
 import type { CrashReporter } from '@/lib/services/crashReporter';
 
-export const crashReporter: CrashReporter = {};
+/** Sends nothing: React already logs each error to the console. */
+export const crashReporter: CrashReporter = { setUserId() {}, recordError() {} };

@@ -1,30 +1,31 @@
 import { revokeLogin, type TokenPair } from '@/lib/api/generated';
 import { queryClient } from '@/lib/api/queryClient';
 import { restoreQueryCache, startQueryPersistence, stopQueryPersistence } from '@/lib/api/queryPersistence';
-import type { TokenStorage } from '@/lib/services/tokenStorage';
+import type { Services } from '@/lib/services';
 
 import { clearAccountStorage } from './accountStorage';
 import { restoreMode } from './mode';
 import { getTokens, useSessionStore } from './sessionStore';
 
-let tokenStorage: TokenStorage;
+let services: Services;
 
 /** Marks the session as restored once everything that the first screen needs, `prerequisite` included, is read. */
-export async function restoreSession(storage: TokenStorage, prerequisite: Promise<void>): Promise<void> {
-  tokenStorage = storage;
+export async function restoreSession(appServices: Services, prerequisite: Promise<void>): Promise<void> {
+  services = appServices;
   // The keychain rejects the read after a backup is restored to another phone; the user then signs in again.
-  const storedTokens = await storage.read().catch(() => null);
+  const storedTokens = await services.tokenStorage.read().catch(() => null);
   const tokens: TokenPair | null = storedTokens ? JSON.parse(storedTokens) : null;
   if (tokens) {
     await Promise.all([restoreQueryCache(tokens.user_id), restoreMode()]);
     startQueryPersistence(tokens.user_id);
+    services.crashReporter.setUserId(tokens.user_id);
   }
   await prerequisite;
   useSessionStore.setState({ isRestored: true, tokens });
 }
 
 export async function saveTokens(tokens: TokenPair): Promise<void> {
-  await tokenStorage.write(JSON.stringify(tokens));
+  await services.tokenStorage.write(JSON.stringify(tokens));
   useSessionStore.setState({ tokens });
 }
 
@@ -32,6 +33,7 @@ export async function startSession(tokens: TokenPair): Promise<void> {
   await clearAccountStorage();
   await saveTokens(tokens);
   startQueryPersistence(tokens.user_id);
+  services.crashReporter.setUserId(tokens.user_id);
 }
 
 /** Removes everything of the account from this phone. */
@@ -39,7 +41,8 @@ export async function endSession(): Promise<void> {
   stopQueryPersistence();
   useSessionStore.setState({ tokens: null });
   queryClient.clear();
-  await Promise.all([tokenStorage.clear(), clearAccountStorage()]);
+  services.crashReporter.setUserId(null);
+  await Promise.all([services.tokenStorage.clear(), clearAccountStorage(), services.localNotifications.cancelAll()]);
 }
 
 export async function signOut(): Promise<void> {

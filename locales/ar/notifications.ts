@@ -1,3 +1,14 @@
-export const notifications = {};
+export const notifications = {
+  title: 'الإشعارات',
+  markAllRead: 'علّم الكل كمقروء',
+  unread: 'جديد',
+  emptyTitle: 'مفيش جديد لسه',
+  emptyMessage: 'أخبار طلباتك وعروضك وحجوزاتك هتظهر هنا.',
+  permissionReason: 'شغّل الإشعارات عشان تعرف أخبار طلباتك أول بأول.',
+  allow: 'شغّل الإشعارات',
+  denied: 'الإشعارات مقفولة على الموبايل ده. الجرس جوّه التطبيق هيفضل يعرّفك بالجديد.',
+  accessEnded: 'الصفحة دي مبقتش متاحة لحسابك.',
+  channels: { updates: 'التحديثات والتذكيرات', work: 'الطلبات والمشاوير الجديدة' },
+};
 
 export const notificationsErrors = {};

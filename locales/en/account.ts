@@ -1,3 +1,40 @@
-export const account = {};
+export const account = {
+  editName: 'Edit name',
+  nameHint: 'Shops and captains see this name on your orders.',
+  modeTitle: 'Use Sabat as',
+  customerMode: 'Customer',
+  customerModeHint: 'Order, book and send',
+  captainMode: 'Captain',
+  captainModeHint: 'Deliver and earn',
+  owner: 'Owner',
+  staff: 'Team member',
+  wallet: 'Wallet',
+  points: 'Points',
+  addresses: 'My addresses',
+  medicines: 'My regular medicines',
+  medicinesHint: 'A reminder before you run out',
+  businessTitle: 'Your business',
+  businessSettings: 'Business settings',
+  businessSettingsHint: 'Details, opening hours and team',
+  ratings: 'Customer ratings',
+  workTitle: 'Work with us',
+  sell: 'Sell on Sabat',
+  sellHint: 'Add your restaurant, shop or clinic',
+  becomeCaptain: 'Become a captain',
+  becomeCaptainHint: 'Deliver in the hours that suit you',
+  captainApplication: 'Captain account',
+  statuses: { pending: 'In review', approved: 'Approved', rejected: 'Not approved', suspended: 'Suspended' },
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage:
+    'Your cart and reminders will be removed from this phone. Your orders and wallet stay in your account.',
+  captainSignOutMessage:
+    'You’ll go offline and stop getting jobs. Your cart and reminders will be removed from this phone.',
+  deleteAccount: 'Delete account',
+  version: 'Sabat {{version}}',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your orders and wallet are safe. Let’s get you back to the app.',
+  crashAction: 'Back to Sabat',
+};
 
 export const accountErrors = {};

@@ -168,6 +168,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
     op.create_table(
+        "muted_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "ORDERS",
+                "PRESCRIPTIONS",
+                "BOOKINGS",
+                "LISTINGS",
+                "WALLET",
+                "WORK",
+                "ACCOUNT",
+                name="notificationcategory",
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_muted_categories_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_categories")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -247,6 +267,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["id_image_id"], ["images.id"], name=op.f("fk_captains_id_image_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_captains")),
     )
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column("login_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Enum("ANDROID", "IOS", name="deviceplatform"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["login_id"], ["logins.id"], name=op.f("fk_device_tokens_login_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(op.f("ix_device_tokens_login_id"), "device_tokens", ["login_id"], unique=False)
     op.create_table(
         "vendors",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -32,6 +32,11 @@ class NotificationTarget(StrEnum):
     WALLET = auto()
 
 
+class DevicePlatform(StrEnum):
+    ANDROID = auto()
+    IOS = auto()
+
+
 class Notification(SQLModel, table=True):
     __tablename__ = "notifications"
     __table_args__ = (
@@ -54,6 +59,25 @@ class Notification(SQLModel, table=True):
     is_read: bool = False
     is_push_pending: bool = True
     created_at: datetime
+
+
+class MutedCategory(SQLModel, table=True):
+    """Notifications of this category reach the user's inbox without an alert or a push."""
+
+    __tablename__ = "muted_categories"
+
+    user_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    category: NotificationCategory = Field(primary_key=True)
+
+
+class DeviceToken(SQLModel, table=True):
+    """The push address of a signed-in device. Revoking the login deletes it."""
+
+    __tablename__ = "device_tokens"
+
+    token: str = Field(primary_key=True)
+    login_id: UUID = Field(foreign_key="logins.id", ondelete="CASCADE", index=True)
+    platform: DevicePlatform
 
 
 class QueuedSms(SQLModel, table=True):

@@ -1,0 +1,38 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import { SettingsRows } from '@/components/settings/SettingsRows';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useMode, useProfileQuery } from '@/lib/account/profile';
+
+import { ApplicationRows } from './ApplicationRows';
+import { CustomerRows } from './CustomerRows';
+import { ModeSwitch } from './ModeSwitch';
+import { ProfileHero } from './ProfileHero';
+import { SignOutRows } from './SignOutRows';
+import { VendorRows } from './VendorRows';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const { data: profile, refetch } = useProfileQuery();
+  const { role } = useMode();
+  const version = Constants.expoConfig?.version;
+  if (!profile) return null;
+
+  return (
+    <ScrollScreen hero={<ProfileHero profile={profile} />} onRefresh={refetch}>
+      <ModeSwitch profile={profile} />
+      {role === 'customer' && <CustomerRows profile={profile} />}
+      {role === 'vendor' && <VendorRows />}
+      <SettingsRows />
+      {role === 'customer' && <ApplicationRows profile={profile} />}
+      <SignOutRows />
+      {Boolean(version) && (
+        <Text variant="caption" color="muted" align="center">
+          {t('account.version', { version })}
+        </Text>
+      )}
+    </ScrollScreen>
+  );
+}

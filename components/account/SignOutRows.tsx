@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useProfile } from '@/lib/account/profile';
+import { signOut } from '@/lib/session/session';
+
+export function SignOutRows() {
+  const { t } = useTranslation();
+  const confirmation = useDisclosure();
+  const isCaptain = useProfile()?.roles.includes('captain');
+  return (
+    <RowGroup>
+      <Row icon="log-out-outline" tone="neutral" title={t('account.signOut')} onPress={confirmation.open} />
+      <Row
+        icon="trash-outline"
+        tone="danger"
+        title={t('account.deleteAccount')}
+        onPress={() => router.push('/settings/delete-account')}
+      />
+      <ConfirmSheet
+        title={t('account.signOutTitle')}
+        message={t(isCaptain ? 'account.captainSignOutMessage' : 'account.signOutMessage')}
+        confirmTitle={t('account.signOut')}
+        isOpen={confirmation.isOpen}
+        onClose={confirmation.close}
+        onConfirm={signOut}
+      />
+    </RowGroup>
+  );
+}
