@@ -15,7 +15,7 @@ export type MapViewProps = {
   focus: Coordinates[];
   markers?: MapMarker[];
   route?: Coordinates[];
-  /** Called with the centre after the user has moved the map. */
+  /** Called with the centre after the user has moved the map. Passing it back as `focus` keeps the user's zoom. */
   onCenterChange?: (center: Coordinates) => void;
   isInteractive?: boolean;
 };

@@ -1,3 +1,60 @@
-export const addresses = {};
+export const addresses = {
+  title: 'عناويني',
+  chooseTitle: 'نوصّلك فين؟',
+  choose: 'اختار عنوان',
+  add: 'ضيف عنوان جديد',
+  addFirst: 'ضيف عنوانك',
+  emptyTitle: 'لسه مفيش عناوين',
+  emptyMessage: 'ضيف عنوانك عشان تشوف مين بيوصّل لحد بابك.',
+  selected: 'بنوصّل هنا',
+  deliverHere: 'وصّل هنا',
+  editNamed: 'عدّل {{label}}',
+  deleteNamed: 'امسح {{label}}',
+  deleteTitle: 'تمسح «{{label}}»؟',
+  deleteMessage: 'الطلبات اللي طلبتها خلاص هتوصل على العنوان ده عادي.',
+  deleteConfirm: 'امسح العنوان',
+  deleted: 'العنوان اتمسح',
 
-export const addressesErrors = {};
+  separator: '، ',
+  buildingPart: 'عمارة {{building}}',
+  floorPart: 'الدور {{floor}}',
+  aptPart: 'شقة {{apt}}',
+
+  newTitle: 'تفاصيل العنوان',
+  editTitle: 'تعديل العنوان',
+  missingMessage: 'العنوان ده ممكن يكون اتمسح.',
+  movePin: 'غيّر المكان',
+  text: 'الشارع والمنطقة',
+  building: 'العمارة',
+  floor: 'الدور',
+  apt: 'الشقة',
+  notes: 'ملاحظات للكابتن',
+  notesPlaceholder: 'علامة مميزة، أو يرن أنهي جرس',
+  label: 'اسم العنوان',
+  labels: { home: 'البيت', work: 'الشغل', family: 'العيلة' },
+  otherRecipient: 'حد تاني هيستلم هنا',
+  otherRecipientHint: 'الكابتن هيكلّمه بدالك',
+  recipientName: 'اسم المستلم',
+  recipientPhone: 'موبايل المستلم',
+  save: 'احفظ العنوان',
+  saveOffline: 'محتاج إنترنت عشان تحفظ',
+  saved: 'العنوان اتحفظ',
+
+  picker: {
+    choose: 'حدّد على الخريطة',
+    search: 'شارع، منطقة أو مكان معروف',
+    noResultsTitle: 'ملقيناش مكان بالاسم ده',
+    noResultsMessage: 'دوّر باسم المنطقة، وبعدين حرّك الخريطة للمكان بالظبط.',
+    backToMap: 'اختار من الخريطة',
+    locate: 'استخدم مكاني الحالي',
+    hint: 'حرّك الخريطة لحد ما الدبوس يبقى على الباب',
+    confirm: 'أكّد المكان',
+    denied: 'سَبَت مش شايف مكانك. اسمح بيه من الإعدادات، أو دوّر وحرّك الخريطة.',
+    unavailable: 'معرفناش نحدد مكانك. اتأكد إن الموقع شغّال، أو دوّر بالاسم.',
+    outsideEgypt: 'شكلك برّه مصر. اختار منطقة من فوق أو دوّر على عنوان في مصر.',
+  },
+};
+
+export const addressesErrors = {
+  too_many_addresses: 'آخرك {{limit}} عنوان. امسح واحد الأول.',
+};

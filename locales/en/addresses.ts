@@ -1,3 +1,60 @@
-export const addresses = {};
+export const addresses = {
+  title: 'Saved addresses',
+  chooseTitle: 'Where should we deliver?',
+  choose: 'Choose an address',
+  add: 'Add a new address',
+  addFirst: 'Add your address',
+  emptyTitle: 'No addresses yet',
+  emptyMessage: 'Add one to see what delivers to your door.',
+  selected: 'Delivering here',
+  deliverHere: 'Deliver here',
+  editNamed: 'Edit {{label}}',
+  deleteNamed: 'Delete {{label}}',
+  deleteTitle: 'Delete “{{label}}”?',
+  deleteMessage: 'Orders you’ve already placed will still go to this address.',
+  deleteConfirm: 'Delete address',
+  deleted: 'Address deleted',
 
-export const addressesErrors = {};
+  separator: ', ',
+  buildingPart: 'Building {{building}}',
+  floorPart: 'Floor {{floor}}',
+  aptPart: 'Apt {{apt}}',
+
+  newTitle: 'Address details',
+  editTitle: 'Edit address',
+  missingMessage: 'This address may have been deleted.',
+  movePin: 'Move pin',
+  text: 'Street and area',
+  building: 'Building',
+  floor: 'Floor',
+  apt: 'Apartment',
+  notes: 'Notes for the captain',
+  notesPlaceholder: 'A landmark, or which bell to ring',
+  label: 'Address name',
+  labels: { home: 'Home', work: 'Work', family: 'Family' },
+  otherRecipient: 'Someone else receives here',
+  otherRecipientHint: 'The captain will contact them instead',
+  recipientName: 'Recipient’s name',
+  recipientPhone: 'Recipient’s mobile',
+  save: 'Save address',
+  saveOffline: 'Connect to save',
+  saved: 'Address saved',
+
+  picker: {
+    choose: 'Choose on the map',
+    search: 'Street, area or landmark',
+    noResultsTitle: 'Nothing by that name',
+    noResultsMessage: 'Search for the area instead, then move the map to the exact spot.',
+    backToMap: 'Pick on the map',
+    locate: 'Use my current location',
+    hint: 'Move the map to put the pin on the door',
+    confirm: 'Confirm location',
+    denied: 'Sabat can’t see your location. Allow it in settings, or search and move the map.',
+    unavailable: 'We couldn’t find your location. Check that it’s turned on, or search instead.',
+    outsideEgypt: 'You seem to be outside Egypt. Pick a district above or search for an address in Egypt.',
+  },
+};
+
+export const addressesErrors = {
+  too_many_addresses: 'You can save up to {{limit}} addresses. Delete one first.',
+};
