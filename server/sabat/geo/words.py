@@ -1,0 +1,60 @@
+"""Splits names and queries into words, and derives the keys under which spellings of one word meet."""
+
+import re
+from functools import lru_cache
+
+from sabat.core.search_text import normalize_search_text
+
+MIN_TYPO_WORD_LENGTH = 4
+MIN_SOUND_KEY_LENGTH = 2
+
+# Words that give the type of a place. People omit, abbreviate and confuse them, so a match never depends on them.
+GENERIC_WORDS = frozenset(
+    normalize_search_text(
+        "شارع ش طريق حارة زقاق عطفة ميدان محافظة street st road rd alley lane avenue ave square sq governorate "
+        "sharia share midan the of"
+    ).split()
+)
+
+# "عبد الرحمن" and "عبدالرحمن", or "Abd El Aziz" and "Abdel Aziz", become the same two words.
+COMPOUND_NAME_PATTERN = re.compile(r"\b(?:(عبد)(?=ال..)|(abd)[aeou]l ?(?=[a-z]{3})|(ابو)(?=...))")
+ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=[0-9])(st|nd|rd|th)\b")
+
+LATIN_DIGRAPH_PATTERN = re.compile(r"[skgtd]h")
+LATIN_DIGRAPH_SOUNDS = {"sh": "$", "kh": "#", "gh": "%", "th": "t", "dh": "d"}
+SOUND_TRANSLATION = str.maketrans(
+    "بپتثجحخدذرزسشصضطظغفڤقكلمنه" + "cjpqv", "bbttgh#dzrzs$sdtz%ffkklmnh" + "kgbkf", "اويع" + "aeiouwy"
+)
+REPEATED_LETTER_PATTERN = re.compile(r"(.)\1+")
+
+
+@lru_cache(maxsize=4096)
+def split_words(text: str) -> tuple[str, ...]:
+    separated = COMPOUND_NAME_PATTERN.sub(r"\1\2\3 ", normalize_search_text(text))
+    return tuple(normalize_search_text(ORDINAL_SUFFIX_PATTERN.sub("", separated)).split())
+
+
+def build_search_names(*names: str) -> list[str]:
+    return list(dict.fromkeys(" ".join(words) for name in names if (words := split_words(name))))
+
+
+def list_significant_words(*names: str) -> list[str]:
+    return list(dict.fromkeys(word for name in names for word in split_words(name) if word not in GENERIC_WORDS))
+
+
+def build_sound_key(word: str) -> str:
+    """Return the consonants of `word`, which Mohandessin, Mohandeseen and مهندسين share."""
+    sounds = LATIN_DIGRAPH_PATTERN.sub(lambda match: LATIN_DIGRAPH_SOUNDS[match[0]], word).translate(SOUND_TRANSLATION)
+    return REPEATED_LETTER_PATTERN.sub(r"\1", sounds.removesuffix("h") if word.endswith(("h", "ه")) else sounds)
+
+
+def build_spelling_keys(word: str) -> set[str]:
+    """Two words share a key when they sound alike or differ by one missing, added, changed or swapped letter."""
+    if not word.isalpha():
+        return {word}
+    keys = {word}
+    if len(word) >= MIN_TYPO_WORD_LENGTH:
+        keys.update(word[:index] + word[index + 1 :] for index in range(len(word)))
+    if len(sound_key := build_sound_key(word)) >= MIN_SOUND_KEY_LENGTH:
+        keys.add(f"~{sound_key}")
+    return keys
