@@ -75,6 +75,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
     )
     op.create_table(
+        "search_terms",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("term", sa.String(), nullable=False),
+        sa.Column("keys", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_terms")),
+    )
+    op.create_index(
+        op.f("ix_search_terms_keys"),
+        "search_terms",
+        ["keys"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(op.f("ix_search_terms_term"), "search_terms", ["term"], unique=False)
+    op.create_table(
         "sign_in_codes",
         sa.Column("phone", sa.String(), nullable=False),
         sa.Column("code_hash", sa.String(), nullable=False),
@@ -344,6 +360,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sections")),
         sa.UniqueConstraint("vendor_id", "name_ar", name=op.f("uq_sections_vendor_id_name_ar")),
     )
+    op.create_index(
+        op.f("ix_sections_vendor_id_sort_index_id"), "sections", ["vendor_id", "sort_index", "id"], unique=False
+    )
     op.create_table(
         "vendor_staff",
         sa.Column("vendor_id", sa.Uuid(), nullable=False),
@@ -381,6 +400,14 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_products_vendor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
         sa.UniqueConstraint("vendor_id", "barcode", name=op.f("uq_products_vendor_id_barcode")),
+    )
+    op.create_index(
+        "ix_products_search_words",
+        "products",
+        [sa.literal_column("array_to_tsvector(string_to_array(search_text::text, ' '::text))")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
         op.f("ix_products_section_id_sort_index_id"), "products", ["section_id", "sort_index", "id"], unique=False

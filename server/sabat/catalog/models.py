@@ -8,6 +8,7 @@ from sabat.catalog.options import OptionGroup
 from sabat.core.database import PydanticJson
 from sabat.core.illustrations import Illustration
 from sabat.core.money import Money
+from sabat.core.text_search import build_word_index
 
 
 class SaleUnit(StrEnum):
@@ -20,7 +21,7 @@ class SaleUnit(StrEnum):
 
 class Section(SQLModel, table=True):
     __tablename__ = "sections"
-    __table_args__ = (UniqueConstraint("vendor_id", "name_ar"),)
+    __table_args__ = (UniqueConstraint("vendor_id", "name_ar"), Index(None, "vendor_id", "sort_index", "id"))
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     vendor_id: UUID = Field(foreign_key="vendors.id")
@@ -37,6 +38,7 @@ class Product(SQLModel, table=True):
         CheckConstraint("price_egp > 0", name="price_positive"),
         UniqueConstraint("vendor_id", "barcode"),
         Index(None, "section_id", "sort_index", "id"),
+        build_word_index("ix_products_search_words"),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

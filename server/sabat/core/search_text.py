@@ -5,8 +5,24 @@ import unicodedata
 
 from sabat.core.numbers import normalize_digits
 
-LETTER_TRANSLATION = str.maketrans({"ٱ": "ا", "ى": "ي", "ی": "ي", "ة": "ه", "ک": "ك", "ء": None, "ـ": None, "'": None})
-WORD_PATTERN = re.compile(r"[^\W_]+")
+LETTER_TRANSLATION = str.maketrans(
+    {
+        "ٱ": "ا",
+        "ى": "ي",
+        "ی": "ي",
+        "ة": "ه",
+        "ک": "ك",
+        "ء": None,
+        "ـ": None,
+        "'": None,
+        "’": None,
+        "ڤ": "ف",
+        "پ": "ب",
+        "چ": "ج",
+    }
+)
+# A number is a word of its own, so that `500mg` and `500 mg` are equal.
+WORD_PATTERN = re.compile(r"\d+|[^\W\d_]+")
 LATIN_ARTICLES = frozenset({"al", "el"})
 ARABIC_ARTICLE_PATTERN = re.compile(r"^ال(?=..)")
 

@@ -1,5 +1,19 @@
-from fastapi import APIRouter
+from typing import Annotated
 
+from fastapi import APIRouter, Depends, Query
+
+from sabat.accounts.dependencies import require_access_token
 from sabat.core.events import Topic
+from sabat.runtime import AppRuntime, Now, Session
+from sabat.vendors import discovery
+from sabat.vendors.schemas import VendorListParams, VendorPage
 
-router = APIRouter(tags=[Topic.VENDORS])
+router = APIRouter(tags=[Topic.VENDORS], dependencies=[Depends(require_access_token)])
+
+
+@router.get("/vendors")
+async def list_vendors(
+    params: Annotated[VendorListParams, Query()], session: Session, runtime: AppRuntime, now: Now
+) -> VendorPage:
+    """List the approved vendors of a category that deliver to the point, open ones first."""
+    return await discovery.list_vendors(session, params, runtime.road_router, now)

@@ -1,0 +1,106 @@
+"""Matches a query against `search_text` columns: by word prefix, and by similar words when that finds nothing."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, bindparam, cast, literal_column, text
+from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+from sqlmodel import Field, Index, SQLModel, String, col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from sabat.core.search_text import normalize_search_text
+
+MAX_WORD_COUNT = 12
+MAX_CORRECTION_COUNT = 12
+MIN_CORRECTED_WORD_LENGTH = 3
+# "With the", "and the" and "for the", which Arabic joins to the next word.
+ARABIC_PROCLITICS = ("بال", "وال", "لل")
+PENDING_LIST_LIMIT_KB = 256
+
+
+class SearchTerm(SQLModel, table=True):
+    """A word of a product or vendor name. Triggers insert the rows; `build_term_keys` in SQL defines `keys`.
+
+    `term` is not unique, because a unique index would make concurrent catalog imports wait for each other.
+    """
+
+    __tablename__ = "search_terms"
+    __table_args__ = (Index(None, "keys", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),)
+
+    id: int | None = Field(default=None, primary_key=True)
+    term: str = Field(index=True)
+    keys: list[str] = Field(sa_type=ARRAY(String))
+
+
+@dataclass(frozen=True)
+class Matches:
+    rows: Sequence[Any]
+    is_approximate: bool
+
+
+def build_word_index(name: str) -> Index:
+    """Return the index that serves `match_words` on the table's `search_text` column."""
+    return Index(
+        name,
+        text("array_to_tsvector(string_to_array(search_text::text, ' '::text))"),
+        postgresql_using="gin",
+        # Every search scans the pending list, whose default size is 4 MB.
+        postgresql_with={"gin_pending_list_limit": PENDING_LIST_LIMIT_KB},
+    )
+
+
+def match_words(search_text_column: Any, parameter_name: str = "word_query") -> ColumnElement[bool]:
+    """Return a condition on a `tsquery` parameter. `fetch_matches` supplies the default parameter."""
+    words = func.array_to_tsvector(func.string_to_array(search_text_column, literal_column("' '")))
+    return words.bool_op("@@")(cast(bindparam(parameter_name, type_=String), TSQUERY))
+
+
+def split_query(query: str) -> list[str]:
+    """Return normalized words. They hold only letters or digits, so they need no quoting in a `tsquery`."""
+    return normalize_search_text(query).split()[:MAX_WORD_COUNT]
+
+
+def build_word_query(words: Sequence[str], corrections: dict[str, list[str]] | None = None) -> str:
+    """Return a `tsquery` that requires each word, as a prefix or as one of its corrections."""
+    clauses = []
+    for word in words:
+        proclitics = () if word.isascii() else ARABIC_PROCLITICS
+        prefixes = [f"{proclitic}{word}:*" for proclitic in ("", *proclitics)]
+        clauses.append(f"({' | '.join(prefixes + (corrections or {}).get(word, []))})")
+    return " & ".join(clauses)
+
+
+QUERY_WORD = func.unnest(bindparam("words", type_=ARRAY(String))).column_valued("word")
+CORRECTIONS_STATEMENT = (
+    select(QUERY_WORD, col(SearchTerm.term))
+    .where(col(SearchTerm.keys).bool_op("&&")(func.build_term_keys(QUERY_WORD)))
+    .order_by(func.levenshtein(QUERY_WORD, SearchTerm.term), col(SearchTerm.term))
+)
+
+
+async def find_corrections(session: AsyncSession, words: Sequence[str]) -> dict[str, list[str]]:
+    """Return, by word, the stored words that are one typo away or sound alike. Numbers are never corrected."""
+    eligible_words = [word for word in set(words) if len(word) >= MIN_CORRECTED_WORD_LENGTH and word.isalpha()]
+    corrections: dict[str, list[str]] = {}
+    for word, term in await session.exec(CORRECTIONS_STATEMENT, params={"words": eligible_words}):
+        terms = corrections.setdefault(word, [])
+        if len(terms) < MAX_CORRECTION_COUNT:
+            terms.append(term)
+    return corrections
+
+
+async def fetch_matches(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], search_text_column: Any, query: str
+) -> Matches:
+    """Return the rows of `statement` that match `query`. A query without words matches every row."""
+    words = split_query(query)
+    if not words:
+        return Matches((await session.exec(statement)).all(), is_approximate=False)
+    statement = statement.where(match_words(search_text_column))
+    rows = (await session.exec(statement, params={"word_query": build_word_query(words)})).all()
+    if rows:
+        return Matches(rows, is_approximate=False)
+    word_query = build_word_query(words, await find_corrections(session, words))
+    return Matches((await session.exec(statement, params={"word_query": word_query})).all(), is_approximate=True)
