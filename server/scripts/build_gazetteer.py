@@ -22,7 +22,20 @@ LATIN_NAME_PATTERN = re.compile(r"[A-Z][a-z][A-Za-z -]+")
 MAX_ALIAS_COUNT = 8
 NAMESAKE_DISTANCE_DEGREES = 0.15
 # Second records of a town, housing estates, and records whose point is in another governorate.
-EXCLUDED_GEONAME_IDS = {353225, 353219, 415561, 355596, 359541, 433441, 8521413, 7911550, 8134082, 12056179, 12640357}
+EXCLUDED_GEONAME_IDS = {
+    347749,
+    353225,
+    353219,
+    415561,
+    355596,
+    359541,
+    433441,
+    8521413,
+    7911550,
+    8134082,
+    12056179,
+    12640357,
+}
 GOVERNORATES_BY_GEONAMES_CODE = {
     "01": "Dakahlia", "02": "Red Sea", "03": "Beheira", "04": "Faiyum", "05": "Gharbia", "06": "Alexandria",
     "07": "Ismailia", "08": "Giza", "09": "Monufia", "10": "Minya", "11": "Cairo", "12": "Qalyubia",
