@@ -56,5 +56,6 @@ export const addresses = {
 };
 
 export const addressesErrors = {
+  address_outside_egypt: 'المكان ده برّه مصر. حرّك الدبوس لمكان بنوصّل له.',
   too_many_addresses: 'آخرك {{limit}} عنوان. امسح واحد الأول.',
 };

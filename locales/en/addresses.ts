@@ -56,5 +56,6 @@ export const addresses = {
 };
 
 export const addressesErrors = {
+  address_outside_egypt: 'That spot is outside Egypt. Move the pin to where we deliver.',
   too_many_addresses: 'You can save up to {{limit}} addresses. Delete one first.',
 };

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { AddressesScreen as default } from '@/components/addresses/AddressesScreen';
