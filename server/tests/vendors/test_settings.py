@@ -1,0 +1,79 @@
+import pytest
+
+from sabat.vendors.models import Vendor
+from tests.vendors.shop import PROFILE, create_shop, get_error, get_field_rules
+
+pytestmark = pytest.mark.anyio
+
+
+@pytest.fixture
+async def shop(factory):
+    return await create_shop(factory)
+
+
+def build_hours(*intervals):
+    return [{"weekday": weekday, "opens": opens, "closes": closes} for weekday, opens, closes in intervals]
+
+
+async def test_any_member_can_pause_orders(shop):
+    await shop.member.client.put(f"{shop.url}/pause", json={"is_paused": True})
+
+    assert (await shop.owner.client.get(f"{shop.url}/settings")).json()["is_paused"] is True
+
+
+async def test_hours_are_stored_in_week_order(shop):
+    hours = build_hours((4, "02:00", "06:00"), (3, "18:00", "02:00"), (3, "09:00", "14:00"))
+
+    await shop.member.client.put(f"{shop.url}/hours", json={"open_hours": hours})
+
+    assert (await shop.member.client.get(f"{shop.url}/settings")).json()["open_hours"] == hours[::-1]
+
+
+async def test_hours_can_cover_the_whole_week(shop):
+    hours = build_hours(*((weekday, "00:00", "00:00") for weekday in range(7)))
+
+    assert (await shop.member.client.put(f"{shop.url}/hours", json={"open_hours": hours})).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("intervals", "expected_rule"),
+    [
+        ([], "too_short"),
+        ([(0, "09:00", "14:00"), (0, "13:00", "18:00")], "overlapping_hours"),
+        ([(3, "18:00", "02:00"), (4, "01:00", "05:00")], "overlapping_hours"),
+        ([(6, "18:00", "02:00"), (0, "01:00", "05:00")], "overlapping_hours"),
+    ],
+)
+async def test_invalid_hours_are_rejected(shop, intervals, expected_rule):
+    response = await shop.member.client.put(f"{shop.url}/hours", json={"open_hours": build_hours(*intervals)})
+
+    assert get_field_rules(response) == {"open_hours": expected_rule}
+
+
+async def test_renaming_updates_the_search_text(factory, shop):
+    await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"name_en": "Corner Bakery"})
+
+    assert (await factory.fetch(Vendor, shop.vendor.id)).search_text == "مخبز حي corner bakery"
+
+
+async def test_profile_cannot_change_the_category(shop):
+    response = await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"category": "pharmacy"})
+
+    assert response.json()["category"] == "grocery"
+
+
+async def test_profile_keeps_a_logo_that_a_colleague_uploaded(factory, shop):
+    image_id = await factory.upload_image(shop.member, "vendor")
+    await factory.update(Vendor, shop.vendor.id, logo_image_id=image_id)
+
+    response = await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"logo_image_id": image_id})
+
+    assert response.json()["logo_image_id"] == image_id
+
+
+async def test_profile_rejects_a_new_image_of_another_user(factory, shop):
+    image_id = await factory.upload_image(shop.member, "vendor")
+
+    response = await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"cover_image_id": image_id})
+
+    assert get_error(response) == (422, "unknown_image")
