@@ -10,7 +10,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.catalog.models import Product, Section
 from sabat.catalog.staff_schemas import StaffProduct, StaffProductParams
-from sabat.core.database import select_fields
 from sabat.core.pagination import Page, decode_cursor, split_page
 from sabat.core.search_text import normalize_search_text
 
@@ -35,8 +34,7 @@ async def list_products(session: AsyncSession, vendor_id: UUID, params: StaffPro
     section_index, product_index = col(Section.sort_index), col(Product.sort_index)
     sort_key = (section_index, col(Section.id), product_index, col(Product.id))
     statement = (
-        select_fields(Product, StaffProduct)
-        .add_columns(section_index.label("section_index"), product_index)
+        select(Product, section_index)
         .join(Section, col(Section.id) == Product.section_id)
         .where(col(Section.vendor_id) == vendor_id)
     )
@@ -49,10 +47,12 @@ async def list_products(session: AsyncSession, vendor_id: UUID, params: StaffPro
     if params.cursor:
         statement = statement.where(tuple_(*sort_key) > decode_cursor(params.cursor, SORT_KEY_ADAPTER))
     result = await session.exec(statement.order_by(*sort_key).limit(params.limit + 1))
-    rows, next_cursor = split_page(
-        result.all(), params.limit, lambda row: (row.section_index, row.section_id, row.sort_index, row.id)
-    )
-    return Page(items=[StaffProduct.model_validate(row) for row in rows], next_cursor=next_cursor)
+    rows, next_cursor = split_page(result.all(), params.limit, lambda row: build_sort_key(*row))
+    return Page(items=[StaffProduct.model_validate(product) for product, _ in rows], next_cursor=next_cursor)
+
+
+def build_sort_key(product: Product, section_index: int) -> tuple[int, UUID, int, UUID]:
+    return section_index, product.section_id, product.sort_index, product.id
 
 
 async def find_product_id(session: AsyncSession, vendor_id: UUID, barcode: str) -> UUID | None:

@@ -1,4 +1,3 @@
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, field_validator
@@ -6,7 +5,7 @@ from pydantic_core import PydanticCustomError
 
 from sabat.catalog.barcodes import Barcode
 from sabat.catalog.models import SaleUnit
-from sabat.catalog.options import MAX_GROUP_COUNT, OptionGroup
+from sabat.catalog.options import MAX_CHOICE_COUNT, MAX_GROUP_COUNT, OptionChoice, OptionGroup
 from sabat.core.illustrations import Illustration
 from sabat.core.money import Money, MoneyInput
 from sabat.core.pagination import PageParams
@@ -31,6 +30,15 @@ class StaffSection(Schema):
     product_count: int
 
 
+# OpenAPI would rename a schema that both requests and responses use, so requests have their own subclasses.
+class OptionChoiceInput(OptionChoice):
+    pass
+
+
+class OptionGroupInput(OptionGroup):
+    choices: list[OptionChoiceInput] = Field(min_length=1, max_length=MAX_CHOICE_COUNT)  # type: ignore[assignment]
+
+
 class ProductInput(Schema):
     """`in_stock` has its own endpoint, so that saving an open form never undoes a colleague's toggle."""
 
@@ -42,14 +50,14 @@ class ProductInput(Schema):
     price_egp: MoneyInput
     sale_unit: SaleUnit = SaleUnit.PIECE
     barcode: Barcode | None = None
-    options: Annotated[list[OptionGroup], Field(max_length=MAX_GROUP_COUNT)] = []
+    options: list[OptionGroupInput] = Field(default_factory=list, max_length=MAX_GROUP_COUNT)
     requires_prescription: bool = False
     illustration: Illustration | None = None
     image_id: UUID | None = None
 
     @field_validator("options")
     @classmethod
-    def check_unique_option_ids(cls, groups: list[OptionGroup]) -> list[OptionGroup]:
+    def check_unique_option_ids(cls, groups: list[OptionGroupInput]) -> list[OptionGroupInput]:
         option_ids = [group.id for group in groups] + [choice.id for group in groups for choice in group.choices]
         if len(set(option_ids)) != len(option_ids):
             raise PydanticCustomError("duplicate_option", "Groups and choices must have distinct ids")

@@ -29,7 +29,8 @@ async def create_application(
 ) -> Vendor:
     await require_no_pending_application(session, owner_id)
     await require_application_images(session, owner_id, application)
-    vendor = Vendor(owner_id=owner_id, created_at=now, **build_profile_columns(application.category, application))
+    columns = await build_profile_columns(session, application.category, application)
+    vendor = Vendor(owner_id=owner_id, created_at=now, **columns)
     session.add(vendor)
     await session.flush()
     session.add(VendorStaff(vendor_id=vendor.id, user_id=owner_id))
@@ -43,7 +44,7 @@ async def resubmit_application(session: AsyncSession, vendor: Vendor, applicatio
     if vendor.status is not ApprovalStatus.REJECTED:
         raise VendorApplicationLockedError(f"status must be rejected, got {vendor.status}")
     await require_application_images(session, vendor.owner_id, application)
-    vendor.sqlmodel_update(build_profile_columns(application.category, application))
+    vendor.sqlmodel_update(await build_profile_columns(session, application.category, application))
     vendor.status = ApprovalStatus.PENDING
     vendor.status_reason = ""
 

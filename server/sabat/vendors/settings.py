@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.events import Topic, publish_event
 from sabat.core.search_text import build_search_text
+from sabat.geo.service import find_district
 from sabat.media.models import ImagePurpose
 from sabat.media.service import require_own_images
 from sabat.vendors.models import Vendor, VendorCategory
@@ -15,10 +16,15 @@ from sabat.vendors.staff_schemas import VendorProfileInput
 from sabat.vendors.tags import require_category_tags
 
 
-def build_profile_columns(category: VendorCategory, profile: VendorProfileInput) -> dict[str, Any]:
+async def build_profile_columns(
+    session: AsyncSession, category: VendorCategory, profile: VendorProfileInput
+) -> dict[str, Any]:
     """Return the fields of `profile` and the `Vendor` columns derived from them."""
     require_category_tags(category, profile.tags)
+    district = await find_district(session, profile)
     return dict(profile) | {
+        "district_ar": district.name_ar,
+        "district_en": district.name_en,
         "tags": list(dict.fromkeys(profile.tags)),
         "search_text": build_search_text(profile.name_ar, profile.name_en),
     }
@@ -27,7 +33,7 @@ def build_profile_columns(category: VendorCategory, profile: VendorProfileInput)
 async def update_profile(session: AsyncSession, vendor: Vendor, profile: VendorProfileInput) -> None:
     new_image_ids = {profile.logo_image_id, profile.cover_image_id} - {vendor.logo_image_id, vendor.cover_image_id}
     await require_own_images(session, new_image_ids, vendor.owner_id, ImagePurpose.VENDOR)
-    vendor.sqlmodel_update(build_profile_columns(vendor.category, profile))
+    vendor.sqlmodel_update(await build_profile_columns(session, vendor.category, profile))
 
 
 async def publish_staff_event(session: AsyncSession, vendor_id: UUID, *topics: Topic) -> None:

@@ -77,3 +77,9 @@ async def test_profile_rejects_a_new_image_of_another_user(factory, shop):
     response = await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"cover_image_id": image_id})
 
     assert get_error(response) == (422, "unknown_image")
+
+
+async def test_moving_the_pin_updates_the_district(shop):
+    response = await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"lat": 30.0609, "lng": 31.2197})
+
+    assert response.json()["district_en"] == "Zamalek"
