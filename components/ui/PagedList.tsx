@@ -10,7 +10,8 @@ import { Button } from './Button';
 import { QueryPlaceholder } from './QueryContent';
 import { useContentBottomPadding, usePullToRefresh } from './screenHooks';
 
-type PagedListProps<Item> = Pick<FlashListProps<Item>, 'onScroll' | 'numColumns' | 'getItemType'> & {
+type PagedListProps<Item> = Pick<FlashListProps<Item>, 'onScroll'> & {
+  numColumns?: number;
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
   renderItem(item: Item, index: number, items: Item[]): ReactElement;
   empty: ReactElement;
@@ -20,15 +21,31 @@ type PagedListProps<Item> = Pick<FlashListProps<Item>, 'onScroll' | 'numColumns'
   bottomSpace?: number;
 };
 
-const GAP = 12;
-
 /** A virtualized list with pagination, pull to refresh, and loading, empty, error and offline states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, renderItem, empty, header, skeleton, bottomSpace = 0, ...listProps } = props;
+  const { query, renderItem, empty, header, skeleton, bottomSpace = 0, numColumns = 1, ...listProps } = props;
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(query.refetch);
   const paddingBottom = useContentBottomPadding() + bottomSpace;
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+
+  // FlashList's own columns start on the left whatever the layout direction, so each list item is a whole row.
+  const rowStartIndexes = Array.from({ length: Math.ceil(items.length / numColumns) }, (_, row) => row * numColumns);
+
+  function renderRow(startIndex: number): ReactElement {
+    return (
+      <View className="flex-row gap-3 pb-3">
+        {Array.from({ length: numColumns }, (_, column) => {
+          const item = items[startIndex + column];
+          return (
+            <View key={column} className="flex-1">
+              {item && renderItem(item, startIndex + column, items)}
+            </View>
+          );
+        })}
+      </View>
+    );
+  }
 
   function fetchNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -38,19 +55,17 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     <FlashList
       {...listProps}
       {...refreshProps}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => <View className="flex-1 px-1.5 pb-3">{renderItem(item, index, items)}</View>}
+      data={rowStartIndexes}
+      keyExtractor={(startIndex) => items[startIndex]?.id ?? ''}
+      renderItem={({ item: startIndex }) => renderRow(startIndex)}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: sizes.gutter - GAP / 2, paddingBottom }}
-      ListHeaderComponent={<View className={`gap-3 px-1.5 ${header ? 'pb-3' : ''}`}>{header}</View>}
-      ListEmptyComponent={
-        <View className="px-1.5">{query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}</View>
-      }
+      contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
+      ListHeaderComponent={<View className={header ? 'gap-3 pb-3' : ''}>{header}</View>}
+      ListEmptyComponent={<View>{query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}</View>}
       ListFooterComponent={
         query.isFetchNextPageError ? (
           <Button variant="text" icon="refresh" title={t('common.retry')} onPress={fetchNextPage} />
