@@ -17,6 +17,7 @@ from sabat.runtime import Runtime
 from sabat.schema import metadata
 from tests.support.clock import FrozenClock
 from tests.support.factory import Factory
+from tests.support.marketplace import Marketplace
 
 PUBLIC_URL = "http://sabat.test"
 # Monday, 12:00 in Cairo.
@@ -107,3 +108,8 @@ async def client(app):
 @pytest.fixture
 def factory(app, runtime):
     return Factory(app, runtime)
+
+
+@pytest.fixture
+async def marketplace(factory):
+    return await Marketplace.create(factory)

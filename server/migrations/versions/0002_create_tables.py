@@ -350,6 +350,114 @@ def upgrade() -> None:
         prefixes=["UNLOGGED"],
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("type", sa.Enum("VENDOR", "PRESCRIPTION", "PARCEL", "ERRAND", name="ordertype"), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "PLACED", "ACCEPTED", "PREPARING", "READY", "PICKED_UP", "DELIVERED", "CANCELLED", name="orderstatus"
+            ),
+            nullable=False,
+        ),
+        sa.Column("transitions", postgresql.JSONB(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=True),
+        sa.Column("vendor", postgresql.JSONB(), nullable=True),
+        sa.Column("captain_id", sa.Uuid(), nullable=True),
+        sa.Column("is_job_active", sa.Boolean(), nullable=False),
+        sa.Column("pickup", postgresql.JSONB(), nullable=True),
+        sa.Column("dropoff", postgresql.JSONB(), nullable=False),
+        sa.Column("distance_km", sa.Numeric(precision=6, scale=1), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("prescription_image_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("delivery_fee", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("parcel_surcharge", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("service_fee", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("points_used", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("commission_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("payment_method", sa.Enum("CASH", "CARD", "WALLET", name="paymentmethod"), nullable=False),
+        sa.Column(
+            "payment_status",
+            sa.Enum("PENDING", "PAID", "REFUNDED", "FAILED", name="orderpaymentstatus"),
+            nullable=False,
+        ),
+        sa.Column("cash_due", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("card_due", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("banknote", sa.Integer(), nullable=True),
+        sa.Column("preparation_minutes", sa.Integer(), nullable=False),
+        sa.Column("eta_min", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_card_failure_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("release_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_vendor_reminded", sa.Boolean(), nullable=False),
+        sa.Column("promised_ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dispatch_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("captain_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receipt_pending_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "deadline_kind",
+            sa.Enum(
+                "PAYMENT",
+                "RELEASE",
+                "VENDOR_REMINDER",
+                "VENDOR_ANSWER",
+                "PREPARATION",
+                "CAPTAIN_SEARCH",
+                "CAPTAIN_POSITION",
+                "RECEIPT_APPROVAL",
+                "CAPTAIN_STEP",
+                name="deadlinekind",
+            ),
+            nullable=True,
+        ),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "captain_id IS NOT NULL OR NOT is_job_active", name=op.f("ck_orders_active_job_has_captain")
+        ),
+        sa.CheckConstraint(
+            "cash_due >= 0 AND card_due >= 0 AND cash_due + card_due <= total", name=op.f("ck_orders_amounts_due")
+        ),
+        sa.CheckConstraint(
+            "total = subtotal + delivery_fee + parcel_surcharge + service_fee - discount", name=op.f("ck_orders_total")
+        ),
+        sa.ForeignKeyConstraint(["captain_id"], ["captains.id"], name=op.f("fk_orders_captain_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_orders_customer_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_orders_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    op.create_index(
+        "ix_orders_active_job", "orders", ["captain_id"], unique=True, postgresql_where=sa.text("is_job_active")
+    )
+    op.create_index(
+        op.f("ix_orders_captain_id_created_at_id"), "orders", ["captain_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_customer_id_created_at_id"), "orders", ["customer_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_orders_deadline",
+        "orders",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_orders_open", "orders", ["vendor_id"], unique=False, postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.create_index(
+        op.f("ix_orders_vendor_id_created_at_id"), "orders", ["vendor_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "sections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vendor_id", sa.Uuid(), nullable=False),
@@ -372,6 +480,117 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("vendor_id", "user_id", name=op.f("pk_vendor_staff")),
     )
     op.create_index(op.f("ix_vendor_staff_user_id"), "vendor_staff", ["user_id"], unique=False)
+    op.create_table(
+        "disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reporter_role",
+            sa.Enum("CUSTOMER", "VENDOR", "CAPTAIN", "ADMIN", "SYSTEM", name="actorrole"),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "NOBODY_AT_DOOR",
+                "GOODS_REFUSED",
+                "MISSING_ITEMS",
+                "DAMAGED_ITEMS",
+                "NOT_DELIVERED",
+                "OTHER",
+                "RECEIPT_TIMEOUT",
+                "CAPTAIN_TIMEOUT",
+                name="disputereason",
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("outcome", sa.Enum("COMPLETED", "CANCELLED", name="disputeoutcome"), nullable=True),
+        sa.Column("refund_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("resolution_note", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_disputes_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_disputes")),
+    )
+    op.create_index(
+        "ix_disputes_open", "disputes", ["order_id"], unique=True, postgresql_where=sa.text("outcome IS NULL")
+    )
+    op.create_index(op.f("ix_disputes_order_id"), "disputes", ["order_id"], unique=False)
+    op.create_table(
+        "errands",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("request_text", sa.String(), nullable=False),
+        sa.Column("store_text", sa.String(), nullable=False),
+        sa.Column("budget_egp", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("receipt_image_id", sa.Uuid(), nullable=True),
+        sa.Column("actual_cost_egp", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column(
+            "receipt_status", sa.Enum("AWAITING_APPROVAL", "DECLINED", "ACCEPTED", name="receiptstatus"), nullable=True
+        ),
+        sa.CheckConstraint(
+            "(receipt_status IS NULL) = (actual_cost_egp IS NULL)", name=op.f("ck_errands_receipt_has_amount")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_errands_order_id")),
+        sa.ForeignKeyConstraint(["receipt_image_id"], ["images.id"], name=op.f("fk_errands_receipt_image_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_errands")),
+    )
+    op.create_table(
+        "parcels",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("size", sa.Enum("S", "M", "L", name="parcelsize"), nullable=False),
+        sa.Column("weight_kg", sa.Numeric(precision=5, scale=3), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("role", sa.Enum("SENDER", "RECEIVER", name="parcelrole"), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_parcels_order_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_parcels")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("method", sa.Enum("CASH", "CARD", "WALLET", name="paymentmethod"), nullable=False),
+        sa.Column(
+            "status", sa.Enum("PENDING", "PAID", "DECLINED", "TIMED_OUT", "VOID", name="paymentstatus"), nullable=False
+        ),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("refunded_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("status = 'PAID' OR refunded_amount = 0", name=op.f("ck_payments_only_paid_is_refunded")),
+        sa.CheckConstraint("amount > 0 AND refunded_amount BETWEEN 0 AND amount", name=op.f("ck_payments_amounts")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payments_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        "ix_payments_next_check",
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_payments_order_id"), "payments", ["order_id"], unique=False)
+    op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
+    op.create_table(
+        "points_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Enum("EARNED", "REDEEMED", "RETURNED", name="pointsreason"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_points_transactions_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_points_transactions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_transactions")),
+    )
+    op.create_index(
+        op.f("ix_points_transactions_user_id_created_at_id"),
+        "points_transactions",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -412,3 +631,15 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_products_section_id_sort_index_id"), "products", ["section_id", "sort_index", "id"], unique=False
     )
+    op.create_table(
+        "card_refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_card_refunds_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_refunds")),
+    )
+    op.create_index(op.f("ix_card_refunds_next_attempt_at"), "card_refunds", ["next_attempt_at"], unique=False)
+    op.create_index(op.f("ix_card_refunds_payment_id"), "card_refunds", ["payment_id"], unique=False)

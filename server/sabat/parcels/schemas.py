@@ -1,0 +1,39 @@
+from decimal import Decimal
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from sabat.core.coordinates import Point
+from sabat.core.numbers import TypedNumber
+from sabat.core.phone import Phone
+from sabat.core.types import Name, Note, RequiredNote, Schema, ShortText
+from sabat.parcels.models import ParcelRole, ParcelSize
+
+MAX_WEIGHT_KG = 20
+
+
+class ParcelStop(Point):
+    text: RequiredNote
+    building: ShortText = ""
+    floor: ShortText = ""
+    apt: ShortText = ""
+    notes: Note = ""
+    contact_name: Name
+    contact_phone: Phone
+
+
+class ParcelContent(Schema):
+    type: Literal["parcel"]
+    pickup: ParcelStop
+    dropoff: ParcelStop
+    size: ParcelSize
+    weight_kg: Annotated[Decimal, Field(gt=0, le=MAX_WEIGHT_KG, decimal_places=3), TypedNumber]
+    description: RequiredNote
+    role: ParcelRole
+
+
+class ParcelOut(Schema):
+    size: ParcelSize
+    weight_kg: float
+    description: str
+    role: ParcelRole

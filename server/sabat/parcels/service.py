@@ -1,0 +1,48 @@
+from datetime import datetime
+from decimal import Decimal
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sabat.geo.service import find_district
+from sabat.integrations.road_router import RoadRouter
+from sabat.notifications.sms_queue import enqueue_sms
+from sabat.orders.drafts import OrderDraft, measure_captain_distance
+from sabat.orders.enums import OrderType
+from sabat.orders.models import Order
+from sabat.orders.snapshots import OrderStop
+from sabat.parcels.models import Parcel, ParcelRole, ParcelSize
+from sabat.parcels.schemas import ParcelContent, ParcelStop
+
+SIZE_SURCHARGES = {ParcelSize.S: Decimal(0), ParcelSize.M: Decimal(10), ParcelSize.L: Decimal(25)}
+ESTIMATED_PICKUP_MINUTES = 15
+
+
+async def build_parcel_draft(session: AsyncSession, content: ParcelContent, road_router: RoadRouter) -> OrderDraft:
+    pickup, dropoff = await build_stop(session, content.pickup), await build_stop(session, content.dropoff)
+    return OrderDraft(
+        type=OrderType.PARCEL,
+        pickup=pickup,
+        dropoff=dropoff,
+        distance_km=measure_captain_distance(road_router, pickup, dropoff),
+        preparation_minutes=ESTIMATED_PICKUP_MINUTES,
+        parcel_surcharge=SIZE_SURCHARGES[content.size],
+    )
+
+
+async def build_stop(session: AsyncSession, stop: ParcelStop) -> OrderStop:
+    district = await find_district(session, stop)
+    return OrderStop(**stop.model_dump(), district_ar=district.name_ar, district_en=district.name_en)
+
+
+def create_parcel(session: AsyncSession, order: Order, content: ParcelContent) -> None:
+    session.add(Parcel(order_id=order.id, **content.model_dump(include=set(Parcel.model_fields))))
+
+
+async def announce_parcel_pickup(session: AsyncSession, order: Order, now: datetime) -> None:
+    """Send an SMS to the party who did not place the order."""
+    parcel = await session.get_one(Parcel, order.id)
+    other_stop = order.dropoff if parcel.role is ParcelRole.SENDER else order.first_stop
+    if other_stop.contact_phone:
+        text_ar = f"سَبَت: الكابتن استلم الطرد رقم {order.number} وهو في الطريق."
+        text_en = f"Sabat: parcel {order.number} has been picked up and is on its way."
+        enqueue_sms(session, other_stop.contact_phone, text_ar, text_en, now)
