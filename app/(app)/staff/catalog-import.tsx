@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { CatalogImportScreen as default } from '@/components/catalogFiles/CatalogImportScreen';

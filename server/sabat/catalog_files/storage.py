@@ -1,0 +1,72 @@
+"""Reads and writes a vendor's whole catalog in bulk."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from itertools import batched
+from typing import Any
+from uuid import UUID
+
+from anyio.lowlevel import checkpoint
+from psycopg import sql
+from sqlalchemy import inspect
+from sqlmodel import col, func, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from sabat.catalog.models import Product, Section
+from sabat.catalog_files.matching import StoredProduct
+
+# Other requests run between batches.
+BATCH_SIZE = 500
+
+
+async def lock_catalog(session: AsyncSession, vendor_id: UUID) -> None:
+    """Serialize the imports of one vendor, and keep its sections and products from changing during one."""
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(f"catalog_import:{vendor_id}", 0))))
+    for model in (Section, Product):
+        ids = select(model.id).where(model.vendor_id == vendor_id).order_by(col(model.id))
+        await session.exec(select(func.count()).select_from(ids.with_for_update(key_share=True).subquery()))
+
+
+async def list_sections(session: AsyncSession, vendor_id: UUID) -> Sequence[Section]:
+    return (await session.exec(select(Section).where(Section.vendor_id == vendor_id))).all()
+
+
+async def list_products(session: AsyncSession, vendor_id: UUID) -> list[StoredProduct]:
+    """Return the products in the order that customers see."""
+    columns = [col(Section.name_ar) if name == "section" else getattr(Product, name) for name in StoredProduct._fields]
+    statement: Select[*tuple[Any, ...]] = Select(*columns)
+    result = await session.exec(
+        statement.join_from(Product, Section)
+        .where(Product.vendor_id == vendor_id)
+        .order_by(col(Section.sort_index), col(Section.id), col(Product.sort_index), col(Product.id))
+    )
+    return [StoredProduct(*row) for row in result]
+
+
+async def insert_products(
+    session: AsyncSession, vendor_id: UUID, products: Sequence[dict[str, Any]], now: datetime
+) -> None:
+    """Insert with COPY, which bypasses the model's defaults and column types, so both are applied here."""
+    connection = await session.connection()
+    columns = [column for column in inspect(Product, raiseerr=True).columns if column.computed is None]
+    encoders = [column.type.dialect_impl(connection.dialect).bind_processor(connection.dialect) for column in columns]
+    defaults = dict(Product.model_construct(vendor_id=vendor_id, created_at=now))
+    statement = sql.SQL("COPY products ({}) FROM STDIN").format(
+        sql.SQL(", ").join(sql.Identifier(column.name) for column in columns)
+    )
+    driver_connection: Any = (await connection.get_raw_connection()).driver_connection
+    async with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for batch in batched(products, BATCH_SIZE):
+            for product in batch:
+                values = (product.get(column.name, defaults.get(column.name)) for column in columns)
+                await copy.write_row(
+                    [encode(value) if encode else value for encode, value in zip(encoders, values, strict=True)]
+                )
+            await checkpoint()
+
+
+async def update_products(session: AsyncSession, changes: Sequence[dict[str, Any]]) -> None:
+    # Consecutive rows with the same fields share one statement.
+    for batch in batched(sorted(changes, key=sorted), BATCH_SIZE):
+        await session.exec(update(Product), params=batch)
