@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { getProfile } from '@/lib/api/generated';
+
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
-import { DEMO_PHONES } from './support/testServer';
+import { DEMO_PHONES, type TestServer } from './support/testServer';
 
 const SUPPLIER_FILE = [
   'قائمة الأسعار',
@@ -13,6 +15,12 @@ const SUPPLIER_FILE = [
   'حمص شام 250 جم;1.250;;طحين وحبوب',
 ].join('\r\n');
 
+async function signInAsGrocer(server: TestServer) {
+  const user = await server.signIn(DEMO_PHONES.grocery);
+  const { data: profile } = await getProfile({ client: user.client });
+  return { user, mode: { role: 'vendor', vendorId: profile.vendors[0]?.id ?? '' } as const };
+}
+
 async function chooseFile(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
@@ -20,7 +28,7 @@ async function chooseFile(page: Page, file: string | { name: string; mimeType: s
 }
 
 test('a vendor maps the columns of a supplier file, checks it and imports it', async ({ server, openApp }) => {
-  const page = await openApp('/staff/catalog-import', { user: await server.signIn(DEMO_PHONES.grocery), mode: 'staff' });
+  const page = await openApp('/staff/catalog-import', await signInAsGrocer(server));
   await expect(page.getByText('How it works')).toBeVisible();
   await captureScreen(page, 'catalog-import');
 
@@ -46,7 +54,7 @@ test('a vendor maps the columns of a supplier file, checks it and imports it', a
 });
 
 test('an exported catalog imports with no changes', async ({ server, openApp }, testInfo) => {
-  const page = await openApp('/staff/catalog-import', { user: await server.signIn(DEMO_PHONES.grocery), mode: 'staff' });
+  const page = await openApp('/staff/catalog-import', await signInAsGrocer(server));
   const exportPath = testInfo.outputPath('catalog.xlsx');
 
   const download = page.waitForEvent('download');

@@ -30,7 +30,11 @@ export function CatalogImportScreen() {
     }
     if (importMutation.data) {
       return (
-        <ReportView report={importMutation.data} isSaved footer={<Button title={t('catalogFiles.done')} onPress={goBack} />} />
+        <ReportView
+          report={importMutation.data}
+          isSaved
+          footer={<Button title={t('catalogFiles.done')} onPress={goBack} />}
+        />
       );
     }
     const isBusy = previewMutation.isPending || importMutation.isPending;
@@ -41,7 +45,9 @@ export function CatalogImportScreen() {
           draft={draft}
           fileRow={fileRow}
           isSubmitting={isBusy}
-          onSubmit={(mapping) => previewMutation.mutate({ file: draft.file, mapping }, { onSuccess: mappingEditor.close })}
+          onSubmit={(mapping) =>
+            previewMutation.mutate({ file: draft.file, mapping }, { onSuccess: mappingEditor.close })
+          }
         />
       );
     }

@@ -72,7 +72,9 @@ function DownloadRow({ kind, icon }: { kind: CatalogDownload; icon: IconName }) 
       title={t(`catalogFiles.downloads.${kind}.title`)}
       subtitle={t(`catalogFiles.downloads.${kind}.subtitle`)}
       disabled={download.isPending}
-      trailing={download.isPending ? <ActivityIndicator color={colors.ink} /> : <Icon name="download-outline" size={22} />}
+      trailing={
+        download.isPending ? <ActivityIndicator color={colors.ink} /> : <Icon name="download-outline" size={22} />
+      }
       onPress={() => download.mutate(kind)}
     />
   );

@@ -91,5 +91,4 @@ export const catalogFilesErrors = {
     'الملف ده كبير. خليه في حدود {{max_megabytes}} ميجا و{{max_row_count}} صف، وامسح الأعمدة والشيتات الزيادة.',
   catalog_file_too_many_rows: 'الملف يشيل لحد {{max_row_count}} صف. قسّمه على أكتر من ملف.',
   catalog_mapping_invalid: 'اختار عمود للسعر، وعمود للاسم أو الباركود.',
-  catalog_changed_during_import: 'منتجاتك اتعدّلت وقت الاستيراد، فماحفظناش حاجة. جرّب تاني.',
 };

@@ -81,5 +81,4 @@ export const catalogFilesErrors = {
     'That file is too large. Keep it within {{max_megabytes}} MB and {{max_row_count}} rows, and delete unused columns and sheets.',
   catalog_file_too_many_rows: 'A file can have up to {{max_row_count}} rows. Split it into smaller files.',
   catalog_mapping_invalid: 'Choose one column for the price, and one for the name or barcode.',
-  catalog_changed_during_import: 'Your products were edited during the import, so nothing was saved. Try again.',
 };

@@ -1,4 +1,4 @@
-from sabat.core.errors import ConflictError, InvalidInputError
+from sabat.core.errors import InvalidInputError
 
 
 class UnreadableCatalogFileError(InvalidInputError):
@@ -23,7 +23,3 @@ class TooManyRowsError(InvalidInputError):
 
 class ColumnMappingError(InvalidInputError):
     code = "catalog_mapping_invalid"
-
-
-class ConcurrentCatalogChangeError(ConflictError):
-    code = "catalog_changed_during_import"

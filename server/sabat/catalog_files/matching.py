@@ -70,7 +70,9 @@ def match_rows(rows: Sequence[ProductRow], products: Sequence[StoredProduct]) ->
             open_rows = [row for row in rows if row.row_number not in matched and bool(row.barcode) == has_barcode]
             # Two different barcodes are two different products, whatever their names.
             open_products = [
-                product for product in products if product.id not in matched_ids and not (has_barcode and product.barcode)
+                product
+                for product in products
+                if product.id not in matched_ids and not (has_barcode and product.barcode)
             ]
             if not open_rows or not open_products:
                 continue

@@ -66,7 +66,9 @@ class ImportPlanner:
         return self._plan
 
     def _plan_insert(self, row: ProductRow, name_ar: str, name_en: str) -> None:
-        section_id = self._resolve_section(row.section) if row.section else self._resolve_section(*DEFAULT_SECTION_NAMES)
+        section_id = (
+            self._resolve_section(row.section) if row.section else self._resolve_section(*DEFAULT_SECTION_NAMES)
+        )
         values = get_filled_values(row) | {
             "id": uuid4(),
             "section_id": section_id,

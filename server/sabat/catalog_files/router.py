@@ -18,7 +18,7 @@ from sabat.core.types import Locale
 from sabat.runtime import Now, Session
 from sabat.vendors.dependencies import StaffVendor, require_approved_vendor
 
-FILE_LIMIT = RateLimit("catalog_file", 120, timedelta(hours=1))
+UPLOAD_LIMIT = RateLimit("catalog_upload", 120, timedelta(hours=1))
 MEDIA_TYPES = {
     CatalogFileFormat.XLSX: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
     CatalogFileFormat.CSV: "text/csv",
@@ -35,8 +35,8 @@ ColumnMapping = Annotated[
 FileFormat = Annotated[CatalogFileFormat, Query(alias="format")]
 
 
-async def limit_file_requests(user: CurrentUser, session: Session, now: Now) -> None:
-    await consume_rate_limit(session, FILE_LIMIT, user.id, now)
+async def limit_uploads(user: CurrentUser, session: Session, now: Now) -> None:
+    await consume_rate_limit(session, UPLOAD_LIMIT, user.id, now)
     # A rejected file counts too, and parsing holds no connection.
     await session.commit()
 
@@ -44,18 +44,18 @@ async def limit_file_requests(user: CurrentUser, session: Session, now: Now) -> 
 router = APIRouter(
     prefix="/staff/vendors/{vendor_id}/catalog",
     tags=[Topic.CATALOG],
-    dependencies=[Depends(require_approved_vendor), Depends(limit_file_requests)],
+    dependencies=[Depends(require_approved_vendor)],
 )
 
 
-@router.post("/import/preview", max_body_size=MAX_FILE_BYTES)
+@router.post("/import/preview", max_body_size=MAX_FILE_BYTES, dependencies=[Depends(limit_uploads)])
 async def preview_catalog_import(
     file: UploadFile, mapping: ColumnMapping, vendor: StaffVendor, session: Session
 ) -> CatalogImportPreview:
     return await service.preview_import(session, vendor.id, await file.read(), mapping)
 
 
-@router.post("/import", max_body_size=MAX_FILE_BYTES)
+@router.post("/import", max_body_size=MAX_FILE_BYTES, dependencies=[Depends(limit_uploads)])
 async def import_catalog(
     file: UploadFile, mapping: ColumnMapping, vendor: StaffVendor, user: CurrentUser, session: Session, now: Now
 ) -> CatalogImportReport:

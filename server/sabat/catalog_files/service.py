@@ -3,13 +3,10 @@ from datetime import datetime
 from uuid import UUID
 
 from anyio import to_thread
-from psycopg.errors import IntegrityError as DriverIntegrityError
-from sqlalchemy.exc import IntegrityError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.catalog_files import storage
 from sabat.catalog_files.columns import CatalogColumn, has_required_columns
-from sabat.catalog_files.errors import ConcurrentCatalogChangeError
 from sabat.catalog_files.planning import ImportPlan, ImportPlanner
 from sabat.catalog_files.rejections import MAX_SHOWN_LENGTH
 from sabat.catalog_files.rows import ParsedRows, check_mapping, parse_rows
@@ -55,11 +52,8 @@ async def plan_import(session: AsyncSession, vendor_id: UUID, parsed: ParsedRows
 async def import_rows(session: AsyncSession, vendor_id: UUID, parsed: ParsedRows, now: datetime) -> CatalogImportReport:
     await storage.lock_catalog(session, vendor_id)
     plan = await plan_import(session, vendor_id, parsed)
-    try:
-        session.add_all(plan.new_sections)
-        await session.flush()
-        await storage.update_products(session, plan.updates)
-        await storage.insert_products(session, vendor_id, plan.inserts, now)
-    except (IntegrityError, DriverIntegrityError) as error:
-        raise ConcurrentCatalogChangeError("A section or barcode of the file was added during the import") from error
+    session.add_all(plan.new_sections)
+    await session.flush()
+    await storage.update_products(session, plan.updates)
+    await storage.insert_products(session, vendor_id, plan.inserts, now)
     return plan.build_report()

@@ -9,23 +9,21 @@ from uuid import UUID
 from anyio.lowlevel import checkpoint
 from psycopg import sql
 from sqlalchemy import inspect
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from sabat.catalog.models import Product, Section
 from sabat.catalog_files.matching import StoredProduct
+from sabat.vendors.models import Vendor
 
 # Other requests run between batches.
 BATCH_SIZE = 500
 
 
 async def lock_catalog(session: AsyncSession, vendor_id: UUID) -> None:
-    """Serialize the imports of one vendor, and keep its sections and products from changing during one."""
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(f"catalog_import:{vendor_id}", 0))))
-    for model in (Section, Product):
-        ids = select(model.id).where(model.vendor_id == vendor_id).order_by(col(model.id))
-        await session.exec(select(func.count()).select_from(ids.with_for_update(key_share=True).subquery()))
+    """Take the lock that the catalog editor takes, so that the catalog does not change during an import."""
+    await session.exec(select(Vendor.id).where(Vendor.id == vendor_id).with_for_update(key_share=True))
 
 
 async def list_sections(session: AsyncSession, vendor_id: UUID) -> Sequence[Section]:
@@ -51,7 +49,11 @@ async def insert_products(
     connection = await session.connection()
     columns = [column for column in inspect(Product, raiseerr=True).columns if column.computed is None]
     encoders = [column.type.dialect_impl(connection.dialect).bind_processor(connection.dialect) for column in columns]
-    defaults = dict(Product.model_construct(vendor_id=vendor_id, created_at=now))
+    defaults = {
+        name: field.get_default(call_default_factory=True)
+        for name, field in Product.model_fields.items()
+        if not field.is_required()
+    } | {"vendor_id": vendor_id, "created_at": now}
     statement = sql.SQL("COPY products ({}) FROM STDIN").format(
         sql.SQL(", ").join(sql.Identifier(column.name) for column in columns)
     )

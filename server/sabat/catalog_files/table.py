@@ -91,7 +91,8 @@ def read_workbook(data: bytes) -> Table:
 
 
 def iterate_sheet(workbook: CalamineWorkbook, name: str) -> Iterator[list[str]]:
-    for values in workbook.get_sheet_by_name(name).to_python(skip_empty_area=False, preserve_errors=True):
+    sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
+    for values in sheet.to_python(skip_empty_area=False, preserve_errors=True):
         yield [format_cell(value) for value in values]
 
 

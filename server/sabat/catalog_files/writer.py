@@ -17,12 +17,17 @@ from sabat.core.types import Locale
 
 COLUMNS = list(HEADER_ALIASES)
 LABEL_INDEXES = {Locale.AR: 0, Locale.EN: 1}
-CHOICE_LABELS = {
+CHOICE_LABELS: dict[CatalogColumn, list[tuple[str, ...]]] = {
     CatalogColumn.SALE_UNIT: list(SALE_UNIT_LABELS.values()),
     CatalogColumn.IN_STOCK: list(BOOLEAN_LABELS.values()),
     CatalogColumn.REQUIRES_PRESCRIPTION: list(BOOLEAN_LABELS.values()),
 }
-WIDE_COLUMNS = {CatalogColumn.NAME_AR, CatalogColumn.NAME_EN, CatalogColumn.DESCRIPTION_AR, CatalogColumn.DESCRIPTION_EN}
+WIDE_COLUMNS = {
+    CatalogColumn.NAME_AR,
+    CatalogColumn.NAME_EN,
+    CatalogColumn.DESCRIPTION_AR,
+    CatalogColumn.DESCRIPTION_EN,
+}
 EAN_8_PADDING = "000000"
 
 type Cells = list[str | Decimal]

@@ -152,7 +152,7 @@ async def test_csv_export_escapes_formulas(factory, owner, vendor, catalog_url):
 
     export = await owner.client.get(f"{catalog_url}/export", params={"format": "csv"})
 
-    assert export.text.splitlines()[1].startswith("\"'=1+1\",\"'@SUM(A1)\"")
+    assert export.text.splitlines()[1].startswith('"\'=1+1","\'@SUM(A1)"')
 
 
 async def test_filled_template_imports(owner, catalog_url, upload_file):

@@ -119,5 +119,7 @@ def test_check_command_prints_rows_and_errors_without_settings(tmp_path):
     result = CliRunner().invoke(app, arguments, env={"DATABASE_URL": None})
 
     output = json.loads(result.stdout)
-    assert output["rows"] == [{"name_ar": None, "name_en": "Tea", "price_egp": "5.00", "barcode": None, "section": None}]
+    assert output["rows"] == [
+        {"name_ar": None, "name_en": "Tea", "price_egp": "5.00", "barcode": None, "section": None}
+    ]
     assert [(error["row_number"], error["reason"]) for error in output["errors"]] == [(3, "invalid_price")]
