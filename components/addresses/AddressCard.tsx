@@ -25,7 +25,7 @@ export function AddressCard({ address, isSelected }: { address: AddressOut; isSe
   return (
     <Card className={`gap-2 border-2 ${isSelected ? 'border-brand' : 'border-surface'}`}>
       <View className="flex-row items-center gap-3">
-        <Picture illustration={address.floor ? 'building' : 'house'} size={56} />
+        <Picture illustration={address.building ? 'building' : 'house'} size={56} />
         <View className="flex-1">
           <Text role="heading" variant="section">
             {formatAddressTitle(address)}

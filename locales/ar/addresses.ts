@@ -16,9 +16,9 @@ export const addresses = {
   deleted: 'العنوان اتمسح',
 
   separator: '، ',
-  buildingPart: 'عمارة {{building}}',
-  floorPart: 'الدور {{floor}}',
-  aptPart: 'شقة {{apt}}',
+  buildingPart: 'عمارة\u00a0{{building}}',
+  floorPart: 'الدور\u00a0{{floor}}',
+  aptPart: 'شقة\u00a0{{apt}}',
 
   newTitle: 'تفاصيل العنوان',
   editTitle: 'تعديل العنوان',

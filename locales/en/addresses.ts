@@ -16,9 +16,9 @@ export const addresses = {
   deleted: 'Address deleted',
 
   separator: ', ',
-  buildingPart: 'Building {{building}}',
-  floorPart: 'Floor {{floor}}',
-  aptPart: 'Apt {{apt}}',
+  buildingPart: 'Building\u00a0{{building}}',
+  floorPart: 'Floor\u00a0{{floor}}',
+  aptPart: 'Apt\u00a0{{apt}}',
 
   newTitle: 'Address details',
   editTitle: 'Edit address',
