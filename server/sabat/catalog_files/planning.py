@@ -22,7 +22,7 @@ SAMPLE_CHANGE_COUNT = 5
 @dataclass
 class ImportPlan:
     new_sections: list[Section] = field(default_factory=list)
-    # Values by the name of a `Product` field, including `id`.
+    # Values by the name of a `Product` field. An update names its product in `product_id`.
     inserts: list[dict[str, Any]] = field(default_factory=list)
     updates: list[dict[str, Any]] = field(default_factory=list)
     unchanged_count: int = 0
@@ -90,7 +90,7 @@ class ImportPlanner:
         name_ar, name_en = row.name_ar or product.name_ar, row.name_en or product.name_en
         if "name_ar" in changes or "name_en" in changes:
             changes["search_text"] = build_search_text(name_ar, name_en)
-        self._plan.updates.append(changes | {"id": product.id})
+        self._plan.updates.append(changes | {"product_id": product.id})
         self._add_sample(row, name_ar, name_en, product)
 
     def _resolve_section(self, name: str, name_en: str = "") -> UUID:

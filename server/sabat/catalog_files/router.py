@@ -12,11 +12,12 @@ from sabat.catalog_files.limits import MAX_COLUMN_COUNT, MAX_FILE_BYTES
 from sabat.catalog_files.matching import StoredProduct
 from sabat.catalog_files.schemas import CatalogFileFormat, CatalogImportPreview, CatalogImportReport
 from sabat.catalog_files.writer import write_catalog
-from sabat.core.events import Topic, publish_event
+from sabat.core.events import Topic
 from sabat.core.rate_limits import RateLimit, consume_rate_limit
 from sabat.core.types import Locale
 from sabat.runtime import Now, Session
 from sabat.vendors.dependencies import StaffVendor, require_approved_vendor
+from sabat.vendors.settings import publish_staff_event
 
 UPLOAD_LIMIT = RateLimit("catalog_upload", 120, timedelta(hours=1))
 MEDIA_TYPES = {
@@ -57,11 +58,11 @@ async def preview_catalog_import(
 
 @router.post("/import", max_body_size=MAX_FILE_BYTES, dependencies=[Depends(limit_uploads)])
 async def import_catalog(
-    file: UploadFile, mapping: ColumnMapping, vendor: StaffVendor, user: CurrentUser, session: Session, now: Now
+    file: UploadFile, mapping: ColumnMapping, vendor: StaffVendor, session: Session, now: Now
 ) -> CatalogImportReport:
     parsed = await service.parse_file(await file.read(), mapping)
     report = await service.import_rows(session, vendor.id, parsed, now)
-    await publish_event(session, [user.id], Topic.CATALOG)
+    await publish_staff_event(session, vendor.id, Topic.CATALOG)
     return report
 
 

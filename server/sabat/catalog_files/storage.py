@@ -2,20 +2,21 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from itertools import batched
+from itertools import batched, groupby
 from typing import Any
 from uuid import UUID
 
 from anyio.lowlevel import checkpoint
 from psycopg import sql
-from sqlalchemy import inspect
+from sqlalchemy import bindparam, inspect
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from sabat.catalog.models import Product, Section
 from sabat.catalog_files.matching import StoredProduct
-from sabat.vendors.models import Vendor
+from sabat.core.errors import ForbiddenError
+from sabat.vendors.models import Vendor, VendorCategory
 
 # Other requests run between batches.
 BATCH_SIZE = 500
@@ -23,7 +24,10 @@ BATCH_SIZE = 500
 
 async def lock_catalog(session: AsyncSession, vendor_id: UUID) -> None:
     """Take the lock that the catalog editor takes, so that the catalog does not change during an import."""
-    await session.exec(select(Vendor.id).where(Vendor.id == vendor_id).with_for_update(key_share=True))
+    statement = select(Vendor.category).where(Vendor.id == vendor_id).with_for_update(key_share=True)
+    category = (await session.exec(statement)).one()
+    if category in (VendorCategory.MEDICAL, VendorCategory.RENTAL):
+        raise ForbiddenError(f"A vendor of category {category} has no catalog")
 
 
 async def list_sections(session: AsyncSession, vendor_id: UUID) -> Sequence[Section]:
@@ -69,6 +73,9 @@ async def insert_products(
 
 
 async def update_products(session: AsyncSession, changes: Sequence[dict[str, Any]]) -> None:
-    # Consecutive rows with the same fields share one statement.
-    for batch in batched(sorted(changes, key=sorted), BATCH_SIZE):
-        await session.exec(update(Product), params=batch)
+    """Each change holds a `product_id` and the new values. Changes to the same fields share one statement."""
+    connection = await session.connection()
+    statement = update(Product).where(col(Product.id) == bindparam("product_id"))
+    for _, group in groupby(sorted(changes, key=sorted), key=sorted):
+        for batch in batched(group, BATCH_SIZE):
+            await connection.execute(statement, list(batch))

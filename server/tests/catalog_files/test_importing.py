@@ -7,6 +7,7 @@ from typer.testing import CliRunner
 
 from sabat.catalog.models import Product, SaleUnit, Section
 from sabat.cli import app as cli_app
+from sabat.vendors.models import Vendor, VendorCategory
 
 ROUTES = [("POST", "import/preview"), ("POST", "import"), ("GET", "export"), ("GET", "template")]
 
@@ -93,6 +94,16 @@ async def test_update_changes_only_the_filled_cells(factory, vendor, upload_file
     assert updated.model_dump() == product.model_dump() | {"price_egp": 110}
 
 
+async def test_each_row_updates_its_own_product(factory, vendor, upload_file):
+    for name in ("Rice", "Tea", "Salt", "Oil"):
+        await factory.create_product(vendor, name_en=name)
+
+    await upload_file("name,price,in stock\nRice,1,\nTea,2,no\nSalt,3,\n")
+
+    products = {product.name_en: (product.price_egp, product.in_stock) for product in await factory.fetch_all(Product)}
+    assert products == {"Rice": (1, True), "Tea": (2, False), "Salt": (3, True), "Oil": (100, True)}
+
+
 async def test_row_matches_a_name_spelled_differently(factory, vendor, upload_file):
     product = await factory.create_product(vendor, name_ar="أرز مصري")
 
@@ -176,3 +187,9 @@ async def test_commands_copy_a_catalog_to_another_vendor(factory, vendor, databa
 
     assert json.loads(result.stdout)["created_count"] == 1
     assert len(await factory.fetch_all(Product, Product.vendor_id == other_vendor.id)) == 1
+
+
+async def test_vendor_without_a_catalog_cannot_import(factory, vendor, upload_file):
+    await factory.update(Vendor, vendor.id, category=VendorCategory.MEDICAL)
+
+    assert (await upload_file("name,price\nTea,5\n"))["code"] == "forbidden"
