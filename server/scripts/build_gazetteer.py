@@ -45,8 +45,10 @@ GOVERNORATES_BY_GEONAMES_CODE = {
 }  # fmt: skip
 GOVERNORATE_CORRECTIONS = {
     353223: "Monufia", 354076: "Qalyubia", 355449: "Luxor", 360159: "Aswan", 360170: "Luxor",
-    360464: "Beni Suef", 362028: "Ismailia", 9073431: "Luxor",
+    360464: "Beni Suef", 362028: "Ismailia", 9073431: "Luxor", 350211: "Damietta", 355392: "Damietta",
+    359710: "Ismailia",
 }  # fmt: skip
+GOVERNORATE_NAME_CORRECTIONS = {"Ismailia": "الإسماعيلية", "Red Sea": "البحر الأحمر"}
 
 
 def locate_package_file(package_name: str, relative_path: str) -> Path:
@@ -68,7 +70,8 @@ def read_governorates() -> list[Record]:
     collection = json.loads(locate_package_file("egygeo", "egygeo/data/Governorate_boundaries.json").read_bytes())
     return [
         {
-            "name_ar": feature["properties"]["Subdivision_ar"],
+            "name_ar": GOVERNORATE_NAME_CORRECTIONS.get(feature["properties"]["Subdivision_en"])
+            or feature["properties"]["Subdivision_ar"],
             "name_en": feature["properties"]["Subdivision_en"],
             "lat": round(feature["properties"]["centroid"][1], 3),
             "lng": round(feature["properties"]["centroid"][0], 3),

@@ -10,6 +10,12 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "geo_imports",
+        sa.Column("graph_directory_name", sa.String(), nullable=False),
+        sa.Column("file_sha256", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("graph_directory_name", name=op.f("pk_geo_imports")),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.String(), nullable=False),
@@ -19,6 +25,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
     )
     op.create_index(op.f("ix_idempotency_records_created_at"), "idempotency_records", ["created_at"], unique=False)
+    op.create_table(
+        "imported_places",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "GOVERNORATE", "TOWN", "DISTRICT", "NEIGHBOURHOOD", "LANDMARK", "STREET", "HOUSE", name="placekind"
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("prominence", sa.Float(), nullable=False),
+        sa.Column("name_word_count", sa.Integer(), nullable=False),
+        sa.Column("house_number", sa.String(), nullable=True),
+        sa.Column("lexemes", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("detail_ar", sa.String(), nullable=False),
+        sa.Column("detail_en", sa.String(), nullable=False),
+        sa.Column("search_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imported_places")),
+    )
+    op.create_index(op.f("ix_imported_places_kind_lat_lng"), "imported_places", ["kind", "lat", "lng"], unique=False)
+    op.create_index(
+        op.f("ix_imported_places_lexemes"), "imported_places", ["lexemes"], unique=False, postgresql_using="gin"
+    )
     op.create_table(
         "ledger_accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -56,6 +89,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_transactions")),
     )
     op.create_index(op.f("ix_ledger_transactions_order_id"), "ledger_transactions", ["order_id"], unique=False)
+    op.create_table(
+        "place_words",
+        sa.Column("spelling_key", sa.String(), nullable=False),
+        sa.Column("word", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("spelling_key", "word", name=op.f("pk_place_words")),
+    )
     op.create_table(
         "queued_sms",
         sa.Column("id", sa.Uuid(), nullable=False),

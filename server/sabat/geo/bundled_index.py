@@ -13,13 +13,12 @@ LOCALITY_PROMINENCE = 2.0
 GOVERNORATE_PROMINENCE = 1.5
 
 
-def list_area_words(area: Area, *other_names: PlaceName) -> list[str]:
+def list_area_words(areas: list[Area], other_names: list[PlaceName]) -> list[str]:
     """Return the words that people add to a place's name to say where it is."""
-    names = (area.district, area.governorate, EGYPT, *other_names)
-    return list_significant_words(
-        *(text for name in names for text in (name.name_ar, name.name_en)),
-        *(text for locality in area.adjacent_localities for text in locality.spellings),
-    )
+    names = [*(name for area in areas for name in (area.district, area.governorate)), *other_names, EGYPT]
+    texts = [text for name in names for text in (name.name_ar, name.name_en)]
+    texts += [text for area in areas for locality in area.adjacent_localities for text in locality.spellings]
+    return list_significant_words(*dict.fromkeys(texts))
 
 
 def convert_locality(gazetteer: Gazetteer, locality: Locality) -> Place:
@@ -33,7 +32,7 @@ def convert_locality(gazetteer: Gazetteer, locality: Locality) -> Place:
         lat=locality.lat,
         lng=locality.lng,
         search_names=build_search_names(*locality.spellings),
-        area_words=list_area_words(area, governorate),
+        area_words=list_area_words([area], [governorate]),
         prominence=LOCALITY_PROMINENCE,
     )
 
@@ -47,7 +46,7 @@ def convert_governorate(governorate: Governorate) -> Place:
         lat=governorate.lat,
         lng=governorate.lng,
         search_names=build_search_names(name.name_ar, name.name_en),
-        area_words=list_area_words(Area(governorate.name)),
+        area_words=list_area_words([Area(governorate.name)], []),
         prominence=GOVERNORATE_PROMINENCE,
     )
 
@@ -70,12 +69,13 @@ class BundledIndex:
     def find_variants(self, term: Term) -> set[str]:
         return {word for key in term.keys for word in self._words_by_key.get(key, ())}
 
-    def find_places(self, required_terms: list[Term]) -> list[Place]:
-        """Return the places that have every term in their name or area, and at least one in their name."""
-        name_matches = [find_indexes(self._indexes_by_name_word, term) for term in required_terms]
+    def find_places(self, terms: list[Term]) -> list[Place]:
+        """Return places that have every required term in their name or area, and at least one term in their name."""
+        name_matches = [find_indexes(self._indexes_by_name_word, term) for term in terms]
         indexes = set[int]().union(*name_matches)
-        for term, term_name_matches in zip(required_terms, name_matches, strict=True):
-            indexes &= term_name_matches | find_indexes(self._indexes_by_area_word, term)
+        for term, term_name_matches in zip(terms, name_matches, strict=True):
+            if term.is_required:
+                indexes &= term_name_matches | find_indexes(self._indexes_by_area_word, term)
         return [self._places[index] for index in sorted(indexes)]
 
 

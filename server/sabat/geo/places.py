@@ -17,6 +17,14 @@ class PlaceKind(StrEnum):
     HOUSE = auto()
 
 
+TOWN_KINDS = frozenset({PlaceKind.TOWN, PlaceKind.DISTRICT})
+LOCALITY_KINDS = TOWN_KINDS | {PlaceKind.NEIGHBOURHOOD}
+# How far an imported town or village names the points around it.
+MAX_TOWN_DISTANCE_KM = 2.5
+# The length of a degree of longitude on Egypt's north coast.
+MIN_KM_PER_DEGREE = 94
+
+
 class Position(NamedTuple):
     """A point without validation, for coordinates that do not come from a request."""
 
@@ -53,3 +61,4 @@ class Place:
     search_names: list[str]
     area_words: list[str]
     prominence: float
+    house_number: str | None = None

@@ -1,22 +1,21 @@
 """Parses a query and scores places against it."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass, field
-from difflib import SequenceMatcher
+from dataclasses import dataclass
 from math import log1p
 
 from sabat.core.coordinates import Located, calculate_straight_distance_km
 from sabat.geo.places import Place
-from sabat.geo.words import GENERIC_WORDS, build_spelling_keys, split_words
+from sabat.geo.words import GENERIC_WORDS, build_spelling_keys, calculate_similarity, split_words
 
 MAX_TERM_COUNT = 12
 MAX_VARIANT_COUNT = 24
-MIN_PREFIX_LENGTH = 2
+MIN_REQUIRED_PREFIX_LENGTH = 3
+MIN_SIMILARITY = 0.6
 
 # Match qualities. An exact word has 1.
 PREFIX_QUALITY = 0.8
-MIN_VARIANT_QUALITY = 0.5
-MAX_VARIANT_QUALITY = 0.85
+MAX_VARIANT_QUALITY = 0.9
 AREA_QUALITY_FACTOR = 0.9
 
 # Score weights.
@@ -34,17 +33,19 @@ class Term:
     is_prefix: bool
     is_required: bool
     keys: set[str]
-    qualities: dict[str, float] = field(default_factory=dict)
+    qualities: dict[str, float]
+    has_variants: bool = False
 
     @property
-    def weight(self) -> float:
-        return GENERIC_WORD_WEIGHT if self.word in GENERIC_WORDS else 1
+    def is_generic(self) -> bool:
+        return self.word in GENERIC_WORDS
 
     def add_variants(self, words: Iterable[str]) -> None:
-        similarities = {word: SequenceMatcher(None, self.word, word).ratio() for word in sorted(words)}
-        for word in sorted(similarities, key=lambda word: -similarities[word])[:MAX_VARIANT_COUNT]:
-            quality = MIN_VARIANT_QUALITY + (MAX_VARIANT_QUALITY - MIN_VARIANT_QUALITY) * similarities[word]
-            self.qualities.setdefault(word, quality)
+        similarities = {word: calculate_similarity(self.word, word) for word in sorted(words)}
+        similar_words = [word for word, similarity in similarities.items() if similarity >= MIN_SIMILARITY]
+        self.has_variants = bool(similar_words)
+        for word in sorted(similar_words, key=lambda word: -similarities[word])[:MAX_VARIANT_COUNT]:
+            self.qualities.setdefault(word, MAX_VARIANT_QUALITY * similarities[word])
 
     def match_word(self, word: str) -> float:
         prefix_quality = PREFIX_QUALITY if self.is_prefix and word.startswith(self.word) else 0
@@ -59,7 +60,7 @@ def parse_query(text: str) -> list[Term]:
         is_prefix = index == len(words) - 1 and not word.isdigit()
         is_house_number = index == 0 and word.isdigit()
         is_unfinished = is_prefix and (
-            len(word) < MIN_PREFIX_LENGTH or any(generic.startswith(word) for generic in GENERIC_WORDS)
+            len(word) < MIN_REQUIRED_PREFIX_LENGTH or any(generic.startswith(word) for generic in GENERIC_WORDS)
         )
         is_optional = word in GENERIC_WORDS or (significant_word_count > 1 and (is_house_number or is_unfinished))
         terms.append(Term(word, is_prefix, not is_optional, build_spelling_keys(word), {word: 1}))
@@ -74,13 +75,13 @@ def score_name(terms: list[Term], name_words: list[str], area_qualities: list[fl
         quality, word = max(((term.match_word(word), word) for word in unmatched_words), default=(0, ""))
         if quality:
             unmatched_words.remove(word)
-        match_sum += term.weight * max(quality, area_quality)
-    coverage = 1 - weigh_words(unmatched_words) / weigh_words(name_words)
-    return MATCH_WEIGHT * match_sum / sum(term.weight for term in terms) + COVERAGE_WEIGHT * coverage
+        match_sum += weigh_word(term.word) * max(quality, area_quality)
+    coverage = 1 - sum(map(weigh_word, unmatched_words)) / sum(map(weigh_word, name_words))
+    return MATCH_WEIGHT * match_sum / sum(weigh_word(term.word) for term in terms) + COVERAGE_WEIGHT * coverage
 
 
-def weigh_words(words: list[str]) -> float:
-    return sum(GENERIC_WORD_WEIGHT if word in GENERIC_WORDS else 1 for word in words)
+def weigh_word(word: str) -> float:
+    return GENERIC_WORD_WEIGHT if word in GENERIC_WORDS else 1
 
 
 def score_place(terms: list[Term], place: Place, origin: Located | None) -> float:

@@ -1,12 +1,15 @@
 """Splits names and queries into words, and derives the keys under which spellings of one word meet."""
 
 import re
+from difflib import SequenceMatcher
 from functools import lru_cache
 
 from sabat.core.search_text import normalize_search_text
 
 MIN_TYPO_WORD_LENGTH = 4
 MIN_SOUND_KEY_LENGTH = 2
+MIN_TRANSLITERATION_KEY_LENGTH = 3
+TRANSLITERATION_SIMILARITY = 0.7
 
 # Words that give the type of a place. People omit, abbreviate and confuse them, so a match never depends on them.
 GENERIC_WORDS = frozenset(
@@ -18,7 +21,7 @@ GENERIC_WORDS = frozenset(
 
 # "عبد الرحمن" and "عبدالرحمن", or "Abd El Aziz" and "Abdel Aziz", become the same two words.
 COMPOUND_NAME_PATTERN = re.compile(r"\b(?:(عبد)(?=ال..)|(abd)[aeou]l ?(?=[a-z]{3})|(ابو)(?=...))")
-ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=[0-9])(st|nd|rd|th)\b")
+ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=[0-9]) ?(st|nd|rd|th)\b")
 
 LATIN_DIGRAPH_PATTERN = re.compile(r"[skgtd]h")
 LATIN_DIGRAPH_SOUNDS = {"sh": "$", "kh": "#", "gh": "%", "th": "t", "dh": "d"}
@@ -28,7 +31,7 @@ SOUND_TRANSLATION = str.maketrans(
 REPEATED_LETTER_PATTERN = re.compile(r"(.)\1+")
 
 
-@lru_cache(maxsize=4096)
+@lru_cache(maxsize=16384)
 def split_words(text: str) -> tuple[str, ...]:
     separated = COMPOUND_NAME_PATTERN.sub(r"\1\2\3 ", normalize_search_text(text))
     return tuple(normalize_search_text(ORDINAL_SUFFIX_PATTERN.sub("", separated)).split())
@@ -58,3 +61,10 @@ def build_spelling_keys(word: str) -> set[str]:
     if len(sound_key := build_sound_key(word)) >= MIN_SOUND_KEY_LENGTH:
         keys.add(f"~{sound_key}")
     return keys
+
+
+def calculate_similarity(first: str, second: str) -> float:
+    """Compare two words that share a spelling key. Words in different scripts share only their sound key."""
+    if first.isascii() == second.isascii():
+        return SequenceMatcher(None, first, second).ratio()
+    return TRANSLITERATION_SIMILARITY if len(build_sound_key(first)) >= MIN_TRANSLITERATION_KEY_LENGTH else 0

@@ -4,9 +4,16 @@ from decimal import ROUND_HALF_UP, Decimal
 from pathlib import Path
 from typing import Literal
 
+import structlog
+
 from sabat.core.coordinates import Located, Point, calculate_straight_distance_km
+from sabat.integrations.osrm import RoadGraph
 
 ROAD_DETOUR_FACTOR = 1.3
+# A symbolic link in the geo directory. An import builds a new directory and then replaces the link.
+CURRENT_GRAPH_LINK_NAME = "current"
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -30,16 +37,61 @@ def estimate_road_distance(origin: Located, destination: Located) -> RoadDistanc
     return RoadDistance(round_distance_km(distance_km), "estimate")
 
 
+def build_road_distance(origin: Located, destination: Located, route_distance_m: float | None) -> RoadDistance:
+    if route_distance_m is None:
+        return estimate_road_distance(origin, destination)
+    # Snapping can move the two points toward each other, or onto the same position.
+    distance_km = max(route_distance_m / 1000, calculate_straight_distance_km(origin, destination))
+    return RoadDistance(round_distance_km(distance_km), "road")
+
+
+def find_current_graph_directory(geo_directory: Path) -> Path | None:
+    try:
+        return geo_directory / (geo_directory / CURRENT_GRAPH_LINK_NAME).readlink()
+    except FileNotFoundError:
+        return None
+
+
 class RoadRouter:
+    """Routes on the latest imported roads, and estimates where they give no route."""
+
     def __init__(self, geo_directory: Path) -> None:
         self._geo_directory = geo_directory
+        self._graph_directory: Path | None = None
+        self._graph: RoadGraph | None = None
 
     def measure_distance(self, origin: Located, destination: Located) -> RoadDistance:
-        return estimate_road_distance(origin, destination)
+        # Shares the table query, so that a vendor list and a checkout always show the same fee.
+        return self.measure_distances([origin], destination)[0]
 
     def measure_distances(self, origins: Sequence[Located], destination: Located) -> list[RoadDistance]:
-        return [estimate_road_distance(origin, destination) for origin in origins]
+        graph = self._load_current_graph()
+        if graph is None or not origins:
+            return [estimate_road_distance(origin, destination) for origin in origins]
+        return [
+            build_road_distance(origin, destination, distance_m)
+            for origin, distance_m in zip(origins, graph.measure_distances_m(origins, destination), strict=True)
+        ]
 
     def find_route(self, origin: Located, destination: Located) -> RoadRoute:
-        points = [Point.model_validate(origin), Point.model_validate(destination)]
-        return RoadRoute(estimate_road_distance(origin, destination), points)
+        start, end = Point.model_validate(origin), Point.model_validate(destination)
+        graph = self._load_current_graph()
+        route = graph.find_route(origin, destination) if graph else None
+        if route is None:
+            return RoadRoute(estimate_road_distance(origin, destination), [start, end])
+        return RoadRoute(build_road_distance(origin, destination, route.distance_m), [start, *route.points, end])
+
+    def find_street_names(self, point: Located) -> tuple[str, str] | None:
+        graph = self._load_current_graph()
+        return graph.find_street_names(point) if graph else None
+
+    def _load_current_graph(self) -> RoadGraph | None:
+        directory = find_current_graph_directory(self._geo_directory)
+        if directory != self._graph_directory:
+            self._graph_directory = directory
+            try:
+                self._graph = RoadGraph(directory) if directory else None
+            except RuntimeError:
+                logger.exception("road_graph_unreadable", directory=str(directory))
+                self._graph = None
+        return self._graph

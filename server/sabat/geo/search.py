@@ -1,0 +1,63 @@
+"""Searches the bundled and the imported places together."""
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sabat.core.coordinates import Located, calculate_straight_distance_km
+from sabat.geo.bundled_index import load_bundled_index
+from sabat.geo.imported_index import fetch_candidates, fetch_words_by_key
+from sabat.geo.places import LOCALITY_KINDS, Place
+from sabat.geo.ranking import Term, parse_query, score_place
+
+RESULT_COUNT = 10
+MAX_IGNORED_TERM_COUNT = 3
+DUPLICATE_LOCALITY_DISTANCE_KM = 1.5
+
+
+async def find_places(session: AsyncSession, text: str, origin: Located | None) -> list[Place]:
+    """Return the best matches for `text`, best first."""
+    terms = parse_query(text)
+    significant_terms = [term for term in terms if not term.is_generic]
+    if not significant_terms:
+        return []
+    await add_spelling_variants(session, significant_terms)
+    candidates = await find_candidates(session, significant_terms, origin)
+    candidates.sort(key=lambda place: -score_place(terms, place, origin))
+    return select_distinct_places(candidates)
+
+
+async def add_spelling_variants(session: AsyncSession, terms: list[Term]) -> None:
+    words_by_key = await fetch_words_by_key(session, {key for term in terms for key in term.keys})
+    for term in terms:
+        imported_words = {word for key in term.keys for word in words_by_key.get(key, ())}
+        term.add_variants(imported_words | load_bundled_index().find_variants(term))
+
+
+async def find_candidates(session: AsyncSession, terms: list[Term], origin: Located | None) -> list[Place]:
+    """While nothing matches, stop requiring one term: an unknown word if there is one, or else the last word."""
+    for _ in range(MAX_IGNORED_TERM_COUNT + 1):
+        candidates = load_bundled_index().find_places(terms) + await fetch_candidates(session, terms, origin)
+        required_terms = [term for term in terms if term.is_required]
+        if candidates or len(required_terms) <= 1:
+            break
+        next((term for term in required_terms if not term.has_variants), required_terms[-1]).is_required = False
+    return candidates
+
+
+def is_duplicate(first: Place, second: Place) -> bool:
+    if (first.name, first.detail) == (second.name, second.detail):
+        return True
+    return (
+        {first.kind, second.kind} <= LOCALITY_KINDS
+        and not set(first.search_names).isdisjoint(second.search_names)
+        and calculate_straight_distance_km(first, second) <= DUPLICATE_LOCALITY_DISTANCE_KM
+    )
+
+
+def select_distinct_places(candidates: list[Place]) -> list[Place]:
+    places: list[Place] = []
+    for candidate in candidates:
+        if not any(is_duplicate(candidate, place) for place in places):
+            places.append(candidate)
+        if len(places) == RESULT_COUNT:
+            break
+    return places
