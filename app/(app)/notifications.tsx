@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { InboxScreen as default } from '@/components/notifications/InboxScreen';

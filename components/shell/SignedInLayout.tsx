@@ -9,6 +9,7 @@ import { BasketMark } from '@/components/ui/BasketMark';
 import { WeavePattern } from '@/components/ui/Hero';
 import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { useProfileQuery } from '@/lib/account/profile';
+import { useLanguageSync } from '@/lib/account/useLanguageSync';
 import { useLiveUpdates } from '@/lib/api/useLiveUpdates';
 
 import { useStackOptions } from './useStackOptions';
@@ -17,6 +18,7 @@ export function SignedInLayout() {
   const profileQuery = useProfileQuery();
   const stackOptions = useStackOptions();
   useLiveUpdates();
+  useLanguageSync();
 
   if (!profileQuery.data) {
     return (

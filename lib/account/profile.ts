@@ -15,18 +15,21 @@ export function useProfile(): Profile | undefined {
   return useProfileQuery().data;
 }
 
+function findStaffVendor(profile: Profile | undefined, mode: Mode): VendorMembership | undefined {
+  if (mode.role !== 'vendor') return undefined;
+  return profile?.vendors.find((vendor) => vendor.id === mode.vendorId && vendor.status === 'approved');
+}
+
 /** The vendor that the user works for in the current mode. */
 export function useStaffVendor(): VendorMembership | undefined {
-  const mode = useChosenMode();
-  const vendors = useProfile()?.vendors;
-  if (mode.role !== 'vendor') return undefined;
-  return vendors?.find((vendor) => vendor.id === mode.vendorId && vendor.status === 'approved');
+  return findStaffVendor(useProfile(), useChosenMode());
+}
+
+export function canUseMode(profile: Profile | undefined, mode: Mode): boolean {
+  return Boolean(mode.role === 'vendor' ? findStaffVendor(profile, mode) : profile?.roles.includes(mode.role));
 }
 
 export function useMode(): Mode {
   const mode = useChosenMode();
-  const profile = useProfile();
-  const staffVendor = useStaffVendor();
-  const isAllowed = mode.role === 'vendor' ? staffVendor : profile?.roles.includes(mode.role);
-  return isAllowed ? mode : { role: 'customer' };
+  return canUseMode(useProfile(), mode) ? mode : { role: 'customer' };
 }

@@ -8,6 +8,11 @@ export async function restoreMode(): Promise<void> {
   await useModeStore.persist.rehydrate();
 }
 
+export function isSameMode(first: Mode, second: Mode): boolean {
+  if (first.role === 'vendor' && second.role === 'vendor') return first.vendorId === second.vendorId;
+  return first.role === second.role;
+}
+
 export function setMode(mode: Mode): void {
   useModeStore.setState({ mode });
 }
