@@ -56,7 +56,11 @@ export function InboxScreen() {
         header={<NotificationPermissionPrompt />}
         renderItem={renderNotification}
         empty={
-          <EmptyState illustration="bell" title={t('notifications.emptyTitle')} message={t('notifications.emptyMessage')}>
+          <EmptyState
+            illustration="bell"
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+          >
             <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
           </EmptyState>
         }

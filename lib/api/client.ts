@@ -5,11 +5,13 @@ import { endSession, saveTokens } from '@/lib/session/session';
 import { getTokens } from '@/lib/session/sessionStore';
 
 import { reportServerReachable } from './connectivity';
+import { getErrorResponse } from './errors';
 import { refreshTokens } from './generated';
 import { client } from './generated/client.gen';
 import { recordServerTime } from './serverTime';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const GATEWAY_STATUSES = [502, 503, 504];
 
 type RetryableRequest = InternalAxiosRequestConfig & { isRetry?: boolean };
 
@@ -59,9 +61,14 @@ function handleResponse(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
+/** A reverse proxy answers for a server that is down, without the API's error body. */
+function isUnreachableError(error: AxiosError): boolean {
+  return error.code === 'ERR_NETWORK' || (GATEWAY_STATUSES.includes(error.status ?? 0) && !getErrorResponse(error));
+}
+
 async function handleError(error: AxiosError): Promise<AxiosResponse> {
-  if (error.response) handleResponse(error.response);
-  else if (error.code === 'ERR_NETWORK') reportServerReachable(false);
+  if (isUnreachableError(error)) reportServerReachable(false);
+  else if (error.response) handleResponse(error.response);
 
   const request: RetryableRequest | undefined = error.config;
   const rejectedAuthorization = request?.headers.get('Authorization');

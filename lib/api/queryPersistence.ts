@@ -95,7 +95,9 @@ export function startQueryPersistence(userId: string): void {
       queryClient,
       persister: store.persister,
       buster: buildBuster(userId),
-      dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined && findStore(query) === store },
+      dehydrateOptions: {
+        shouldDehydrateQuery: (query) => query.state.data !== undefined && findStore(query) === store,
+      },
     });
   });
 }

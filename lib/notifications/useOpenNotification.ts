@@ -19,7 +19,11 @@ export function useOpenNotification(): (link: NotificationLink) => void {
   const profile = useProfile();
   const currentMode = useMode();
   // After a failure the notification stays unread, which needs no message.
-  const readUpdate = useApiMutation({ ...markNotificationReadMutation(), invalidates: ['notifications'], onError() {} });
+  const readUpdate = useApiMutation({
+    ...markNotificationReadMutation(),
+    invalidates: ['notifications'],
+    onError() {},
+  });
 
   return (link) => {
     if (link.notificationId) {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
 
+import { localNotifications } from '@/dev/standIns/localNotifications';
 import { reportServerReachable } from '@/lib/api/connectivity';
 import { queryClient } from '@/lib/api/queryClient';
 import { stopQueryPersistence } from '@/lib/api/queryPersistence';
@@ -26,5 +27,6 @@ afterEach(async () => {
   await setLanguage('ar');
   await clearAccountStorage();
   await AsyncStorage.clear();
+  await localNotifications.cancelAll();
   globalThis.sabatDeniedPermissions = undefined;
 });
