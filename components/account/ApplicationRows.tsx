@@ -21,7 +21,6 @@ export function ApplicationRows({ profile: { vendors, captain } }: { profile: Pr
   const { t } = useTranslation();
   const { pickName } = useFormatter();
   const shopPicture = <Picture illustration="shop" size={PICTURE_SIZE} fill="sky" />;
-  const openVendorApplication = () => router.push('/apply/vendor');
   return (
     <>
       <SectionTitle title={t('account.workTitle')} />
@@ -35,14 +34,14 @@ export function ApplicationRows({ profile: { vendors, captain } }: { profile: Pr
               title={pickName(vendor)}
               subtitle={vendor.status_reason}
               trailing={<StatusBadge status={vendor.status} />}
-              onPress={openVendorApplication}
+              onPress={() => router.push({ pathname: '/apply/vendor', params: { vendorId: vendor.id } })}
             />
           ))}
         <Row
           leading={shopPicture}
           title={t('account.sell')}
           subtitle={t('account.sellHint')}
-          onPress={openVendorApplication}
+          onPress={() => router.push('/apply/vendor')}
         />
         {captain?.status !== 'approved' && (
           <Row

@@ -13,6 +13,8 @@ export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 export const CURSOR_PAGINATION = {
   initialPageParam: '',
   getNextPageParam: (page: { next_cursor: string | null }) => page.next_cursor,
+  // The generated options type `select` with an unresolved parameter, which would become the type of `data`.
+  select: undefined,
 };
 
 function shouldRetry(failureCount: number, error: Error): boolean {
