@@ -378,6 +378,66 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_vendors_owner_id"), "vendors", ["owner_id"], unique=False)
     op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("CLINIC", "LAB", "RADIOLOGY", "CONSULTATION", name="bookingkind"), nullable=False),
+        sa.Column(
+            "specialty",
+            sa.Enum(
+                "INTERNAL_MEDICINE",
+                "PEDIATRICS",
+                "GYNECOLOGY",
+                "DERMATOLOGY",
+                "DENTISTRY",
+                "ORTHOPEDICS",
+                "CARDIOLOGY",
+                "ENT",
+                "OPHTHALMOLOGY",
+                "NEUROLOGY",
+                "PSYCHIATRY",
+                "NUTRITION",
+                "PHYSIOTHERAPY",
+                name="specialty",
+            ),
+            nullable=True,
+        ),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("price_egp", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("slot_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("at_home", sa.Boolean(), nullable=False),
+        sa.Column("address", postgresql.JSONB(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("symptoms", sa.String(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status", sa.Enum("REQUESTED", "CONFIRMED", "DONE", "CANCELLED", name="bookingstatus"), nullable=False
+        ),
+        sa.Column(
+            "cancellation_cause",
+            sa.Enum("CUSTOMER", "VENDOR", "UNCONFIRMED", name="bookingcancellationcause"),
+            nullable=True,
+        ),
+        sa.Column("cancellation_reason", sa.String(), nullable=False),
+        sa.Column("is_reminder_sent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_bookings_customer_id")),
+        sa.ForeignKeyConstraint(["image_id"], ["images.id"], name=op.f("fk_bookings_image_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_bookings_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        "ix_bookings_active",
+        "bookings",
+        ["slot_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('REQUESTED', 'CONFIRMED')"),
+    )
+    op.create_index(op.f("ix_bookings_customer_id"), "bookings", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_bookings_vendor_id_slot_at"), "bookings", ["vendor_id", "slot_at"], unique=False)
+    op.create_table(
         "captain_locations",
         sa.Column("captain_id", sa.Uuid(), nullable=False),
         sa.Column("lat", sa.Float(), nullable=False),
@@ -388,6 +448,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("captain_id", name=op.f("pk_captain_locations")),
         prefixes=["UNLOGGED"],
     )
+    op.create_table(
+        "medical_services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("CLINIC", "LAB", "RADIOLOGY", "CONSULTATION", name="bookingkind"), nullable=False),
+        sa.Column(
+            "specialty",
+            sa.Enum(
+                "INTERNAL_MEDICINE",
+                "PEDIATRICS",
+                "GYNECOLOGY",
+                "DERMATOLOGY",
+                "DENTISTRY",
+                "ORTHOPEDICS",
+                "CARDIOLOGY",
+                "ENT",
+                "OPHTHALMOLOGY",
+                "NEUROLOGY",
+                "PSYCHIATRY",
+                "NUTRITION",
+                "PHYSIOTHERAPY",
+                name="specialty",
+            ),
+            nullable=True,
+        ),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("price_egp", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("has_home_visit", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_medical_services_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medical_services")),
+    )
+    op.create_index(op.f("ix_medical_services_vendor_id"), "medical_services", ["vendor_id"], unique=False)
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -509,6 +603,28 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sections_vendor_id_sort_index_id"), "sections", ["vendor_id", "sort_index", "id"], unique=False
+    )
+    op.create_table(
+        "slot_schedules",
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("hours", postgresql.JSONB(), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("blocked_days", postgresql.JSONB(), nullable=False),
+        sa.Column("generated_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_slot_schedules_vendor_id")),
+        sa.PrimaryKeyConstraint("vendor_id", name=op.f("pk_slot_schedules")),
+    )
+    op.create_table(
+        "slots",
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("booked_count", sa.Integer(), nullable=False),
+        sa.Column("excess_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("booked_count BETWEEN 0 AND capacity + excess_count", name=op.f("ck_slots_within_capacity")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_slots_vendor_id")),
+        sa.PrimaryKeyConstraint("vendor_id", "starts_at", name=op.f("pk_slots")),
     )
     op.create_table(
         "vendor_staff",
