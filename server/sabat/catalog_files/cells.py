@@ -1,6 +1,7 @@
 """Parses the text of one filled cell. Each function raises `InvalidCellError` for a value that it cannot trust."""
 
 import re
+import unicodedata
 from collections.abc import Callable
 from decimal import Decimal
 from functools import lru_cache, partial
@@ -39,7 +40,7 @@ SPLIT_NUMBER_PATTERN = re.compile(r"\s(?![0-9]{3}\b)")
 
 # ="0123", '0123 and 123.0 are how spreadsheets and their exporters write a barcode.
 WRAPPED_BARCODE_PATTERN = re.compile(r"""(?:="|')?([0-9]+)(?:[.,]00?)?"?""")
-BARCODE_SEPARATOR_PATTERN = re.compile(r"(?<=[0-9])(?:[\s-]|[,٬](?=[0-9]{3}))")
+BARCODE_SEPARATOR_PATTERN = re.compile(r"(?<=[0-9])(?:[\s-]|[,.٬](?=[0-9]{3}))")
 # Scientific notation keeps six digits at most, and becomes trailing zeros when it is saved as a number again.
 ROUNDED_BARCODE_PATTERN = re.compile(r"[0-9](?:[.,][0-9]+)?e\+?[0-9]+|[1-9][0-9]{4,6}0{7}", re.IGNORECASE)
 UPC_LENGTH = 12
@@ -65,11 +66,20 @@ def parse_text(adapter: TypeAdapter[str], text: str) -> str:
     return value
 
 
+def parse_name(text: str) -> str:
+    """A name is one line, even where its cell wraps."""
+    return parse_text(NAME_ADAPTER, " ".join(text.split()))
+
+
+def normalize_number(text: str) -> str:
+    return normalize_digits(unicodedata.normalize("NFKC", text))
+
+
 @lru_cache(maxsize=4096)
 def parse_price(text: str) -> Decimal:
     if len(text) > MAX_NUMBER_LENGTH:
         raise InvalidCellError(RejectionReason.INVALID_PRICE)
-    amount = CURRENCY_PATTERN.sub("", normalize_digits(text).strip()).removeprefix("'").removeprefix("+")
+    amount = CURRENCY_PATTERN.sub("", normalize_number(text).strip()).removeprefix("'").removeprefix("+")
     if AMBIGUOUS_PRICE_PATTERN.fullmatch(amount):
         raise InvalidCellError(RejectionReason.AMBIGUOUS_PRICE)
     if SPLIT_NUMBER_PATTERN.search(amount):
@@ -83,7 +93,7 @@ def parse_price(text: str) -> Decimal:
 def parse_barcode(text: str) -> str:
     if len(text) > MAX_NUMBER_LENGTH:
         raise InvalidCellError(RejectionReason.INVALID_BARCODE)
-    code = BARCODE_SEPARATOR_PATTERN.sub("", normalize_digits(text))
+    code = BARCODE_SEPARATOR_PATTERN.sub("", normalize_number(text))
     if match := WRAPPED_BARCODE_PATTERN.fullmatch(code):
         code = match[1]
     if ROUNDED_BARCODE_PATTERN.fullmatch(code) or ROUNDED_BARCODE_PATTERN.fullmatch(text):
@@ -103,7 +113,6 @@ def parse_label[Value](values: dict[str, Value], reason: RejectionReason, text: 
     return values[label]
 
 
-parse_name = partial(parse_text, NAME_ADAPTER)
 parse_description = partial(parse_text, DESCRIPTION_ADAPTER)
 parse_sale_unit = lru_cache(partial(parse_label, SALE_UNITS, RejectionReason.INVALID_SALE_UNIT))
 parse_boolean = lru_cache(partial(parse_label, BOOLEANS, RejectionReason.INVALID_BOOLEAN))

@@ -81,7 +81,8 @@ class ImportPlanner:
         self._add_sample(row, name_ar, name_en, None)
 
     def _plan_update(self, row: ProductRow, product: StoredProduct) -> None:
-        changes = {name: value for name, value in get_filled_values(row).items() if value != getattr(product, name)}
+        values = get_filled_values(row)
+        changes = {name: value for name, value in values.items() if not is_same_value(value, getattr(product, name))}
         if row.section and (section_id := self._resolve_section(row.section)) != product.section_id:
             changes |= {"section_id": section_id, "sort_index": next(self._product_indexes)}
         if not changes:
@@ -123,3 +124,10 @@ class ImportPlanner:
 
 def get_filled_values(row: ProductRow) -> dict[str, Any]:
     return {name: value for name in PRODUCT_FIELDS if (value := getattr(row, name)) is not None}
+
+
+def is_same_value(value: Any, stored_value: Any) -> bool:
+    """Reading a file normalizes whitespace, so a difference in whitespace alone is no change."""
+    if isinstance(value, str) and isinstance(stored_value, str):
+        return value.split() == stored_value.split()
+    return bool(value == stored_value)

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
+from itertools import islice
 from uuid import UUID
 
 from anyio import to_thread
@@ -11,7 +12,7 @@ from sabat.catalog_files.planning import ImportPlan, ImportPlanner
 from sabat.catalog_files.rejections import MAX_SHOWN_LENGTH
 from sabat.catalog_files.rows import ParsedRows, check_mapping, parse_rows
 from sabat.catalog_files.schemas import CatalogFileColumn, CatalogImportPreview, CatalogImportReport
-from sabat.catalog_files.table import read_table
+from sabat.catalog_files.table import Table, read_table
 
 SAMPLE_COUNT = 2
 
@@ -31,7 +32,7 @@ async def preview_import(
     columns = [
         CatalogFileColumn(
             header=header[:MAX_SHOWN_LENGTH],
-            samples=[sample[:MAX_SHOWN_LENGTH] for sample in table.list_samples(index)[:SAMPLE_COUNT]],
+            samples=list_distinct_samples(table, index),
             column=mapping[index],
         )
         for index, header in enumerate(table.headers)
@@ -41,6 +42,11 @@ async def preview_import(
         parsed = await to_thread.run_sync(parse_rows, table, mapping)
         report = (await plan_import(session, vendor_id, parsed)).build_report()
     return CatalogImportPreview(sheet_name=table.sheet_name, columns=columns, report=report)
+
+
+def list_distinct_samples(table: Table, index: int) -> list[str]:
+    distinct_samples = dict.fromkeys(sample[:MAX_SHOWN_LENGTH] for sample in table.list_samples(index))
+    return list(islice(distinct_samples, SAMPLE_COUNT))
 
 
 async def plan_import(session: AsyncSession, vendor_id: UUID, parsed: ParsedRows) -> ImportPlan:

@@ -147,7 +147,7 @@ async def test_concurrent_imports_insert_once(factory, upload_file):
 @pytest.mark.parametrize("file_format", ["xlsx", "csv"])
 async def test_export_imports_without_changes(factory, owner, vendor, catalog_url, upload_file, file_format, language):
     await factory.create_product(vendor, "12.25", barcode="00000096385074", sale_unit=SaleUnit.QUARTER_KG)
-    await factory.create_product(vendor, name_ar="=1+1", name_en="'+2", description_ar='سطر\n"تاني"; 007')
+    await factory.create_product(vendor, name_ar="=1  +1", name_en="'+2", description_ar='سطر\n"تاني"; 007')
     await factory.create_product(vendor, name_en="", in_stock=False, requires_prescription=True)
     await factory.create_product(vendor, name_en="")
 

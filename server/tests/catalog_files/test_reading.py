@@ -23,6 +23,8 @@ ARABIC_FILE = "الاسم,السعر,الباركود\nأرز مصري,38.5,6221
         pytest.param("sep=;\r\nName;Price (EGP);EAN\r\nأرز مصري;38,50;6221000003295\r\n", id="semicolons"),
         pytest.param("الصنف,سعر البيع,باركود\nأرز مصري,٣٨٫٥ ج.م,٦٢٢١٠٠٠٠٠٣٢٩٥", id="arabic digits"),
         pytest.param(f"قائمة الأسعار,,\n,,\n\n{ARABIC_FILE},,\n", id="title and empty rows"),
+        pytest.param('name,price,barcode\n"أرز\nمصري",３８.５,6221000003295', id="wrapped name and full-width digits"),
+        pytest.param("name;price;barcode\nأرز مصري;38,5;6.221.000.003.295", id="grouped barcode"),
         pytest.param(ARABIC_FILE + "الاسم,السعر,الباركود\n", id="repeated header"),
         pytest.param(
             encode_workbook([["ملاحظات"]], [[], ["الاسم", "السعر", "الباركود"], ["أرز مصري", 38.5, 6221000003295]]),
