@@ -691,6 +691,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("order_id", name=op.f("pk_errands")),
     )
     op.create_table(
+        "job_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("captain_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("PENDING", "ACCEPTED", "SKIPPED", "EXPIRED", "WITHDRAWN", name="jobofferstatus"),
+            nullable=False,
+        ),
+        sa.Column("approach_distance_km", sa.Float(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["captain_id"], ["captains.id"], name=op.f("fk_job_offers_captain_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_job_offers_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_offers")),
+    )
+    op.create_index(op.f("ix_job_offers_order_id"), "job_offers", ["order_id"], unique=False)
+    op.create_index(
+        "ix_job_offers_pending_captain",
+        "job_offers",
+        ["captain_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'PENDING'"),
+    )
+    op.create_index(
+        "ix_job_offers_pending_order",
+        "job_offers",
+        ["order_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'PENDING'"),
+    )
+    op.create_table(
         "parcels",
         sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.Column("size", sa.Enum("S", "M", "L", name="parcelsize"), nullable=False),
