@@ -40,10 +40,17 @@ export function findMissingGroup({ product, choiceIds }: CartLine): OptionGroup 
 export function isLineOrderable(line: CartLine): boolean {
   return (
     line.product.in_stock &&
-    getSelectedChoices(line).length === line.choiceIds.length &&
-    findMissingGroup(line) === undefined &&
-    line.product.options.every((group) => countSelectedChoices(group, line.choiceIds) <= group.max_choice_count)
+    keepAllowedChoices(line).choiceIds.length === line.choiceIds.length &&
+    findMissingGroup(line) === undefined
   );
+}
+
+/** Drops the choices that the product no longer offers, and those beyond a group's maximum. */
+export function keepAllowedChoices(line: CartLine): CartLine {
+  const choices = line.product.options.flatMap((group) =>
+    group.choices.filter(({ id }) => line.choiceIds.includes(id)).slice(0, group.max_choice_count),
+  );
+  return { ...line, choiceIds: choices.map(({ id }) => id) };
 }
 
 /** Selects or deselects a choice. In a group that allows one choice, it replaces the previous one. */

@@ -4,7 +4,6 @@ export const cart = {
   view: 'عرض السلة',
   checkout: 'كمّل الطلب',
   addMore: 'ضيف أصناف تانية',
-  subtotal: 'المجموع الفرعي',
   feesHint: 'التوصيل ورسوم الخدمة بيتضافوا في الخطوة الجاية.',
   emptyTitle: 'سلتك فاضية',
   emptyMessage: 'اختار مطعم أو محل واملاها.',

@@ -1,3 +1,18 @@
-export const home = {};
+export const home = {
+  headline: 'تحب نجيبلك إيه؟',
+  wallet: 'المحفظة',
+  points: 'نقاطك',
+  services: {
+    food: 'مطاعم',
+    grocery: 'سوبر ماركت',
+    pharmacy: 'صيدلية',
+    store: 'متاجر',
+    parcel: 'طرود',
+    errand: 'كابتن يشتري',
+    rentals: 'إيجارات',
+    medical: 'خدمات طبية',
+    used: 'مستعمل',
+  },
+};
 
 export const homeErrors = {};

@@ -4,7 +4,6 @@ export const cart = {
   view: 'View cart',
   checkout: 'Go to checkout',
   addMore: 'Add more items',
-  subtotal: 'Subtotal',
   feesHint: 'Delivery and service fees are added at checkout.',
   emptyTitle: 'Your cart is empty',
   emptyMessage: 'Pick a restaurant or a shop and fill it up.',

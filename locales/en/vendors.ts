@@ -116,7 +116,7 @@ export const vendors = {
     required: 'Required',
     optional: 'Optional',
     maxChoices: 'Up to {{count}}',
-    quantity: 'quantity',
+    quantity: 'Quantity',
     note: 'Note (optional)',
     notePlaceholder: 'Anything they should know?',
     outOfStock: 'Out of stock',

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { HomeScreen as default } from '@/components/home/HomeScreen';

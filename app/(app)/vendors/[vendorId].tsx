@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { VendorScreen as default } from '@/components/vendors/VendorScreen';

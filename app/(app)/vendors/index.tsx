@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { VendorListScreen as default } from '@/components/vendors/VendorListScreen';

@@ -66,7 +66,7 @@ async def list_products(session: AsyncSession, vendor_id: UUID, params: CatalogP
         statement = statement.where(tuple_(*SECTION_ORDER) >= last_key[:2], tuple_(*CATALOG_ORDER) > last_key)
     matches = await fetch_matches(session, statement, Product.search_text, params.q)
     rows, next_cursor = split_page(
-        matches.rows, params.limit, lambda row: (row.section_sort_index, row.section_id, row.sort_index, row.id)
+        matches, params.limit, lambda row: (row.section_sort_index, row.section_id, row.sort_index, row.id)
     )
     return Page[ProductOut](items=[ProductOut.model_validate(row) for row in rows], next_cursor=next_cursor)
 

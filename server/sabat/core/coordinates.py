@@ -33,5 +33,5 @@ def build_distance_km_expression(lat_column: Any, lng_column: Any, origin: Locat
     """Return the straight-line distance in SQL. The flat projection is within 0.1% of the haversine up to 100 km."""
     km_per_degree = radians(EARTH_RADIUS_KM)
     north_km = (lat_column - origin.lat) * km_per_degree
-    east_km = (lng_column - origin.lng) * (km_per_degree * cos(radians(origin.lat)))
+    east_km = (lng_column - origin.lng) * (km_per_degree * func.cos(func.radians(origin.lat)))
     return func.sqrt(north_km * north_km + east_km * east_km, type_=Float)

@@ -1,7 +1,6 @@
 """Matches a query against `search_text` columns: by word prefix, and by similar words when that finds nothing."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import ColumnElement, bindparam, cast, literal_column, text
@@ -32,12 +31,6 @@ class SearchTerm(SQLModel, table=True):
     id: int | None = Field(default=None, primary_key=True)
     term: str = Field(index=True)
     keys: list[str] = Field(sa_type=ARRAY(String))
-
-
-@dataclass(frozen=True)
-class Matches:
-    rows: Sequence[Any]
-    is_approximate: bool
 
 
 def build_word_index(name: str) -> Index:
@@ -92,15 +85,14 @@ async def find_corrections(session: AsyncSession, words: Sequence[str]) -> dict[
 
 
 async def fetch_matches(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]], search_text_column: Any, query: str
-) -> Matches:
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], search_text_column: Any, query: str, **parameters: Any
+) -> Sequence[Any]:
     """Return the rows of `statement` that match `query`. A query without words matches every row."""
     words = split_query(query)
     if not words:
-        return Matches((await session.exec(statement)).all(), is_approximate=False)
+        return (await session.exec(statement, params=parameters)).all()
     statement = statement.where(match_words(search_text_column))
-    rows = (await session.exec(statement, params={"word_query": build_word_query(words)})).all()
-    if rows:
-        return Matches(rows, is_approximate=False)
+    if rows := (await session.exec(statement, params=parameters | {"word_query": build_word_query(words)})).all():
+        return rows
     word_query = build_word_query(words, await find_corrections(session, words))
-    return Matches((await session.exec(statement, params={"word_query": word_query})).all(), is_approximate=True)
+    return (await session.exec(statement, params=parameters | {"word_query": word_query})).all()

@@ -1,5 +1,19 @@
-from fastapi import APIRouter
+from typing import Annotated
 
+from fastapi import APIRouter, Depends, Query
+
+from sabat.accounts.dependencies import require_access_token
 from sabat.core.events import Topic
+from sabat.runtime import AppRuntime, Now, Session
+from sabat.search import service
+from sabat.search.schemas import SearchParams, SearchResults
 
-router = APIRouter(tags=[Topic.SEARCH])
+router = APIRouter(tags=[Topic.SEARCH], dependencies=[Depends(require_access_token)])
+
+
+@router.get("/search")
+async def search_marketplace(
+    params: Annotated[SearchParams, Query()], session: Session, runtime: AppRuntime, now: Now
+) -> SearchResults:
+    """Search products and vendor names across the vendors that deliver to the point."""
+    return await service.search_marketplace(session, params, runtime.road_router, now)

@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
+from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement
+from sqlalchemy import Float, bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -33,9 +34,11 @@ VENDOR_STATEMENT = select_fields(
     Vendor, VendorSummary, Vendor.open_hours, Vendor.radius_km, Vendor.preparation_minutes, Vendor.address_text
 ).where(IS_APPROVED)
 
-
-def build_in_range_condition(destination: Located) -> ColumnElement[bool]:
-    return build_distance_km_expression(Vendor.lat, Vendor.lng, destination) <= Vendor.radius_km
+# These take the destination from the statement parameters `lat` and `lng`, so that statements are built only once.
+DISTANCE_KM = build_distance_km_expression(
+    Vendor.lat, Vendor.lng, SimpleNamespace(lat=bindparam("lat", type_=Float), lng=bindparam("lng", type_=Float))
+)
+IS_IN_RANGE = Vendor.radius_km >= DISTANCE_KM
 
 
 def estimate_delivery(vendor: VendorRow, distance_km: Decimal) -> DeliveryEstimate:
@@ -91,8 +94,8 @@ def rank_vendors(
 async def list_vendors(
     session: AsyncSession, params: VendorListParams, road_router: RoadRouter, now: datetime
 ) -> VendorPage:
-    statement = VENDOR_STATEMENT.where(col(Vendor.category) == params.category, build_in_range_condition(params))
-    candidates = (await fetch_matches(session, statement, Vendor.search_text, params.q)).rows
+    statement = VENDOR_STATEMENT.where(col(Vendor.category) == params.category, IS_IN_RANGE)
+    candidates = await fetch_matches(session, statement, Vendor.search_text, params.q, lat=params.lat, lng=params.lng)
     ranked = rank_vendors(candidates, params, now)
     total_count = len(ranked)
     if params.cursor:

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Picture } from '@/components/ui/Illustration';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii } from '@/constants/theme';
+import type { ProductOut, VendorDetail } from '@/lib/api/generated';
+import { useFormatter } from '@/lib/i18n/format';
+import { type CatalogRow, COLUMN_COUNT } from '@/lib/vendors/catalogRows';
+import { getIllustration } from '@/lib/vendors/illustrations';
+
+import { AddButton } from './AddButton';
+import { ProductBadges } from './ProductBadges';
+import type { ProductActions } from './useProductActions';
+
+const PICTURE_HEIGHT = 108;
+
+type GridProps = { vendor: VendorDetail; actions: ProductActions };
+
+export function ProductRow({ row, ...props }: GridProps & { row: CatalogRow }) {
+  const { pickName } = useFormatter();
+  const section = row.isSectionStart && props.vendor.sections.find(({ id }) => id === row.sectionId);
+  return (
+    <View className="gap-2">
+      {section && <SectionTitle title={pickName(section)} />}
+      <View className="flex-row gap-3">
+        {/* Index keys let the list recycle a row's views. */}
+        {row.products.map((product, index) => (
+          <ProductCard key={index} product={product} {...props} />
+        ))}
+        {row.products.length < COLUMN_COUNT && <View className="flex-1" />}
+      </View>
+    </View>
+  );
+}
+
+function ProductCard({ product, vendor, actions }: GridProps & { product: ProductOut }) {
+  const { t } = useTranslation();
+  const { formatMoney, pickName, pickText } = useFormatter();
+  const description = pickText(product.description_ar, product.description_en);
+  const isDescriptionShown = product.sale_unit === 'piece' && description !== '';
+  return (
+    <View className="flex-1">
+      <Touchable flex={1} className="rounded-card bg-surface p-2" onPress={() => actions.openProduct(vendor, product)}>
+        <View className={product.in_stock ? '' : 'opacity-40'}>
+          <Picture
+            illustration={getIllustration(product, vendor.category)}
+            imageId={product.image_id}
+            size={PICTURE_HEIGHT}
+            isFullWidth
+            radius={radii.row}
+          />
+        </View>
+        <View className="grow px-1 pt-1.5">
+          <Text weight="bold" numberOfLines={2}>
+            {pickName(product)}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {isDescriptionShown ? description : t(`vendors.saleUnits.${product.sale_unit}`)}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-1 px-1">
+          <Text variant="button" weight="black">
+            {formatMoney(product.price_egp)}
+          </Text>
+          <ProductBadges product={product} />
+        </View>
+      </Touchable>
+      {product.in_stock && (
+        <View className="absolute end-3" style={{ top: PICTURE_HEIGHT - 40 }}>
+          <AddButton product={product} onAdd={() => actions.addProduct(vendor, product)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ProductGridSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} className="flex-row flex-wrap gap-3">
+      {Array.from({ length: 3 * COLUMN_COUNT }, (_, index) => (
+        <View key={index} className="grow basis-2/5 gap-3 rounded-card bg-surface p-2 pb-4">
+          <Skeleton height={PICTURE_HEIGHT} radius={radii.row} />
+          <Skeleton height={14} width="80%" />
+          <Skeleton height={14} width="40%" />
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { BackButton } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { Picture } from '@/components/ui/Illustration';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { SectionOut, VendorDetail } from '@/lib/api/generated';
+import { useFormatter } from '@/lib/i18n/format';
+import { getIllustration } from '@/lib/vendors/illustrations';
+
+import { AvailabilityNotice } from './AvailabilityNotice';
+import { HoursSheet, isAlwaysOpen } from './HoursSheet';
+import { OpenBadge } from './OpenBadge';
+import { PharmacyActions } from './PharmacyActions';
+import { VendorFacts } from './VendorFacts';
+
+export const COVER_HEIGHT = 164;
+
+type VendorHeaderProps = { vendor: VendorDetail; onSearch(): void };
+
+export function VendorToolbar({ vendor, hasTitle, onSearch }: VendorHeaderProps & { hasTitle?: boolean }) {
+  const { t } = useTranslation();
+  const name = useFormatter().pickName(vendor);
+  return (
+    <View className="flex-row items-center gap-2">
+      <BackButton />
+      <Text variant="section" align="center" numberOfLines={1} className="flex-1">
+        {hasTitle ? name : ''}
+      </Text>
+      <IconButton icon="search-outline" label={t('vendors.catalog.search', { name })} onPress={onSearch} />
+    </View>
+  );
+}
+
+/** The cover reaches through the list's gutter to the screen edges. */
+export function VendorHeader({ vendor, onSearch }: VendorHeaderProps) {
+  const { t } = useTranslation();
+  const { pickName } = useFormatter();
+  const insets = useSafeAreaInsets();
+  const hoursSheet = useDisclosure();
+  return (
+    <>
+      <View className="-mx-gutter">
+        <Picture
+          illustration={getIllustration(vendor, vendor.category)}
+          imageId={vendor.cover_image_id}
+          size={COVER_HEIGHT + insets.top}
+          isFullWidth
+          radius={0}
+        />
+        <View className="absolute inset-x-gutter" style={{ top: insets.top + 12 }}>
+          <VendorToolbar vendor={vendor} onSearch={onSearch} />
+        </View>
+        <View className="-mt-6 rounded-t-sheet bg-background px-gutter pt-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text role="heading" variant="title" className="shrink">
+              {pickName(vendor)}
+            </Text>
+            <Touchable
+              accessibilityHint={t('vendors.hours.title')}
+              className="min-h-control flex-row items-center gap-1"
+              onPress={hoursSheet.open}
+            >
+              <OpenBadge vendor={vendor} isAlwaysOpen={isAlwaysOpen(vendor.open_hours)} />
+              <Icon name="chevron-down" size={16} color="muted" />
+            </Touchable>
+          </View>
+          <VendorFacts vendor={vendor} hasDistance />
+        </View>
+      </View>
+      <AvailabilityNotice vendor={vendor} />
+      {vendor.category === 'pharmacy' && <PharmacyActions vendorId={vendor.id} />}
+      <HoursSheet vendor={vendor} sheet={hoursSheet} />
+    </>
+  );
+}
+
+type SectionChipsProps = {
+  sections: SectionOut[];
+  selectedId: string | undefined;
+  onSelect(sectionId: string | undefined): void;
+};
+
+export function SectionChips({ sections, selectedId, onSelect }: SectionChipsProps) {
+  const { t } = useTranslation();
+  const { pickName } = useFormatter();
+  return (
+    <ChipRow>
+      <Chip
+        label={t('vendors.catalog.all')}
+        isSelected={selectedId === undefined}
+        onPress={() => onSelect(undefined)}
+      />
+      {sections.map((section) => (
+        <Chip
+          key={section.id}
+          label={pickName(section)}
+          isSelected={section.id === selectedId}
+          onPress={() => onSelect(section.id)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,110 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { BackButton } from '@/components/ui/Header';
+import { Hero } from '@/components/ui/Hero';
+import { Illustration } from '@/components/ui/Illustration';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { parseShopCategory, type ShopCategory } from '@/lib/vendors/categories';
+import { DEFAULT_FILTERS, hasActiveFilters } from '@/lib/vendors/filters';
+import { getCategoryIllustration } from '@/lib/vendors/illustrations';
+import { type Destination, useDestination, useVendorListQuery } from '@/lib/vendors/queries';
+
+import { AddressPrompt } from './AddressPrompt';
+import { FilterBar } from './FilterBar';
+import { PharmacyActions } from './PharmacyActions';
+import { VENDOR_PICTURE_SIZE, VendorCard } from './VendorCard';
+
+export function VendorListScreen() {
+  const category = parseShopCategory(useLocalSearchParams<{ category?: string }>().category);
+  const destination = useDestination();
+  if (destination) return <VendorList key={category} category={category} destination={destination} />;
+  return (
+    <Screen header={<CategoryHero category={category} />}>
+      <AddressPrompt />
+    </Screen>
+  );
+}
+
+function VendorList({ category, destination }: { category: ShopCategory; destination: Destination }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const query = useVendorListQuery(category, destination, useDebouncedValue(text.trim()), filters);
+  const firstPage = query.data?.pages[0];
+
+  function clearFilters(): void {
+    setText('');
+    setFilters(DEFAULT_FILTERS);
+  }
+
+  return (
+    <Screen>
+      <CategoryHero category={category} vendorCount={firstPage?.total_count}>
+        <SearchField placeholder={t(`vendors.searchIn.${category}`)} value={text} onChangeText={setText} />
+      </CategoryHero>
+      <PagedList
+        query={query}
+        header={
+          <>
+            {category === 'pharmacy' && <PharmacyActions />}
+            <FilterBar filters={filters} availableTags={firstPage?.available_tags ?? []} onChange={setFilters} />
+          </>
+        }
+        renderItem={(vendor) => <VendorCard vendor={vendor} />}
+        skeleton={<ListSkeleton pictureSize={VENDOR_PICTURE_SIZE} />}
+        empty={
+          text || hasActiveFilters(filters) ? (
+            <EmptyState
+              illustration="magnifier"
+              title={t('vendors.list.noMatchTitle')}
+              message={t('vendors.list.noMatchMessage')}
+            >
+              <Button title={t('vendors.list.clearFilters')} onPress={clearFilters} />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              illustration="map"
+              title={t('vendors.list.emptyTitle')}
+              message={t('vendors.list.emptyMessage')}
+            >
+              <Button title={t('vendors.list.askCaptain')} onPress={() => router.push('/errand')} />
+            </EmptyState>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+type CategoryHeroProps = { category: ShopCategory; vendorCount?: number; children?: ReactNode };
+
+function CategoryHero({ category, vendorCount, children }: CategoryHeroProps) {
+  const { t } = useTranslation();
+  return (
+    <Hero>
+      <View className="flex-row items-center gap-3">
+        <BackButton />
+        <View className="flex-1">
+          <Text role="heading" variant="headline" numberOfLines={1}>
+            {t(`vendors.categories.${category}`)}
+          </Text>
+          <Text variant="caption" weight="bold" numberOfLines={1} className="-mt-1.5 min-h-6">
+            {vendorCount ? t('vendors.list.count', { count: vendorCount }) : ''}
+          </Text>
+        </View>
+        <Illustration name={getCategoryIllustration(category)} size={60} />
+      </View>
+      {children}
+    </Hero>
+  );
+}

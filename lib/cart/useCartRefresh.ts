@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { listProductsByIdsOptions } from '@/lib/api/queries';
+
+import { refreshProducts, useCartStore } from './cartStore';
+
+const MAX_ID_COUNT = 100;
+
+/** Updates the prices, stock and options of the products in the cart. */
+export function useCartRefresh(): void {
+  // Fixed at mount, so that removing a line causes no request.
+  const [ids] = useState(() => {
+    const productIds = useCartStore.getState().lines.map(({ product }) => product.id);
+    return [...new Set(productIds)].slice(0, MAX_ID_COUNT);
+  });
+  const { data, isFetchedAfterMount, isSuccess } = useQuery({
+    ...listProductsByIdsOptions({ query: { ids } }),
+    refetchOnMount: 'always',
+    gcTime: 0,
+  });
+
+  useEffect(() => {
+    if (isFetchedAfterMount && isSuccess) refreshProducts(ids, data);
+  }, [ids, data, isFetchedAfterMount, isSuccess]);
+}
