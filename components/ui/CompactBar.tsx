@@ -13,7 +13,7 @@ export function useScrollThreshold(offset: number) {
     setIsPastThreshold(nativeEvent.contentOffset.y > offset);
   }
 
-  return { isPastThreshold, handleScroll };
+  return { isPastThreshold, handleScroll, resetThreshold: () => setIsPastThreshold(false) };
 }
 
 /** A bar that fades in over the top of a screen whose hero has scrolled away. */

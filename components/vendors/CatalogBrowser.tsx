@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +8,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import type { VendorDetail } from '@/lib/api/generated';
 import { goBack } from '@/lib/navigation';
-import type { CatalogRow } from '@/lib/vendors/catalogRows';
 import { useCatalogQuery } from '@/lib/vendors/queries';
 
 import { ProductGridSkeleton, ProductRow } from './ProductGrid';
@@ -20,29 +18,28 @@ type CatalogBrowserProps = { vendor: VendorDetail; actions: ProductActions; onSe
 
 export function CatalogBrowser({ vendor, actions, onSearch }: CatalogBrowserProps) {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<CatalogRow>>(null);
+  const [listKey, setListKey] = useState(0);
   const [sectionId, setSectionId] = useState<string>();
   const query = useCatalogQuery(vendor.id, sectionId, '');
-  const { isPastThreshold, handleScroll } = useScrollThreshold(COVER_HEIGHT);
+  const { isPastThreshold, handleScroll, resetThreshold } = useScrollThreshold(COVER_HEIGHT);
 
-  function selectSection(selectedId: string | undefined): void {
+  function selectSectionFromBar(selectedId: string | undefined): void {
     setSectionId(selectedId);
-    listRef.current?.scrollToTop();
+    // A new list starts at the top.
+    setListKey(listKey + 1);
+    resetThreshold();
   }
 
-  const chips = vendor.sections.length > 1 && (
-    <SectionChips sections={vendor.sections} selectedId={sectionId} onSelect={selectSection} />
-  );
   return (
     <View className="flex-1">
       <PagedList
-        ref={listRef}
+        key={listKey}
         query={query}
         onScroll={handleScroll}
         header={
           <>
             <VendorHeader vendor={vendor} onSearch={onSearch} />
-            {chips}
+            <SectionChips sections={vendor.sections} selectedId={sectionId} onSelect={setSectionId} />
           </>
         }
         renderItem={(row) => <ProductRow row={row} vendor={vendor} actions={actions} />}
@@ -60,7 +57,7 @@ export function CatalogBrowser({ vendor, actions, onSearch }: CatalogBrowserProp
       {isPastThreshold && (
         <CompactBar className="bg-background">
           <VendorToolbar vendor={vendor} hasTitle onSearch={onSearch} />
-          {chips}
+          <SectionChips sections={vendor.sections} selectedId={sectionId} onSelect={selectSectionFromBar} />
         </CompactBar>
       )}
     </View>

@@ -25,7 +25,7 @@ import { OptionGroupField } from './OptionGroupField';
 import { ProductBadges } from './ProductBadges';
 import { RatingFact } from './VendorFacts';
 
-const MAX_NOTE_LENGTH = 120;
+const MAX_NOTE_LENGTH = 500;
 
 type ProductSheetProps = {
   initialLine: CartLine;

@@ -90,6 +90,7 @@ type SectionChipsProps = {
 export function SectionChips({ sections, selectedId, onSelect }: SectionChipsProps) {
   const { t } = useTranslation();
   const { pickName } = useFormatter();
+  if (sections.length < 2) return null;
   return (
     <ChipRow>
       <Chip
