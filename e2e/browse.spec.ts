@@ -77,6 +77,7 @@ test('adding from another vendor asks before clearing the cart', async ({ openAp
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await captureScreen(page, 'vendor-pharmacy');
   await page.getByRole('button', { name: '1 View cart EGP 120' }).click();
+  await expect(page.getByRole('heading', { name: 'Your cart' })).toBeVisible();
   await page.getByRole('button', { name: `Decrease ${AMOXICILLIN.name}` }).click();
   await expect(page.getByText('Your cart is empty')).toBeVisible();
   await captureScreen(page, 'cart-empty');
