@@ -54,5 +54,13 @@ type OptionGroup = ProductOut['options'][number];
 /** Each choice's id is also its name. */
 export function createOptionGroup(pricesById: Record<string, string>, values: Partial<OptionGroup> = {}): OptionGroup {
   const choices = Object.entries(pricesById).map(([id, price_egp]) => ({ id, name_ar: id, name_en: id, price_egp }));
-  return { id: 'group-1', name_ar: 'الحجم', name_en: 'Size', is_required: true, max_choice_count: 1, choices, ...values };
+  return {
+    id: 'group-1',
+    name_ar: 'الحجم',
+    name_en: 'Size',
+    is_required: true,
+    max_choice_count: 1,
+    choices,
+    ...values,
+  };
 }

@@ -2,11 +2,17 @@ import { createLine, estimateSubtotal, isLineOrderable, mergeLines, toggleChoice
 import { createOptionGroup, createProduct } from '@/tests/support/catalogFactories';
 
 const SIZE = createOptionGroup({ small: '0.00', large: '0.20' });
-const EXTRAS = createOptionGroup({ onion: '1.00', sauce: '2.00', lentils: '3.00' }, { is_required: false, max_choice_count: 2 });
+const EXTRAS = createOptionGroup(
+  { onion: '1.00', sauce: '2.00', lentils: '3.00' },
+  { is_required: false, max_choice_count: 2 },
+);
 const PRODUCT = createProduct({ price_egp: '0.10', options: [SIZE, EXTRAS] });
 
 test('lines with the same choices in another order merge', () => {
-  const lines = [['small', 'onion'], ['onion', 'small']].map((choiceIds) => createLine(PRODUCT, { choiceIds }));
+  const lines = [
+    ['small', 'onion'],
+    ['onion', 'small'],
+  ].map((choiceIds) => createLine(PRODUCT, { choiceIds }));
 
   expect(mergeLines(lines).map((line) => line.quantity)).toEqual([2]);
 });
