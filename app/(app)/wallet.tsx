@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { WalletScreen as default } from '@/components/wallet/WalletScreen';

@@ -12,6 +12,8 @@ import { useContentBottomPadding, usePullToRefresh } from './screenHooks';
 
 type PagedListProps<Item> = Pick<FlashListProps<Item>, 'onScroll'> & {
   numColumns?: number;
+  /** Refetches what `header` shows, when the user pulls to refresh. */
+  onRefresh?(): Promise<unknown>;
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
   renderItem(item: Item, index: number, items: Item[]): ReactElement;
   empty: ReactElement;
@@ -23,9 +25,19 @@ type PagedListProps<Item> = Pick<FlashListProps<Item>, 'onScroll'> & {
 
 /** A virtualized list with pagination, pull to refresh, and loading, empty, error and offline states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, renderItem, empty, header, skeleton, bottomSpace = 0, numColumns = 1, ...listProps } = props;
+  const {
+    query,
+    renderItem,
+    empty,
+    header,
+    skeleton,
+    bottomSpace = 0,
+    numColumns = 1,
+    onRefresh,
+    ...listProps
+  } = props;
   const { t } = useTranslation();
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const paddingBottom = useContentBottomPadding() + bottomSpace;
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
 

@@ -19,6 +19,7 @@ class FakeCharge:
     amount: Decimal
     return_url: str
     status: GatewayStatus = GatewayStatus.PENDING
+    is_timing_out: bool = False
     refunds: dict[UUID, Decimal] = field(default_factory=dict)
 
 
@@ -43,6 +44,7 @@ class FakeCardGateway:
     def complete_payment(self, payment_id: UUID, status: GatewayStatus) -> WebhookRequest:
         charge = self.charges[payment_id]
         charge.status = status
+        charge.is_timing_out = False
         body = EVENT_ADAPTER.dump_json(GatewayEvent(payment_id, status, charge.amount))
         return WebhookRequest(body, {SIGNATURE_HEADER: sign_body(body)})
 
@@ -59,6 +61,8 @@ class FakeCardGateway:
     async def get_payment_status(self, payment_id: UUID) -> GatewayStatus:
         self._require_availability()
         charge = self.charges.get(payment_id)
+        if charge and charge.is_timing_out:
+            raise GatewayUnavailableError(f"The status request for {payment_id} timed out")
         return charge.status if charge else GatewayStatus.PENDING
 
     async def refund_payment(self, payment_id: UUID, refund_id: UUID, amount: Decimal) -> None:

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { PaymentScreen as default } from '@/components/payments/PaymentScreen';

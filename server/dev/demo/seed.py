@@ -1,7 +1,7 @@
 from dev.demo.bookings import seed_bookings
 from dev.demo.captains import seed_captains
 from dev.demo.listings import seed_listings
-from dev.demo.users import add_customer_address, get_demo_user_id, seed_sign_in_users, top_up_customer_wallet
+from dev.demo.users import add_customer_address, credit_customer_wallet, get_demo_user_id, seed_sign_in_users
 from dev.demo.vendors import seed_vendors
 from sabat.accounts.models import User
 from sabat.runtime import Runtime
@@ -15,7 +15,7 @@ async def seed_demo_data(runtime: Runtime) -> None:
             return
         await seed_sign_in_users(session, now)
         add_customer_address(session, now)
-        await top_up_customer_wallet(session, now)
+        await credit_customer_wallet(session, now)
         await seed_captains(session, now)
         await seed_vendors(session, now)
         await seed_bookings(session, runtime)

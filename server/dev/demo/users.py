@@ -9,7 +9,7 @@ from dev.demo.identifiers import build_demo_id
 from sabat.accounts.models import User
 from sabat.addresses.models import Address
 from sabat.ledger.models import AccountKind, TransactionKind
-from sabat.ledger.service import CARD_CLEARING, AccountKey, post_transaction
+from sabat.ledger.service import PLATFORM, AccountKey, post_transaction
 
 CUSTOMER_WALLET_BALANCE = Decimal("250.00")
 
@@ -47,7 +47,7 @@ def add_customer_address(session: AsyncSession, now: datetime) -> None:
     session.add(address)
 
 
-async def top_up_customer_wallet(session: AsyncSession, now: datetime) -> None:
+async def credit_customer_wallet(session: AsyncSession, now: datetime) -> None:
     wallet = AccountKey(AccountKind.WALLET, get_demo_user_id("customer"))
-    amounts = {wallet: CUSTOMER_WALLET_BALANCE, CARD_CLEARING: -CUSTOMER_WALLET_BALANCE}
-    await post_transaction(session, TransactionKind.TOPUP, amounts, now)
+    amounts = {wallet: CUSTOMER_WALLET_BALANCE, PLATFORM: -CUSTOMER_WALLET_BALANCE}
+    await post_transaction(session, TransactionKind.ADJUST, amounts, now)

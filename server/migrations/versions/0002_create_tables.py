@@ -514,6 +514,8 @@ def upgrade() -> None:
         sa.Column("points_used", sa.Integer(), nullable=False),
         sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("commission_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("vendor_earning", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("captain_earning", sa.Numeric(precision=14, scale=2), nullable=True),
         sa.Column("payment_method", sa.Enum("CASH", "CARD", "WALLET", name="paymentmethod"), nullable=False),
         sa.Column(
             "payment_status",
@@ -572,6 +574,13 @@ def upgrade() -> None:
         "ix_orders_active_job", "orders", ["captain_id"], unique=True, postgresql_where=sa.text("is_job_active")
     )
     op.create_index(
+        op.f("ix_orders_captain_id_closed_at"),
+        "orders",
+        ["captain_id", "closed_at"],
+        unique=False,
+        postgresql_where=sa.text("captain_earning IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_orders_captain_id_created_at_id"), "orders", ["captain_id", "created_at", "id"], unique=False
     )
     op.create_index(
@@ -586,6 +595,13 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_orders_open", "orders", ["vendor_id"], unique=False, postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.create_index(
+        op.f("ix_orders_vendor_id_closed_at"),
+        "orders",
+        ["vendor_id", "closed_at"],
+        unique=False,
+        postgresql_where=sa.text("vendor_earning IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_orders_vendor_id_created_at_id"), "orders", ["vendor_id", "created_at", "id"], unique=False

@@ -28,6 +28,7 @@ class Quote(Totals):
     distance_km: float
     eta_min: int
     points_cap: int
+    discount_cap: Money
     earned_points: int
     is_vendor_closed: bool
     requires_prescription: bool

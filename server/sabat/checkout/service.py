@@ -18,7 +18,7 @@ from sabat.media.service import require_own_images
 from sabat.orders.drafts import OrderDraft
 from sabat.orders.enums import ActorRole, OrderStatus
 from sabat.orders.models import ORDER_NUMBER_SEQUENCE, Order
-from sabat.orders.pricing import Totals, calculate_earned_points, calculate_points_cap, calculate_totals
+from sabat.orders.pricing import POINT_VALUE, Totals, calculate_earned_points, calculate_points_cap, calculate_totals
 from sabat.orders.release import release_order_if_due
 from sabat.orders.service import publish_order_change
 from sabat.orders.snapshots import OrderVendor
@@ -42,6 +42,7 @@ def build_quote(draft: OrderDraft, customer: User, points: int, now: datetime) -
         distance_km=float(draft.distance_km),
         eta_min=draft.eta_minutes,
         points_cap=calculate_points_cap(draft.subtotal),
+        discount_cap=calculate_points_cap(draft.subtotal) * POINT_VALUE,
         earned_points=calculate_earned_points(totals.total),
         is_vendor_closed=draft.vendor is not None and not is_vendor_open(draft.vendor, now),
         requires_prescription=any(line.requires_prescription for line in draft.items),

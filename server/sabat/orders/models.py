@@ -44,6 +44,8 @@ class Order(SQLModel, table=True):
         Index(None, "customer_id", "created_at", "id"),
         Index(None, "vendor_id", "created_at", "id"),
         Index(None, "captain_id", "created_at", "id"),
+        Index(None, "vendor_id", "closed_at", postgresql_where=text("vendor_earning IS NOT NULL")),
+        Index(None, "captain_id", "closed_at", postgresql_where=text("captain_earning IS NOT NULL")),
         Index("ix_orders_active_job", "captain_id", unique=True, postgresql_where=text("is_job_active")),
         Index("ix_orders_open", "vendor_id", postgresql_where=text("closed_at IS NULL")),
         Index("ix_orders_deadline", "deadline_at", postgresql_where=text("deadline_at IS NOT NULL")),
@@ -78,6 +80,9 @@ class Order(SQLModel, table=True):
     points_used: int
     total: Money
     commission_rate: Decimal = Field(max_digits=5, decimal_places=4)
+    # Set at delivery.
+    vendor_earning: Money | None = Field(default=None, max_digits=14, decimal_places=2)
+    captain_earning: Money | None = Field(default=None, max_digits=14, decimal_places=2)
 
     payment_method: PaymentMethod
     payment_status: OrderPaymentStatus = OrderPaymentStatus.PENDING

@@ -21,6 +21,7 @@ from sabat.payments.collection import create_card_payment, list_order_payments, 
 from sabat.payments.errors import PaymentClosedError
 from sabat.payments.models import Payment, PaymentStatus
 from sabat.payments.refunds import refund_payment
+from sabat.payments.schemas import CardPaymentOut
 
 
 async def get_card_payment(session: AsyncSession, payment_id: UUID, user_id: UUID | None = None) -> Payment:
@@ -28,6 +29,14 @@ async def get_card_payment(session: AsyncSession, payment_id: UUID, user_id: UUI
     if payment is None or payment.method is not PaymentMethod.CARD or user_id not in (None, payment.user_id):
         raise NotFoundError(f"Card payment {payment_id} not found")
     return payment
+
+
+async def describe_card_payment(session: AsyncSession, payment: Payment) -> CardPaymentOut:
+    description = CardPaymentOut.model_validate(payment)
+    order = await session.get(Order, payment.order_id) if payment.order_id else None
+    if order and order.card_due:
+        description.order_deadline_at = get_payment_deadline(order)
+    return description
 
 
 async def record_card_result(session: AsyncSession, payment_id: UUID, status: PaymentStatus, now: datetime) -> None:

@@ -29,18 +29,18 @@ async def create_top_up(
     gateway_calls.require_card_gateway(runtime)
     claim = await claim_idempotency_key(session, user.id, key, body, now)
     if claim.is_replay:
-        return CardPaymentOut.model_validate(await cards.get_card_payment(session, claim.resource_id))
+        return await cards.describe_card_payment(session, await cards.get_card_payment(session, claim.resource_id))
     payment = create_card_payment(user.id, body.amount, now, order_id=None)
     payment.id = claim.resource_id
     session.add(payment)
-    return CardPaymentOut.model_validate(payment)
+    return await cards.describe_card_payment(session, payment)
 
 
 @router.post("/orders/{order_id}/card-payment")
 async def start_card_payment(order_id: UUID, user: CurrentUser, session: Session, now: Now) -> CardPaymentOut:
     """Return the order's pending card attempt, or start a new one after a failure."""
     order = await lock_order(session, order_id, Order.customer_id == user.id)
-    return CardPaymentOut.model_validate(await cards.start_card_attempt(session, order, now))
+    return await cards.describe_card_payment(session, await cards.start_card_attempt(session, order, now))
 
 
 @router.post("/orders/{order_id}/cash-payment", status_code=status.HTTP_204_NO_CONTENT)
@@ -51,7 +51,7 @@ async def switch_to_cash(order_id: UUID, user: CurrentUser, session: Session, no
 
 @router.get("/payments/{payment_id}")
 async def get_card_payment(payment_id: UUID, user: CurrentUser, session: Session) -> CardPaymentOut:
-    return CardPaymentOut.model_validate(await cards.get_card_payment(session, payment_id, user.id))
+    return await cards.describe_card_payment(session, await cards.get_card_payment(session, payment_id, user.id))
 
 
 @router.post("/payments/{payment_id}/checkout-session")
@@ -78,7 +78,7 @@ async def check_card_payment(
     await session.commit()
     await gateway_calls.check_card_payment(runtime, payment_id)
     await session.refresh(payment)
-    return CardPaymentOut.model_validate(payment)
+    return await cards.describe_card_payment(session, payment)
 
 
 @router.get("/payments/{payment_id}/return", include_in_schema=False)

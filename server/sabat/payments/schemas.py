@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -21,6 +22,8 @@ class CardPaymentOut(Schema):
     order_id: UUID | None
     status: PaymentStatus
     amount: Money
+    # Until when the order waits for a card; None for a top-up, and once no card payment is due.
+    order_deadline_at: datetime | None = None
 
 
 class CheckoutSession(Schema):

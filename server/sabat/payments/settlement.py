@@ -18,6 +18,7 @@ from sabat.payments.collection import close_cash_payment
 from sabat.payments.models import PaymentStatus
 from sabat.points.models import PointsReason
 from sabat.points.service import add_points
+from sabat.vendors.service import list_staff_user_ids
 
 
 async def settle_order(session: AsyncSession, order: Order, now: datetime) -> None:
@@ -28,10 +29,13 @@ async def settle_order(session: AsyncSession, order: Order, now: datetime) -> No
     await close_cash_payment(session, order, PaymentStatus.PAID)
     order.payment_status = OrderPaymentStatus.PAID
 
-    captain_amount = calculate_captain_earning(order) + calculate_captain_reimbursement(order) - order.cash_due
+    order.captain_earning = calculate_captain_earning(order)
+    captain_amount = order.captain_earning + calculate_captain_reimbursement(order) - order.cash_due
     amounts = {ESCROW: order.cash_due - order.total, AccountKey(AccountKind.CAPTAIN, order.captain_id): captain_amount}
     if order.vendor_id:
-        amounts[AccountKey(AccountKind.VENDOR, order.vendor_id)] = calculate_vendor_earning(order)
+        order.vendor_earning = calculate_vendor_earning(order)
+        amounts[AccountKey(AccountKind.VENDOR, order.vendor_id)] = order.vendor_earning
     amounts[PLATFORM] = -sum(amounts.values(), ZERO)
     await post_transaction(session, TransactionKind.SETTLEMENT, amounts, now, order_id=order.id)
-    await publish_event(session, [order.captain_id], Topic.EARNINGS)
+    staff_ids = await list_staff_user_ids(session, order.vendor_id) if order.vendor_id else []
+    await publish_event(session, [order.captain_id, *staff_ids], Topic.EARNINGS)

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { CaptainEarningsScreen as default } from '@/components/earnings/CaptainEarningsScreen';

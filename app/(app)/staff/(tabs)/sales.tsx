@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { SalesScreen as default } from '@/components/earnings/SalesScreen';

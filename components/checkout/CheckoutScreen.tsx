@@ -1,0 +1,129 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddressRow } from '@/components/addresses/AddressRow';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useProfile } from '@/lib/account/profile';
+import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
+import { useIsOnline } from '@/lib/api/connectivity';
+import { type CheckoutSource, useCheckoutSource } from '@/lib/checkout/content';
+import { buildPaymentFields, calculateShortfall, DEFAULT_PAYMENT_CHOICE } from '@/lib/checkout/payment';
+import { useQuoteQuery } from '@/lib/checkout/queries';
+import { usePlaceOrder } from '@/lib/checkout/usePlaceOrder';
+import { useFormatter } from '@/lib/i18n/format';
+import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
+
+import { ContentSummary } from './ContentSummary';
+import { NoteRow } from './NoteRow';
+import { PaymentRow } from './PaymentRow';
+import { PointsRow } from './PointsRow';
+import { PrescriptionField } from './PrescriptionField';
+import { QuoteSummary } from './QuoteSummary';
+import { ScheduleRow } from './ScheduleRow';
+
+const MAX_PRESCRIPTION_PAGE_COUNT = 3;
+
+export function CheckoutScreen() {
+  const { t } = useTranslation();
+  const source = useCheckoutSource(useLocalSearchParams<{ type?: string }>().type);
+  if (!source.isEmpty) return <CheckoutForm source={source} />;
+  return (
+    <ScrollScreen header={<Header title={t('checkout.title')} />}>
+      <EmptyState illustration="basket" title={t('checkout.emptyTitle')} message={t('checkout.emptyMessage')}>
+        <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}
+
+function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { source: CheckoutSource }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const isOnline = useIsOnline();
+  const address = useSelectedAddress();
+  const walletBalance = useProfile()?.wallet_balance ?? '0';
+  const [payment, setPayment] = useState(DEFAULT_PAYMENT_CHOICE);
+  const [scheduledAt, setScheduledAt] = useState<string | null>(null);
+  const [points, setPoints] = useState(0);
+  const [note, setNote] = useState('');
+  const prescription = usePhotoUploads('prescription', MAX_PRESCRIPTION_PAGE_COUNT);
+  const scheduleSheet = useDisclosure();
+  const paymentSheet = useDisclosure();
+  const quoteQuery = useQuoteQuery(content, points);
+  const quote = quoteQuery.isError ? undefined : quoteQuery.data;
+  const placement = usePlaceOrder({
+    onPlaced,
+    onScheduleNeeded: scheduleSheet.open,
+    onPaymentNeeded: paymentSheet.open,
+  });
+
+  /** The button names the next missing step. */
+  function getNextStep(): { title: string; onPress?(): void } {
+    if (!content) return { title: t('checkout.addAddressFirst') };
+    if (!isOnline || !quote || quoteQuery.isPlaceholderData) return { title: t('checkout.placeOrder') };
+    if (quote.is_vendor_closed && !scheduledAt) return { title: t('checkout.chooseTime'), onPress: scheduleSheet.open };
+    if (quote.requires_prescription && (prescription.imageIds.length === 0 || !prescription.isComplete)) {
+      return { title: t('checkout.addPrescriptionFirst') };
+    }
+    if (payment.method === 'wallet' && calculateShortfall(quote.total, walletBalance) && !payment.shortfallMethod) {
+      return { title: t('checkout.chooseShortfallMethod'), onPress: paymentSheet.open };
+    }
+    const request = {
+      content,
+      points,
+      note,
+      expected_total: quote.total,
+      scheduled_at: scheduledAt,
+      prescription_image_ids: prescription.imageIds,
+      ...buildPaymentFields(payment, quote.total, walletBalance),
+    };
+    return { title: t('checkout.placeOrder'), onPress: () => placement.mutate(request) };
+  }
+
+  const nextStep = getNextStep();
+  const footer = (
+    <>
+      {!isOnline && (
+        <Text variant="caption" color="muted" align="center">
+          {t('checkout.offline')}
+        </Text>
+      )}
+      <Button
+        title={nextStep.title}
+        trailingText={quote && formatMoney(quote.total)}
+        isDisabled={!nextStep.onPress}
+        isLoading={placement.isPending}
+        onPress={() => nextStep.onPress?.()}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={<Header title={t('checkout.title')} />} footer={footer}>
+      {content && quote && <ContentSummary content={content} quote={quote} showsStops={!usesSelectedAddress} />}
+      {usesSelectedAddress && <AddressRow address={address} />}
+      {content && quote && (
+        <>
+          <ScheduleRow
+            content={content}
+            quote={quote}
+            sheet={scheduleSheet}
+            value={scheduledAt}
+            onChange={setScheduledAt}
+          />
+          <PaymentRow total={quote.total} sheet={paymentSheet} value={payment} onChange={setPayment} />
+          <PointsRow quote={quote} value={points} onChange={setPoints} />
+          <NoteRow value={note} onChange={setNote} />
+          {quote.requires_prescription && <PrescriptionField uploads={prescription} />}
+        </>
+      )}
+      {content && <QuoteSummary query={quoteQuery} orderType={content.type} />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { ChoiceRow, Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Disclosure } from '@/hooks/useDisclosure';
+import { useProfile } from '@/lib/account/profile';
+import type { PaymentMethod } from '@/lib/api/generated';
+import {
+  buildPaymentFields,
+  calculateCashAmount,
+  calculateShortfall,
+  listBanknoteOptions,
+  type PaymentChoice,
+} from '@/lib/checkout/payment';
+import { useFormatter } from '@/lib/i18n/format';
+
+type PaymentRowProps = {
+  total: string;
+  sheet: Disclosure;
+  value: PaymentChoice;
+  onChange(choice: PaymentChoice): void;
+};
+
+export function PaymentRow({ total, sheet, value, onChange }: PaymentRowProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const profile = useProfile();
+  const balance = profile?.wallet_balance ?? '0';
+  const directMethods = profile?.is_card_payment_available ? (['cash', 'card'] as const) : (['cash'] as const);
+  const shortfall = value.method === 'wallet' ? calculateShortfall(total, balance) : 0;
+  const cashAmount = calculateCashAmount(value, total, balance);
+  const { shortfall_method: shortfallMethod, banknote } = buildPaymentFields(value, total, balance);
+  const hints: Record<PaymentMethod, string> = {
+    cash: t('checkout.cashHint'),
+    card: t('checkout.cardHint'),
+    wallet: t('checkout.walletHint', { balance: formatMoney(balance) }),
+  };
+  const details = [
+    shortfallMethod &&
+      t(`checkout.split.${shortfallMethod}`, { balance: formatMoney(balance), rest: formatMoney(shortfall) }),
+    banknote && t('checkout.changeFor', { amount: formatMoney(banknote) }),
+  ];
+
+  return (
+    <>
+      <Row
+        icon={value.method}
+        title={t(`checkout.methods.${value.method}`)}
+        subtitle={details.filter(Boolean).join(' · ') || hints[value.method]}
+        trailing={<Badge tone="brand" label={t('common.change')} />}
+        onPress={sheet.open}
+      />
+      <Sheet title={t('checkout.paymentTitle')} isOpen={sheet.isOpen} onClose={sheet.close}>
+        {[...directMethods, 'wallet' as const].map((method) => (
+          <ChoiceRow
+            key={method}
+            icon={method}
+            title={t(`checkout.methods.${method}`)}
+            subtitle={hints[method]}
+            disabled={method === 'wallet' && Number(balance) === 0}
+            isSelected={value.method === method}
+            onPress={() => onChange({ ...value, method })}
+          />
+        ))}
+        {shortfall > 0 && (
+          <FieldFrame label={t('checkout.shortfallQuestion', { amount: formatMoney(shortfall) })}>
+            <View className="flex-row gap-2">
+              {directMethods.map((method) => (
+                <Chip
+                  key={method}
+                  flex={1}
+                  label={t(`checkout.shortfallMethods.${method}`)}
+                  isSelected={value.shortfallMethod === method}
+                  onPress={() => onChange({ ...value, shortfallMethod: method })}
+                />
+              ))}
+            </View>
+          </FieldFrame>
+        )}
+        {cashAmount > 0 && (
+          <FieldFrame label={t('checkout.banknoteQuestion')}>
+            <View className="flex-row flex-wrap gap-2">
+              {[null, ...listBanknoteOptions(cashAmount)].map((option) => (
+                <Chip
+                  key={option ?? 0}
+                  label={option ? formatMoney(option) : t('checkout.exactAmount')}
+                  isSelected={option === banknote}
+                  onPress={() => onChange({ ...value, banknote: option })}
+                />
+              ))}
+            </View>
+          </FieldFrame>
+        )}
+        <Button title={t('checkout.done')} isDisabled={shortfall > 0 && !shortfallMethod} onPress={sheet.close} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { useProfile } from '@/lib/account/profile';
+import { getPointsBalanceOptions, listPointsTransactionsInfiniteOptions } from '@/lib/api/queries';
+import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
+import { isolateLeftToRight, useFormatter } from '@/lib/i18n/format';
+
+import { BalanceCard } from './BalanceCard';
+import { HistoryRow } from './HistoryRow';
+
+const ICONS = { earned: 'gift', redeemed: 'pricetag', returned: 'arrow-undo' } as const;
+
+export function PointsScreen() {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const profile = useProfile();
+  const { data: balance, refetch: refetchBalance } = useQuery(getPointsBalanceOptions());
+  const transactionsQuery = useInfiniteQuery({ ...listPointsTransactionsInfiniteOptions(), ...CURSOR_PAGINATION });
+  return (
+    <Screen header={<Header title={t('wallet.points.title')} />}>
+      <PagedList
+        query={transactionsQuery}
+        onRefresh={refetchBalance}
+        header={
+          <>
+            <BalanceCard
+              label={t('wallet.points.balance')}
+              figure={t('units.points', { count: balance?.points ?? profile?.points ?? 0 })}
+              detail={balance && t('wallet.points.value', { amount: formatMoney(balance.value) })}
+              illustration="coin"
+            />
+            <Notice icon="sparkles" message={t('wallet.points.rules')} />
+          </>
+        }
+        empty={
+          <EmptyState
+            illustration="gift"
+            title={t('wallet.points.emptyTitle')}
+            message={t('wallet.points.emptyMessage')}
+          >
+            <Button title={t('wallet.points.startOrdering')} onPress={() => router.dismissTo('/')} />
+          </EmptyState>
+        }
+        renderItem={({ created_at, delta, reason, order_id: orderId }, index, transactions) => (
+          <HistoryRow
+            createdAt={created_at}
+            previousCreatedAt={transactions[index - 1]?.created_at}
+            icon={ICONS[reason]}
+            title={t(`wallet.points.reasons.${reason}`)}
+            amountText={isolateLeftToRight(`${delta > 0 ? '+' : '−'}${Math.abs(delta)}`)}
+            isCredit={delta > 0}
+            onPress={() => router.push({ pathname: '/orders/[orderId]', params: { orderId } })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
