@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { CaptainApplicationScreen as default } from '@/components/onboarding/CaptainApplicationScreen';

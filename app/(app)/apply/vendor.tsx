@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { VendorApplicationScreen as default } from '@/components/onboarding/VendorApplicationScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { VendorSettingsScreen as default } from '@/components/vendorSettings/VendorSettingsScreen';
