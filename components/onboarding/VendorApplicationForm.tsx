@@ -46,7 +46,9 @@ export function VendorApplicationForm({ rejected, onSubmitted }: VendorApplicati
           />
         }
       >
-        {rejected?.status === 'rejected' && <Notice tone="danger" icon="alert-circle" message={rejected.status_reason} />}
+        {rejected?.status === 'rejected' && (
+          <Notice tone="danger" icon="alert-circle" message={rejected.status_reason} />
+        )}
         {step === 'category' && <CategoryField form={form} />}
         {step === 'identity' && <IdentityFields control={form.control} />}
         {step === 'area' && <AreaFields control={form.control} />}

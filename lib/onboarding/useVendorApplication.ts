@@ -49,7 +49,9 @@ export function useVendorApplication(rejected: VendorApplication | undefined, on
   });
   const submission = useApiMutation({
     mutationFn: (body: VendorApplicationInput) =>
-      rejected ? resubmitVendorApplication({ path: { vendor_id: rejected.id }, body }) : submitVendorApplication({ body }),
+      rejected
+        ? resubmitVendorApplication({ path: { vendor_id: rejected.id }, body })
+        : submitVendorApplication({ body }),
     invalidates: ['account'],
     onSuccess: ({ data }) => onSubmitted(data.id),
   });

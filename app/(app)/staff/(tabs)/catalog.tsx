@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { CatalogScreen as default } from '@/components/catalogEditor/CatalogScreen';
