@@ -151,7 +151,11 @@ function CatalogActions({ onAddProduct }: { onAddProduct(): void }) {
 function NoMatches({ onClear }: { onClear(): void }) {
   const { t } = useTranslation();
   return (
-    <EmptyState illustration="magnifier" title={t('catalogEditor.noMatchTitle')} message={t('catalogEditor.noMatchMessage')}>
+    <EmptyState
+      illustration="magnifier"
+      title={t('catalogEditor.noMatchTitle')}
+      message={t('catalogEditor.noMatchMessage')}
+    >
       <Button variant="secondary" title={t('catalogEditor.showAll')} onPress={onClear} />
     </EmptyState>
   );

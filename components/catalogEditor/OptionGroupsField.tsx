@@ -55,7 +55,12 @@ function OptionGroupCard({ control, index, onRemove }: { control: ProductControl
   return (
     <Card role="group" aria-label={title} className="gap-3">
       <SectionTitle title={title} action={<RemoveButton name={title} onPress={onRemove} />} />
-      <NameFields control={control} arabicName={`${name}.name_ar`} englishName={`${name}.name_en`} placeholder="الحجم" />
+      <NameFields
+        control={control}
+        arabicName={`${name}.name_ar`}
+        englishName={`${name}.name_en`}
+        placeholder="الحجم"
+      />
       <View className="-mx-3">
         <SwitchRow
           title={t('catalogEditor.options.required')}
@@ -124,7 +129,12 @@ function ChoiceFields({ control, groupIndex, index, onRemove }: ChoiceFieldsProp
       </View>
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
-          <FormField control={control} name={`${name}.name_en`} label={t('vendorSettings.fields.nameEn')} isLeftToRight />
+          <FormField
+            control={control}
+            name={`${name}.name_en`}
+            label={t('vendorSettings.fields.nameEn')}
+            isLeftToRight
+          />
         </View>
         <View className="pb-1.5">{onRemove && <RemoveButton name={title} onPress={onRemove} />}</View>
       </View>
@@ -135,6 +145,11 @@ function ChoiceFields({ control, groupIndex, index, onRemove }: ChoiceFieldsProp
 function RemoveButton({ name, onPress }: { name: string; onPress(): void }) {
   const { t } = useTranslation();
   return (
-    <IconButton icon="trash-outline" variant="danger" label={t('catalogEditor.options.remove', { name })} onPress={onPress} />
+    <IconButton
+      icon="trash-outline"
+      variant="danger"
+      label={t('catalogEditor.options.remove', { name })}
+      onPress={onPress}
+    />
   );
 }

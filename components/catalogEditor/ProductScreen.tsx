@@ -57,7 +57,9 @@ function ProductForm({ product, defaultValues }: { product?: StaffProduct; defau
   const save = useApiMutation({
     mutationFn(values: ProductFormValues) {
       const body = buildProductBody(values, photo.imageIds[0] ?? null);
-      return product ? updateProduct({ path: { ...path, product_id: product.id }, body }) : createProduct({ path, body });
+      return product
+        ? updateProduct({ path: { ...path, product_id: product.id }, body })
+        : createProduct({ path, body });
     },
     invalidates: ['catalog'],
     onSuccess: saveCallbacks.onSuccess,
@@ -69,7 +71,9 @@ function ProductForm({ product, defaultValues }: { product?: StaffProduct; defau
       header={
         <Header
           title={t(product ? 'catalogEditor.editProduct' : 'catalogEditor.newProduct')}
-          action={product && <DeleteButton product={product} onDeleted={() => leaveScreen(t('catalogEditor.deleted'))} />}
+          action={
+            product && <DeleteButton product={product} onDeleted={() => leaveScreen(t('catalogEditor.deleted'))} />
+          }
         />
       }
       footer={

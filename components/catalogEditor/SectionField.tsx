@@ -42,7 +42,11 @@ export function SectionField({ control }: { control: Control<ProductFormValues> 
 
   return (
     <FieldFrame label={t('catalogEditor.fields.section')} error={fieldState.error?.message}>
-      <Row icon="albums" title={selected ? pickName(selected) : t('catalogEditor.sections.choose')} onPress={openSheet} />
+      <Row
+        icon="albums"
+        title={selected ? pickName(selected) : t('catalogEditor.sections.choose')}
+        onPress={openSheet}
+      />
       <Sheet
         title={t(creation.isOpen ? 'catalogEditor.sections.new' : 'catalogEditor.sections.choose')}
         isOpen={sheet.isOpen}

@@ -76,7 +76,13 @@ export function SectionsScreen() {
   );
 }
 
-function SectionList({ savedSections, onEdit }: { savedSections: StaffSection[]; onEdit(section: StaffSection): void }) {
+function SectionList({
+  savedSections,
+  onEdit,
+}: {
+  savedSections: StaffSection[];
+  onEdit(section: StaffSection): void;
+}) {
   const { t } = useTranslation();
   const { pickName } = useFormatter();
   const path = useVendorPath();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
 import { useProfile } from '@/lib/account/profile';
-import { switchMode } from '@/lib/account/switchMode';
 import { getCaptainApplicationOptions } from '@/lib/api/queries';
+import { switchMode } from '@/lib/session/modeNavigation';
 
 import { ApplicationStatus } from './ApplicationStatus';
 import { CaptainApplicationForm } from './CaptainApplicationForm';

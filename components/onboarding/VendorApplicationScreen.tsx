@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
 import { useProfile } from '@/lib/account/profile';
-import { switchMode } from '@/lib/account/switchMode';
 import { getVendorApplicationOptions } from '@/lib/api/queries';
 import { useFormatter } from '@/lib/i18n/format';
+import { switchMode } from '@/lib/session/modeNavigation';
 
 import { ApplicationStatus } from './ApplicationStatus';
 import { VendorApplicationForm } from './VendorApplicationForm';

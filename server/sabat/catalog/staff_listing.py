@@ -1,20 +1,25 @@
 """Finding products in the catalog editor."""
 
-from typing import Annotated
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, false, or_, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.catalog.browsing import CATALOG_KEY_ADAPTER, CATALOG_ORDER, SECTION_ORDER
 from sabat.catalog.models import Product, Section
 from sabat.catalog.staff_schemas import StaffProduct, StaffProductParams
+from sabat.core.database import select_fields
 from sabat.core.pagination import Page, decode_cursor, split_page
 from sabat.core.search_text import normalize_search_text
 
-SortIndex = Annotated[int, Field(gt=-(2**31), lt=2**31)]
-SORT_KEY_ADAPTER = TypeAdapter(tuple[SortIndex, UUID, SortIndex, UUID])
+STAFF_CATALOG_STATEMENT = (
+    select_fields(Product, StaffProduct, col(Section.sort_index).label("section_sort_index"), col(Product.sort_index))
+    .join_from(Section, Product)
+    .order_by(*CATALOG_ORDER)
+)
 MIN_BARCODE_QUERY_LENGTH = 4
 
 
@@ -31,13 +36,7 @@ def build_search_condition(query: str) -> ColumnElement[bool]:
 
 async def list_products(session: AsyncSession, vendor_id: UUID, params: StaffProductParams) -> Page[StaffProduct]:
     """Return products in the order in which customers see them."""
-    section_index, product_index = col(Section.sort_index), col(Product.sort_index)
-    sort_key = (section_index, col(Section.id), product_index, col(Product.id))
-    statement = (
-        select(Product, section_index)
-        .join(Section, col(Section.id) == Product.section_id)
-        .where(col(Section.vendor_id) == vendor_id)
-    )
+    statement = STAFF_CATALOG_STATEMENT.where(col(Section.vendor_id) == vendor_id).limit(params.limit + 1)
     if params.q:
         statement = statement.where(build_search_condition(params.q))
     if params.section_id:
@@ -45,14 +44,13 @@ async def list_products(session: AsyncSession, vendor_id: UUID, params: StaffPro
     if params.in_stock is not None:
         statement = statement.where(col(Product.in_stock) == params.in_stock)
     if params.cursor:
-        statement = statement.where(tuple_(*sort_key) > decode_cursor(params.cursor, SORT_KEY_ADAPTER))
-    result = await session.exec(statement.order_by(*sort_key).limit(params.limit + 1))
-    rows, next_cursor = split_page(result.all(), params.limit, lambda row: build_sort_key(*row))
-    return Page(items=[StaffProduct.model_validate(product) for product, _ in rows], next_cursor=next_cursor)
-
-
-def build_sort_key(product: Product, section_index: int) -> tuple[int, UUID, int, UUID]:
-    return section_index, product.section_id, product.sort_index, product.id
+        last_key = decode_cursor(params.cursor, CATALOG_KEY_ADAPTER)
+        statement = statement.where(tuple_(*SECTION_ORDER) >= last_key[:2], tuple_(*CATALOG_ORDER) > last_key)
+    rows: Sequence[Any] = (await session.exec(statement)).all()
+    rows, next_cursor = split_page(
+        rows, params.limit, lambda row: (row.section_sort_index, row.section_id, row.sort_index, row.id)
+    )
+    return Page[StaffProduct](items=[StaffProduct.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
 async def find_product_id(session: AsyncSession, vendor_id: UUID, barcode: str) -> UUID | None:

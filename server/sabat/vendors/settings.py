@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.addresses.errors import AddressOutsideEgyptError
 from sabat.core.events import Topic, publish_event
 from sabat.core.search_text import build_search_text
 from sabat.geo.service import find_district
@@ -22,6 +23,8 @@ async def build_profile_columns(
     """Return the fields of `profile` and the `Vendor` columns derived from them."""
     require_category_tags(category, profile.tags)
     district = await find_district(session, profile)
+    if not district.name_en:
+        raise AddressOutsideEgyptError(f"lat={profile.lat}, lng={profile.lng} is outside Egypt")
     return dict(profile) | {
         "district_ar": district.name_ar,
         "district_en": district.name_en,

@@ -83,3 +83,9 @@ async def test_moving_the_pin_updates_the_district(shop):
     response = await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"lat": 30.0609, "lng": 31.2197})
 
     assert response.json()["district_en"] == "Zamalek"
+
+
+async def test_pin_outside_egypt_is_rejected(shop):
+    response = await shop.owner.client.put(f"{shop.url}/profile", json=PROFILE | {"lat": 48.85, "lng": 2.35})
+
+    assert get_error(response) == (422, "address_outside_egypt")

@@ -1,0 +1,17 @@
+import path from 'node:path';
+
+import type { Locator, Page } from '@playwright/test';
+
+const PHOTO_PATH = path.join(__dirname, '../../assets/illustrations/id_card.webp');
+
+export async function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  await scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Adds a photo from the gallery to the photo field called `label`. */
+export async function addPhoto(page: Page, label: string): Promise<void> {
+  await clickButton(page, `Add photo: ${label}`);
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choose from gallery');
+  await (await fileChooser).setFiles(PHOTO_PATH);
+}
