@@ -16,7 +16,7 @@ from sabat.geo.ranking import COVERAGE_WEIGHT, DISTANCE_WEIGHT, MATCH_WEIGHT, PR
 
 CANDIDATE_COUNT = 40
 # A shorter prefix matches a large part of the table.
-MIN_INDEXED_PREFIX_LENGTH = 3
+MIN_INDEXED_PREFIX_LENGTH = 2
 AREA_WORD_PATTERN = re.compile(rf"{AREA_LEXEME_PREFIX}(\w+)")
 
 

@@ -10,7 +10,7 @@ from sabat.geo.ranking import Term, parse_query, score_place
 
 RESULT_COUNT = 10
 MAX_IGNORED_TERM_COUNT = 3
-DUPLICATE_LOCALITY_DISTANCE_KM = 1.5
+DUPLICATE_DISTANCE_KM = 1.5
 
 
 async def find_places(session: AsyncSession, text: str, origin: Located | None) -> list[Place]:
@@ -44,12 +44,11 @@ async def find_candidates(session: AsyncSession, terms: list[Term], origin: Loca
 
 
 def is_duplicate(first: Place, second: Place) -> bool:
-    if (first.name, first.detail) == (second.name, second.detail):
-        return True
-    return (
-        {first.kind, second.kind} <= LOCALITY_KINDS
-        and not set(first.search_names).isdisjoint(second.search_names)
-        and calculate_straight_distance_km(first, second) <= DUPLICATE_LOCALITY_DISTANCE_KM
+    has_same_text = (first.name, first.detail) == (second.name, second.detail)
+    are_localities = first.kind in LOCALITY_KINDS and second.kind in LOCALITY_KINDS
+    has_same_locality_name = are_localities and not set(first.search_names).isdisjoint(second.search_names)
+    return (has_same_text or has_same_locality_name) and (
+        calculate_straight_distance_km(first, second) <= DUPLICATE_DISTANCE_KM
     )
 
 

@@ -6,10 +6,12 @@ from functools import lru_cache
 
 from sabat.core.search_text import normalize_search_text
 
+# PostgreSQL rejects a lexeme over 2 KB, and normalization can multiply the length of a word.
+MAX_WORD_LENGTH = 40
 MIN_TYPO_WORD_LENGTH = 4
 MIN_SOUND_KEY_LENGTH = 2
-MIN_TRANSLITERATION_KEY_LENGTH = 3
-TRANSLITERATION_SIMILARITY = 0.7
+MIN_DISTINCTIVE_SOUND_KEY_LENGTH = 3
+SAME_SOUND_SIMILARITY = 0.7
 
 # Words that give the type of a place. People omit, abbreviate and confuse them, so a match never depends on them.
 GENERIC_WORDS = frozenset(
@@ -23,8 +25,8 @@ GENERIC_WORDS = frozenset(
 COMPOUND_NAME_PATTERN = re.compile(r"\b(?:(عبد)(?=ال..)|(abd)[aeou]l ?(?=[a-z]{3})|(ابو)(?=...))")
 ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=[0-9]) ?(st|nd|rd|th)\b")
 
-LATIN_DIGRAPH_PATTERN = re.compile(r"[skgtd]h")
-LATIN_DIGRAPH_SOUNDS = {"sh": "$", "kh": "#", "gh": "%", "th": "t", "dh": "d"}
+LATIN_DIGRAPH_SOUNDS = {"sh": "$", "ch": "$", "kh": "#", "gh": "%", "th": "t", "dh": "d", "ph": "f"}
+LATIN_DIGRAPH_PATTERN = re.compile("|".join(LATIN_DIGRAPH_SOUNDS))
 SOUND_TRANSLATION = str.maketrans(
     "بپتثجحخدذرزسشصضطظغفڤقكلمنه" + "cjpqv", "bbttgh#dzrzs$sdtz%ffkklmnh" + "kgbkf", "اويع" + "aeiouwy"
 )
@@ -34,7 +36,8 @@ REPEATED_LETTER_PATTERN = re.compile(r"(.)\1+")
 @lru_cache(maxsize=16384)
 def split_words(text: str) -> tuple[str, ...]:
     separated = COMPOUND_NAME_PATTERN.sub(r"\1\2\3 ", normalize_search_text(text))
-    return tuple(normalize_search_text(ORDINAL_SUFFIX_PATTERN.sub("", separated)).split())
+    words = normalize_search_text(ORDINAL_SUFFIX_PATTERN.sub("", separated)).split()
+    return tuple(word[:MAX_WORD_LENGTH] for word in words)
 
 
 def build_search_names(*names: str) -> list[str]:
@@ -45,6 +48,7 @@ def list_significant_words(*names: str) -> list[str]:
     return list(dict.fromkeys(word for name in names for word in split_words(name) if word not in GENERIC_WORDS))
 
 
+@lru_cache(maxsize=16384)
 def build_sound_key(word: str) -> str:
     """Return the consonants of `word`, which Mohandessin, Mohandeseen and مهندسين share."""
     sounds = LATIN_DIGRAPH_PATTERN.sub(lambda match: LATIN_DIGRAPH_SOUNDS[match[0]], word).translate(SOUND_TRANSLATION)
@@ -64,7 +68,10 @@ def build_spelling_keys(word: str) -> set[str]:
 
 
 def calculate_similarity(first: str, second: str) -> float:
-    """Compare two words that share a spelling key. Words in different scripts share only their sound key."""
-    if first.isascii() == second.isascii():
-        return SequenceMatcher(None, first, second).ratio()
-    return TRANSLITERATION_SIMILARITY if len(build_sound_key(first)) >= MIN_TRANSLITERATION_KEY_LENGTH else 0
+    """Return a value from 0 to 1. Words that sound alike get half of the difference back, in any script."""
+    letter_similarity = SequenceMatcher(None, first, second).ratio()
+    sound_key = build_sound_key(first)
+    if sound_key != build_sound_key(second):
+        return letter_similarity
+    is_distinctive = len(sound_key) >= MIN_DISTINCTIVE_SOUND_KEY_LENGTH
+    return max((1 + letter_similarity) / 2, SAME_SOUND_SIMILARITY if is_distinctive else 0)

@@ -1,7 +1,7 @@
 import pytest
 
 from sabat.geo.gazetteer import load_gazetteer
-from tests.geo.support import MAADI, ROAD_START, search_places
+from tests.geo.support import MAADI, ROAD_START, import_file, search_places, write_modified_roads
 from tests.support.queries import capture_statements
 
 
@@ -53,7 +53,7 @@ async def test_all_27_governorates_are_found(user):
     assert len(labels) == 27
 
 
-@pytest.mark.parametrize("text", ["", "شارع", "%_\\'&|!:*()", "xqzvw"])
+@pytest.mark.parametrize("text", ["", "شارع", "%_\\'&|!:*()", "xqzvw", "㌖" * 120])
 async def test_text_without_a_known_name_finds_nothing(user, text):
     assert await search_places(user, text) == []
 
@@ -67,6 +67,8 @@ async def test_text_without_a_known_name_finds_nothing(user, text):
         "abd el rahman el nassag stre",
         "abd el rahman el nas",
         "النسج",
+        "nassag stret",
+        "عبد الرحمن النس، القاهرة",
         "5 nassag street",
         "nassag street xqzvw floor",
     ],
@@ -92,6 +94,12 @@ async def test_district_in_the_query_outranks_nearness(user, imported_roads):
     place = (await search_places(user, "شارع الفل، المعادي", **ROAD_START))[0]
 
     assert (place["label"], place["detail"]) == ("El Foll Street", "Maadi, Cairo")
+
+
+async def test_word_order_separates_names_with_the_same_words(user, settings, tmp_path):
+    import_file(settings, write_modified_roads(tmp_path, "شارع القرنفل", "شارع النساج عبد الرحمن"))
+
+    assert (await search_places(user, "النساج عبد الرحمن"))[0]["label"] == "شارع النساج عبد الرحمن"
 
 
 async def test_house_number_finds_the_house(user, imported_roads):
