@@ -121,7 +121,7 @@ def convert_town(city: Record, common_names: dict[str, str]) -> Record:
         "aliases": list(dict.fromkeys([ascii_name, *arabic_names, *latin_names]))[:MAX_ALIAS_COUNT],
         "lat": city["latitude"],
         "lng": city["longitude"],
-        "radius_km": round(min(12, 1.5 + sqrt(city["population"]) / 200), 1),
+        "radius_km": round(min(5, 1.5 + sqrt(city["population"]) / 200), 1),
         "source": "geonames",
     }
 

@@ -69,12 +69,12 @@ class BundledIndex:
     def find_variants(self, term: Term) -> set[str]:
         return {word for key in term.keys for word in self._words_by_key.get(key, ())}
 
-    def find_places(self, terms: list[Term]) -> list[Place]:
+    def find_places(self, terms: list[Term], required_terms: list[Term]) -> list[Place]:
         """Return places that have every required term in their name or area, and at least one term in their name."""
         name_matches = [find_indexes(self._indexes_by_name_word, term) for term in terms]
         indexes = set[int]().union(*name_matches)
         for term, term_name_matches in zip(terms, name_matches, strict=True):
-            if term.is_required:
+            if term in required_terms:
                 indexes &= term_name_matches | find_indexes(self._indexes_by_area_word, term)
         return [self._places[index] for index in sorted(indexes)]
 

@@ -59,7 +59,7 @@ class GazetteerFile(BaseModel):
 
 @dataclass(frozen=True)
 class Area:
-    """Where a point is. `locality` is None in open country; `is_built_up` says that its radius covers the point."""
+    """Where a point is. `locality` is None in open country; `is_built_up` says that the point is in or beside it."""
 
     governorate: PlaceName
     locality: Locality | None = None
@@ -94,7 +94,7 @@ class Gazetteer:
             is_same_district = outline is not None and outline is locality_outline
             if excess_km <= (SAME_DISTRICT_MARGIN_KM if is_same_district else OTHER_DISTRICT_MARGIN_KM):
                 penalty_km = excess_km + (0 if is_same_district else OTHER_DISTRICT_MARGIN_KM)
-                candidates.append(((penalty_km, distance_km), excess_km == 0, locality))
+                candidates.append(((penalty_km, distance_km), excess_km <= ADJACENT_MARGIN_KM, locality))
             if excess_km <= ADJACENT_MARGIN_KM:
                 adjacent_localities.append(locality)
         if not candidates:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Collection, Iterable, Sequence
+from dataclasses import replace
 from typing import Any
 
 from sqlalchemy import ARRAY, ColumnElement, Float, Integer, Text, any_, cast, func, literal, or_
@@ -17,6 +18,7 @@ from sabat.geo.ranking import COVERAGE_WEIGHT, DISTANCE_WEIGHT, MATCH_WEIGHT, PR
 CANDIDATE_COUNT = 40
 # A shorter prefix matches a large part of the table.
 MIN_INDEXED_PREFIX_LENGTH = 2
+MIN_SOLE_PREFIX_LENGTH = 3
 AREA_WORD_PATTERN = re.compile(rf"{AREA_LEXEME_PREFIX}(\w+)")
 
 
@@ -61,11 +63,14 @@ def build_approximate_score(terms: list[Term], origin: Located | None) -> Column
     )
 
 
-async def fetch_candidates(session: AsyncSession, terms: list[Term], origin: Located | None) -> list[Place]:
+async def fetch_candidates(
+    session: AsyncSession, terms: list[Term], required_terms: list[Term], origin: Located | None
+) -> list[Place]:
     """Return places that have every required term in their name or area, and at least one term in their name."""
+    if len(terms) == 1 and len(terms[0].word) < MIN_SOLE_PREFIX_LENGTH:
+        terms = [replace(terms[0], is_prefix=False)]
     conditions = [" | ".join(build_term_query(term) for term in terms)]
     if len(terms) > 1:
-        required_terms = [term for term in terms if term.is_required]
         conditions += [
             f"{build_term_query(term)} | {build_term_query(term, AREA_LEXEME_PREFIX)}" for term in required_terms
         ]

@@ -30,7 +30,7 @@ DISTANCE_WEIGHT = 0.5
 GENERIC_WORD_WEIGHT = 0.25
 
 
-@dataclass
+@dataclass(eq=False)
 class Term:
     """One word of a query. `qualities` holds the word and its known variants, each with its match quality."""
 

@@ -9,7 +9,6 @@ from sabat.geo.places import LOCALITY_KINDS, Place
 from sabat.geo.ranking import Term, parse_query, score_place
 
 RESULT_COUNT = 10
-MAX_IGNORED_TERM_COUNT = 3
 DUPLICATE_DISTANCE_KM = 1.5
 
 
@@ -32,14 +31,29 @@ async def add_spelling_variants(session: AsyncSession, terms: list[Term]) -> Non
         term.add_variants(imported_words | load_bundled_index().find_variants(term))
 
 
+def list_search_rounds(terms: list[Term]) -> list[list[list[Term]]]:
+    """Return ever looser sets of required terms, because addresses carry extra words such as "hospital" or "floor 3".
+
+    After all terms come the known ones, then those without the first or the last, then ever shorter beginnings.
+    """
+    required_terms = [term for term in terms if term.is_required] or terms
+    known_terms = [term for term in required_terms if term.has_variants]
+    rounds = [[required_terms]]
+    if 0 < len(known_terms) < len(required_terms):
+        rounds.append([known_terms])
+    if len(known_terms) > 1:
+        rounds.append([known_terms[1:], known_terms[:-1]])
+    return rounds + [[known_terms[:count]] for count in range(len(known_terms) - 2, 0, -1)]
+
+
 async def find_candidates(session: AsyncSession, terms: list[Term], origin: Located | None) -> list[Place]:
-    """While nothing matches, stop requiring one term: an unknown word if there is one, or else the last word."""
-    for _ in range(MAX_IGNORED_TERM_COUNT + 1):
-        candidates = load_bundled_index().find_places(terms) + await fetch_candidates(session, terms, origin)
-        required_terms = [term for term in terms if term.is_required]
-        if candidates or len(required_terms) <= 1:
+    candidates: list[Place] = []
+    for search_round in list_search_rounds(terms):
+        for required_terms in search_round:
+            candidates += load_bundled_index().find_places(terms, required_terms)
+            candidates += await fetch_candidates(session, terms, required_terms, origin)
+        if candidates:
             break
-        next((term for term in required_terms if not term.has_variants), required_terms[-1]).is_required = False
     return candidates
 
 

@@ -12,6 +12,7 @@ MIN_TYPO_WORD_LENGTH = 4
 MIN_SOUND_KEY_LENGTH = 2
 MIN_DISTINCTIVE_SOUND_KEY_LENGTH = 3
 SAME_SOUND_SIMILARITY = 0.7
+SHORT_SOUND_KEY_BONUS = 0.15
 
 # Words that give the type of a place. People omit, abbreviate and confuse them, so a match never depends on them.
 GENERIC_WORDS = frozenset(
@@ -68,10 +69,11 @@ def build_spelling_keys(word: str) -> set[str]:
 
 
 def calculate_similarity(first: str, second: str) -> float:
-    """Return a value from 0 to 1. Words that sound alike get half of the difference back, in any script."""
+    """Return a value from 0 to 1. Equal sound keys raise it, also across scripts."""
     letter_similarity = SequenceMatcher(None, first, second).ratio()
     sound_key = build_sound_key(first)
     if sound_key != build_sound_key(second):
         return letter_similarity
-    is_distinctive = len(sound_key) >= MIN_DISTINCTIVE_SOUND_KEY_LENGTH
-    return max((1 + letter_similarity) / 2, SAME_SOUND_SIMILARITY if is_distinctive else 0)
+    if len(sound_key) < MIN_DISTINCTIVE_SOUND_KEY_LENGTH:
+        return min(1, letter_similarity + SHORT_SOUND_KEY_BONUS)
+    return max((1 + letter_similarity) / 2, SAME_SOUND_SIMILARITY)

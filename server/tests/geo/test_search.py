@@ -68,6 +68,7 @@ async def test_text_without_a_known_name_finds_nothing(user, text):
         "abd el rahman el nas",
         "النسج",
         "nassag stret",
+        "15 شارع النساج بجوار مكتبة الأمل الدور 3 شقة 5",
         "عبد الرحمن النس، القاهرة",
         "5 nassag street",
         "nassag street xqzvw floor",
