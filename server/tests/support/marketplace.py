@@ -83,6 +83,11 @@ class Marketplace:
         for step in ("prepare", "ready"):
             (await self.post_vendor_step(order_id, step)).raise_for_status()
 
+    async def reduce_first_line(self, order_id, quantity):
+        line = (await self.fetch_order(order_id)).items[0]
+        path = f"/staff/vendors/{self.vendor.id}/orders/{order_id}/lines/{line.id}"
+        return await self.staff.client.patch(path, json={"quantity": quantity})
+
     async def assign_captain(self, order_id):
         """Assign the captain directly, without a job offer."""
         async with self.factory.runtime.database.begin() as session:
@@ -108,11 +113,14 @@ class Marketplace:
     async def start_card_payment(self, order_id):
         """Start an attempt, open its hosted page and return the payment id."""
         payment = (await self.customer.client.post(f"/orders/{order_id}/card-payment")).raise_for_status().json()
-        (await self.customer.client.post(f"/payments/{payment['id']}/checkout-session")).raise_for_status()
+        (await self.open_card_page(payment["id"])).raise_for_status()
         return UUID(payment["id"])
 
+    async def open_card_page(self, payment_id):
+        return await self.customer.client.post(f"/payments/{payment_id}/checkout-session")
+
     async def send_card_result(self, payment_id, status="approved"):
-        webhook = self.factory.runtime.card_gateway.complete_payment(payment_id, GatewayStatus(status))
+        webhook = self.factory.runtime.card_gateway.complete_payment(UUID(str(payment_id)), GatewayStatus(status))
         return await self.customer.client.post(
             "/payments/webhook", content=webhook.body, headers=webhook.headers, auth=None
         )
