@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { BookingScreen as default } from '@/components/bookings/BookingScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { MedicalScreen as default } from '@/components/bookings/MedicalScreen';

@@ -10,7 +10,7 @@ from sqlmodel import Float, cast, col, func, null, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from sabat.addresses.service import list_addresses
+from sabat.addresses.service import get_own_address
 from sabat.bookings.medical_services import list_services
 from sabat.bookings.models import MedicalService, Slot
 from sabat.bookings.schemas import (
@@ -115,11 +115,11 @@ async def describe_center(session: AsyncSession, vendor_id: UUID) -> MedicalCent
 
 
 async def find_availability(
-    session: AsyncSession, vendor_id: UUID, customer_id: UUID, now: datetime
+    session: AsyncSession, vendor_id: UUID, customer_id: UUID, address_id: UUID | None, now: datetime
 ) -> BookingAvailability:
     vendor = await get_medical_vendor(session, vendor_id)
-    addresses = await list_addresses(session, customer_id)
+    address = await get_own_address(session, customer_id, address_id) if address_id else None
     return BookingAvailability(
         days=[] if vendor.is_paused else await list_free_slot_days(session, vendor_id, now),
-        home_visit_address_ids=[address.id for address in addresses if is_in_range(vendor, address)],
+        is_out_of_range=address is not None and not is_in_range(vendor, address),
     )

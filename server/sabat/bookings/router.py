@@ -44,9 +44,9 @@ async def get_medical_center(vendor_id: UUID, session: Session) -> MedicalCenter
 
 @router.get("/medical/centers/{vendor_id}/availability")
 async def get_booking_availability(
-    vendor_id: UUID, user: CurrentUser, session: Session, now: Now
+    vendor_id: UUID, user: CurrentUser, session: Session, now: Now, address_id: UUID | None = None
 ) -> BookingAvailability:
-    return await directory.find_availability(session, vendor_id, user.id, now)
+    return await directory.find_availability(session, vendor_id, user.id, address_id, now)
 
 
 @router.post("/bookings", status_code=status.HTTP_201_CREATED)

@@ -104,7 +104,7 @@ class FreeSlotDay(Schema):
 
 class BookingAvailability(Schema):
     days: list[FreeSlotDay]
-    home_visit_address_ids: list[UUID] = Field(description="The caller's addresses that are within the vendor's range")
+    is_out_of_range: bool = Field(description="Whether `address_id` is too far for a home visit")
 
 
 class BookingInput(Schema):

@@ -60,6 +60,15 @@ async def test_list_without_coordinates_has_no_distance(customer, center):
     assert [item["distance_km"] for item in response.json()["items"]] == [None]
 
 
+@pytest.mark.parametrize(("lat", "expected"), [(30.07, False), (31.2, True)])
+async def test_availability_reports_an_address_out_of_range(factory, customer, center, lat, expected):
+    address = await factory.create_address(customer, lat=lat)
+
+    response = await customer.client.get(f"/medical/centers/{center.vendor.id}/availability?address_id={address.id}")
+
+    assert response.json()["is_out_of_range"] is expected
+
+
 async def test_list_uses_one_query(runtime, customer, centers):
     with capture_statements(runtime) as statements:
         await search_centers(customer)

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ServicesScreen as default } from '@/components/medicalStaff/ServicesScreen';

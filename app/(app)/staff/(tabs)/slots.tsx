@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { SlotsScreen as default } from '@/components/medicalStaff/SlotsScreen';

@@ -1,0 +1,1 @@
+export { ServiceEditorScreen as default } from '@/components/medicalStaff/ServiceEditorScreen';

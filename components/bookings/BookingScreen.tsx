@@ -1,0 +1,73 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { CustomerBooking } from '@/lib/api/generated';
+import { cancelBookingMutation, getBookingOptions } from '@/lib/api/queries';
+import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { getBookingLocation } from '@/lib/bookings/kinds';
+
+import { STATUS_STYLES } from './BookingBadges';
+import { BookingDetails } from './BookingDetails';
+import { BookingTimeCard } from './BookingTimeCard';
+import { CenterContactCard } from './CenterContactCard';
+
+export function BookingScreen() {
+  const { t } = useTranslation();
+  const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
+  const path = { booking_id: bookingId };
+  const query = useQuery({ ...getBookingOptions({ path }), refetchInterval: POLL_INTERVAL_MS });
+  const cancelSheet = useDisclosure();
+  const cancellation = useApiMutation({
+    ...cancelBookingMutation(),
+    invalidates: ['bookings'],
+    onSettled: cancelSheet.close,
+  });
+
+  return (
+    <ScrollScreen header={<Header title={t('bookings.detail.title')} />} onRefresh={query.refetch}>
+      <QueryContent query={query}>
+        {(booking) => (
+          <>
+            <BookingTimeCard booking={booking} />
+            <Notice {...STATUS_STYLES[booking.status]} message={t(getStatusMessageKey(booking))} />
+            <CenterContactCard center={booking.vendor} hasDirections={getBookingLocation(booking) === 'center'} />
+            <BookingDetails booking={booking} />
+            {booking.is_upcoming ? (
+              <Button variant="dangerText" title={t('bookings.cancel')} onPress={cancelSheet.open} />
+            ) : (
+              <Button
+                title={t('bookings.detail.bookAgain')}
+                onPress={() => router.push(`/medical/${booking.vendor.id}`)}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+      <ConfirmSheet
+        title={t('bookings.cancelTitle')}
+        message={t('bookings.detail.cancelMessage')}
+        confirmTitle={t('bookings.cancel')}
+        isOpen={cancelSheet.isOpen}
+        isLoading={cancellation.isPending}
+        onClose={cancelSheet.close}
+        onConfirm={() => cancellation.mutate({ path })}
+      />
+    </ScrollScreen>
+  );
+}
+
+function getStatusMessageKey(booking: CustomerBooking) {
+  const { status, cancellation_cause } = booking;
+  if (status === 'confirmed') return `bookings.detail.confirmed.${getBookingLocation(booking)}` as const;
+  if (status === 'cancelled') return `bookings.detail.cancelled.${cancellation_cause ?? 'vendor'}` as const;
+  return `bookings.detail.${status}` as const;
+}

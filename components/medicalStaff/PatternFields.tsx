@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Row } from '@/components/ui/Row';
+import { Stepper } from '@/components/ui/Stepper';
+import { OpeningHoursEditor } from '@/components/vendorSettings/OpeningHoursEditor';
+import type { SlotScheduleInput } from '@/lib/api/generated';
+
+const SLOT_MINUTE_CHOICES = [15, 20, 30, 45, 60];
+const MAX_CAPACITY = 50;
+
+type PatternFieldsProps = { value: SlotScheduleInput; onChange(value: SlotScheduleInput): void };
+
+export function PatternFields({ value: { hours, slot_minutes, capacity }, onChange }: PatternFieldsProps) {
+  const { t } = useTranslation();
+
+  function updatePattern(changes: Partial<SlotScheduleInput>): void {
+    onChange({ hours, slot_minutes, capacity, ...changes });
+  }
+
+  return (
+    <>
+      <FieldFrame label={t('bookings.slots.length')}>
+        <View className="flex-row gap-1">
+          {SLOT_MINUTE_CHOICES.map((minutes) => (
+            <Chip
+              key={minutes}
+              flex={1}
+              label={t('units.minutesShort', { count: minutes })}
+              isSelected={minutes === slot_minutes}
+              onPress={() => updatePattern({ slot_minutes: minutes })}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+      <Row
+        title={t('bookings.slots.capacity')}
+        trailing={
+          <Stepper
+            label={t('bookings.slots.capacity')}
+            value={capacity}
+            min={1}
+            max={MAX_CAPACITY}
+            onChange={(count) => updatePattern({ capacity: count })}
+          />
+        }
+      />
+      <FieldFrame label={t('bookings.slots.hours')}>
+        <OpeningHoursEditor value={hours} onChange={(intervals) => updatePattern({ hours: intervals })} />
+      </FieldFrame>
+    </>
+  );
+}

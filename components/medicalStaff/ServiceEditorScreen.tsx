@@ -1,0 +1,98 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Header } from '@/components/ui/Header';
+import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { showFormError } from '@/lib/api/formErrors';
+import { createMedicalService, type MedicalServiceOut, updateMedicalService } from '@/lib/api/generated';
+import { deleteMedicalServiceMutation } from '@/lib/api/queries';
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { useMedicalServicesQuery } from '@/lib/bookings/staffQueries';
+import { goBack } from '@/lib/navigation';
+
+import { ServiceFields, type ServiceValues } from './ServiceFields';
+
+const EMPTY_VALUES: ServiceValues = {
+  kind: 'clinic',
+  specialty: null,
+  name_ar: '',
+  name_en: '',
+  price_egp: '',
+  has_home_visit: false,
+};
+
+export function ServiceEditorScreen() {
+  const { t } = useTranslation();
+  const { serviceId } = useLocalSearchParams<{ serviceId?: string }>();
+  const query = useMedicalServicesQuery();
+  if (query.data) return <ServiceEditor initialService={query.data.find(({ id }) => id === serviceId)} />;
+  return (
+    <ScrollScreen header={<Header title={t('tabs.services')} />}>
+      <QueryPlaceholder query={query} />
+    </ScrollScreen>
+  );
+}
+
+function ServiceEditor({ initialService }: { initialService?: MedicalServiceOut }) {
+  const { t } = useTranslation();
+  // Kept in state because deletion removes the service from the list before this screen closes.
+  const [service] = useState(initialService);
+  const vendorPath = { vendor_id: useCurrentVendor().id };
+  const servicePath = service && { ...vendorPath, service_id: service.id };
+  const form = useForm<ServiceValues>({ defaultValues: service ?? EMPTY_VALUES });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const deleteSheet = useDisclosure();
+
+  function closeEditor(): void {
+    allowLeaving();
+    goBack();
+  }
+
+  const saving = useApiMutation({
+    mutationFn: (body: ServiceValues) =>
+      servicePath
+        ? updateMedicalService({ path: servicePath, body })
+        : createMedicalService({ path: vendorPath, body }),
+    invalidates: ['bookings'],
+    onSuccess: closeEditor,
+    onError: (error) => showFormError(form, error),
+  });
+  const deletion = useApiMutation({
+    ...deleteMedicalServiceMutation(),
+    invalidates: ['bookings'],
+    onSuccess: closeEditor,
+  });
+  const saveService = form.handleSubmit((values) => saving.mutate(values));
+
+  return (
+    <ScrollScreen
+      header={<Header title={t(service ? 'bookings.services.editTitle' : 'bookings.services.add')} />}
+      footer={<Button title={t('common.save')} isLoading={saving.isPending} onPress={saveService} />}
+    >
+      <ServiceFields control={form.control} />
+      {servicePath && (
+        <>
+          <Button variant="dangerText" title={t('common.delete')} onPress={deleteSheet.open} />
+          <ConfirmSheet
+            title={t('bookings.services.deleteTitle')}
+            message={t('bookings.services.deleteMessage')}
+            confirmTitle={t('common.delete')}
+            isOpen={deleteSheet.isOpen}
+            isLoading={deletion.isPending}
+            onClose={deleteSheet.close}
+            onConfirm={() => deletion.mutate({ path: servicePath })}
+          />
+        </>
+      )}
+      {discardSheet}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SpecialtySheet } from '@/components/bookings/SpecialtySheet';
+import { Chip } from '@/components/ui/Chip';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Row, SwitchRow } from '@/components/ui/Row';
+import { FormField } from '@/components/ui/TextField';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { MedicalServiceOut } from '@/lib/api/generated';
+import { BOOKING_KINDS, hasSpecialty } from '@/lib/bookings/kinds';
+
+export type ServiceValues = Omit<MedicalServiceOut, 'id'>;
+
+export function ServiceFields({ control }: { control: Control<ServiceValues> }) {
+  const { t } = useTranslation();
+  const kind = useController({ control, name: 'kind' }).field;
+  const homeVisit = useController({ control, name: 'has_home_visit' }).field;
+  const { field: specialty, fieldState: specialtyState } = useController({ control, name: 'specialty' });
+  const specialtySheet = useDisclosure();
+  return (
+    <>
+      <FieldFrame label={t('bookings.services.kind')}>
+        <View className="flex-row flex-wrap gap-2">
+          {BOOKING_KINDS.map((option) => (
+            <Chip
+              key={option}
+              label={t(`bookings.kinds.${option}`)}
+              isSelected={option === kind.value}
+              onPress={() => kind.onChange(option)}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+      {hasSpecialty(kind.value) && (
+        <FieldFrame label={t('bookings.specialty')} error={specialtyState.error?.message}>
+          <Row
+            icon="medkit"
+            title={t(specialty.value ? `bookings.specialties.${specialty.value}` : 'bookings.services.chooseSpecialty')}
+            onPress={specialtySheet.open}
+          />
+        </FieldFrame>
+      )}
+      <FormField control={control} name="name_ar" label={t('bookings.services.nameAr')} isRequired />
+      <FormField control={control} name="name_en" label={t('bookings.services.nameEn')} isLeftToRight />
+      <FormField
+        control={control}
+        name="price_egp"
+        label={t('bookings.services.price')}
+        suffix={t('units.currency')}
+        keyboardType="decimal-pad"
+        isRequired
+      />
+      {kind.value !== 'consultation' && (
+        <SwitchRow
+          icon="home"
+          title={t('bookings.homeVisit')}
+          subtitle={t('bookings.services.homeVisitHint')}
+          isSelected={homeVisit.value}
+          onPress={() => homeVisit.onChange(!homeVisit.value)}
+        />
+      )}
+      <SpecialtySheet
+        selected={specialty.value}
+        isOpen={specialtySheet.isOpen}
+        onClose={specialtySheet.close}
+        onSelect={specialty.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Header } from '@/components/ui/Header';
+import { Illustration } from '@/components/ui/Illustration';
+import { Notice } from '@/components/ui/Notice';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useCurrentVendor } from '@/lib/account/staffVendor';
+import type { SlotScheduleInput, SlotScheduleOut } from '@/lib/api/generated';
+import { getSlotScheduleOptions, saveSlotScheduleMutation } from '@/lib/api/queries';
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { formatNumber } from '@/lib/i18n/format';
+import { showToast } from '@/lib/toast';
+
+import { BlockedDays } from './BlockedDays';
+import { PatternFields } from './PatternFields';
+
+const SECTIONS = ['patternTab', 'daysTab'] as const;
+
+export function SlotsScreen() {
+  const { t } = useTranslation();
+  const path = { vendor_id: useCurrentVendor().id };
+  const query = useQuery(getSlotScheduleOptions({ path }));
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('patternTab');
+  const [draft, setDraft] = useState<SlotScheduleInput>();
+  const saving = useApiMutation({
+    ...saveSlotScheduleMutation(),
+    invalidates: ['bookings'],
+    onSuccess(_, { body }) {
+      setDraft((current) => (current === body ? undefined : current));
+      showToast(t('common.saved'));
+    },
+  });
+  const saveButton = draft && (
+    <Button
+      title={t('bookings.slots.save')}
+      isLoading={saving.isPending}
+      onPress={() => saving.mutate({ path, body: draft })}
+    />
+  );
+
+  return (
+    <ScrollScreen header={<Header isTabRoot title={t('tabs.slots')} />} footer={saveButton} onRefresh={query.refetch}>
+      <QueryContent query={query}>
+        {(schedule) => (
+          <>
+            <ScheduleSummary schedule={schedule} />
+            <View className="flex-row gap-2">
+              {SECTIONS.map((name) => (
+                <Chip
+                  key={name}
+                  flex={1}
+                  label={t(`bookings.slots.${name}`)}
+                  isSelected={name === section}
+                  onPress={() => setSection(name)}
+                />
+              ))}
+            </View>
+            {section === 'daysTab' ? <BlockedDays /> : <PatternFields value={draft ?? schedule} onChange={setDraft} />}
+          </>
+        )}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
+
+function ScheduleSummary({ schedule: { free_slot_count, excess_booking_count } }: { schedule: SlotScheduleOut }) {
+  const { t } = useTranslation();
+  const bookings = t('bookings.bookingCount', { count: excess_booking_count });
+  return (
+    <>
+      <Card isDark className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text color="muted-on-dark">{t('bookings.slots.freeSlots')}</Text>
+          <Text variant="figure" color="brand">
+            {formatNumber(free_slot_count)}
+          </Text>
+        </View>
+        <Illustration name="calendar" size={64} />
+      </Card>
+      {excess_booking_count > 0 && <Notice icon="alert-circle" message={t('bookings.slots.excess', { bookings })} />}
+    </>
+  );
+}
