@@ -4,9 +4,9 @@ from datetime import datetime, timedelta
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import and_, col, delete, func, select, update
+from sqlalchemy import ColumnElement, DateTime
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlmodel import and_, col, delete, func, literal, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.bookings.errors import SlotUnavailableError
@@ -56,16 +56,14 @@ async def regenerate_slots(session: AsyncSession, schedule: SlotSchedule, now: d
     await session.exec(delete(Slot).where(is_own, (col(Slot.booked_count) == 0) | (col(Slot.starts_at) <= now)))
     await session.exec(update(Slot).where(is_own).values(capacity=0, excess_count=Slot.booked_count))
 
-    rows = [
-        {"vendor_id": schedule.vendor_id, "starts_at": starts_at, "capacity": schedule.capacity}
-        for starts_at in calculate_slot_times(schedule, now)
-    ]
-    if rows:
-        excess_count = func.greatest(Slot.booked_count - schedule.capacity, 0)
-        upsert = insert(Slot).on_conflict_do_update(
-            constraint="pk_slots", set_={"capacity": schedule.capacity, "excess_count": excess_count}
-        )
-        await session.exec(upsert, params=rows)
+    times = literal(calculate_slot_times(schedule, now), ARRAY(DateTime(timezone=True)))
+    rows = select(literal(schedule.vendor_id), func.unnest(times), literal(schedule.capacity))
+    excess_count = func.greatest(Slot.booked_count - schedule.capacity, 0)
+    await session.exec(
+        insert(Slot)
+        .from_select(["vendor_id", "starts_at", "capacity"], rows)
+        .on_conflict_do_update(constraint="pk_slots", set_={"capacity": schedule.capacity, "excess_count": excess_count})
+    )
 
     today = get_cairo_date(now)
     schedule.generated_on = today
