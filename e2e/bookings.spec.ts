@@ -86,7 +86,8 @@ test('a consultation reaches the clinic with its symptoms', async ({ openApp, se
   await page.getByRole('checkbox', { name: 'Dermatology' }).click();
   await getButton(page, 'Nadara Skin Clinic').click();
   await getButton(page, 'Dermatologist call').click();
-  await page.getByRole('checkbox', { name: TIME_PATTERN }).last().click();
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await page.getByRole('checkbox', { name: TIME_PATTERN }).first().click();
   await page.getByLabel('Symptoms').fill('An itchy rash for three days');
   await captureScreen(page, 'consultation-form');
   await getButton(page, 'Request booking').click();

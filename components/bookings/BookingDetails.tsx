@@ -41,7 +41,8 @@ export function BookingDetails({ booking }: { booking: Booking }) {
             {t('bookings.requestPhoto')}
           </Text>
           <PrivateImage
-            alt={t('bookings.requestPhoto')}
+            accessible
+            accessibilityLabel={t('bookings.requestPhoto')}
             path={`/bookings/${booking.id}/image`}
             contentFit="contain"
             style={{ width: '100%', aspectRatio: 3 / 4, borderRadius: radii.thumbnail }}

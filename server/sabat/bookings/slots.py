@@ -62,7 +62,9 @@ async def regenerate_slots(session: AsyncSession, schedule: SlotSchedule, now: d
     await session.exec(
         insert(Slot)
         .from_select(["vendor_id", "starts_at", "capacity"], rows)
-        .on_conflict_do_update(constraint="pk_slots", set_={"capacity": schedule.capacity, "excess_count": excess_count})
+        .on_conflict_do_update(
+            constraint="pk_slots", set_={"capacity": schedule.capacity, "excess_count": excess_count}
+        )
     )
 
     today = get_cairo_date(now)
