@@ -1,0 +1,78 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import type { Profile } from '@/lib/api/generated';
+import { createProfile } from '@/tests/support/factories';
+import { createErrorResponse, type Routes } from '@/tests/support/mockApi';
+import { createMembership } from '@/tests/support/notificationFactories';
+import { renderApp } from '@/tests/support/renderApp';
+
+async function renderAccount(profile: Partial<Profile> = {}, routes: Routes = {}) {
+  const app = await renderApp('/account', { routes: { 'GET /me': createProfile(profile), ...routes } });
+  await screen.findByText('Test User');
+  return app;
+}
+
+async function signOut() {
+  await fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  const sheet = await screen.findByLabelText('Sign out?');
+  await fireEvent.press(within(sheet).getByRole('button', { name: 'Sign out' }));
+  await screen.findByLabelText('Mobile number');
+}
+
+test('a customer with no other role sees no mode switch', async () => {
+  await renderAccount();
+
+  expect(screen.queryByText('Use Sabat as')).not.toBeOnTheScreen();
+});
+
+test('a pending vendor shows its status and is not a mode', async () => {
+  await renderAccount({ vendors: [createMembership({ status: 'pending' })] });
+
+  expect(screen.getByRole('button', { name: /Tahrir Market/ })).toHaveTextContent(/In review/);
+  expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+});
+
+test('a suspended captain sees the reason', async () => {
+  await renderAccount({ captain: { status: 'suspended', status_reason: 'Expired licence' } });
+
+  expect(screen.getByRole('button', { name: /Captain account/ })).toHaveTextContent(/Expired licence.*Suspended/);
+});
+
+test('a chosen language is saved to the account', async () => {
+  const { requests } = await renderAccount({}, { 'PATCH /me': createProfile({ locale: 'ar' }) });
+
+  await fireEvent.press(screen.getByRole('button', { name: /Language/ }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'العربية' }));
+
+  await waitFor(() => expect(requests.find(({ route }) => route === 'PATCH /me')?.body).toEqual({ locale: 'ar' }));
+});
+
+test('a rejected name is explained at its field', async () => {
+  const fields = [{ field: 'name', rule: 'string_too_long', limit: 120 }];
+  await renderAccount({}, { 'PATCH /me': createErrorResponse(422, 'invalid_input', { fields }) });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Edit name' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Keep it within 120 characters.')).toBeOnTheScreen();
+});
+
+test('signing out leaves only the language in storage', async () => {
+  await renderAccount();
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toContain('account:queries:account'));
+
+  await signOut();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(['language']);
+});
+
+test('signing out cancels the scheduled reminders', async () => {
+  const { services } = await renderAccount();
+  const reminder = { id: '1', title: 'Refill', body: '', target: 'chronic_medicines', date: new Date() } as const;
+  await services.localNotifications.replaceReminders('test', [reminder]);
+
+  await signOut();
+
+  expect(globalThis.sabatNotifications.reminders).toEqual({});
+});
