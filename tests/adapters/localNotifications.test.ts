@@ -4,7 +4,21 @@ import { Platform } from 'react-native';
 import { localNotifications } from '@/adapters/localNotifications';
 import type { LocalNotification } from '@/lib/services/localNotifications';
 
-jest.mock('expo-notifications');
+// jest-expo has no mock of the Android channel module.
+jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: {},
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const native = jest.mocked(Notifications);
 const [notificationHandler] = native.setNotificationHandler.mock.lastCall!;
