@@ -17,18 +17,18 @@ export function NotificationCard({ notification, onPress }: { notification: Noti
     <Touchable className="flex-row gap-3 rounded-card bg-surface p-3" onPress={onPress}>
       <IconTile icon={CATEGORY_ICONS[notification.category]} tone={isUnread ? 'brand' : 'neutral'} />
       <View className="flex-1">
-        <Text weight={isUnread ? 'black' : 'bold'} color={isUnread ? 'ink' : 'ink-soft'}>
-          {pickText(notification.title_ar, notification.title_en)}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text weight={isUnread ? 'black' : 'bold'} color={isUnread ? 'ink' : 'ink-soft'} className="flex-1">
+            {pickText(notification.title_ar, notification.title_en)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatTime(notification.created_at)}
+          </Text>
+          {isUnread && (
+            <View role="img" aria-label={t('notifications.unread')} className="h-2.5 w-2.5 rounded-full bg-danger" />
+          )}
+        </View>
         <Text color={isUnread ? 'ink-soft' : 'muted'}>{pickText(notification.body_ar, notification.body_en)}</Text>
-      </View>
-      <View className="items-end gap-2 pt-0.5">
-        <Text variant="caption" color="muted">
-          {formatTime(notification.created_at)}
-        </Text>
-        {isUnread && (
-          <View role="img" aria-label={t('notifications.unread')} className="h-2.5 w-2.5 rounded-full bg-danger" />
-        )}
       </View>
     </Touchable>
   );

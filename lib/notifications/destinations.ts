@@ -28,7 +28,7 @@ export function getDestination({ target, targetId, vendorId }: NotificationLink,
     case 'prescription_request':
       return { route: `/prescriptions/${targetId}` };
     case 'vendor_booking':
-      return { route: '/staff', mode: vendorMode };
+      return { route: `/staff/bookings/${targetId}`, mode: vendorMode };
     case 'vendor_order':
       return { route: `/staff/orders/${targetId}`, mode: vendorMode };
     case 'vendor_prescription_request':

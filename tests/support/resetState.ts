@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup } from '@testing-library/react-native';
 
 import { localNotifications } from '@/dev/standIns/localNotifications';
@@ -10,12 +11,16 @@ import { clearAccountStorage } from '@/lib/session/accountStorage';
 import { useSessionStore } from '@/lib/session/sessionStore';
 import { hideToast } from '@/lib/toast';
 
-// Garbage collection timers would keep Jest running.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
-  mutations: { ...mutations, gcTime: Infinity },
+// The timers of garbage collection and of the persister's throttle would keep a Jest worker from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
 });
+
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, retryDelay: 0 } });
 
 afterEach(async () => {
   await cleanup();

@@ -14,9 +14,9 @@ async function renderAccount(profile: Partial<Profile> = {}, routes: Routes = {}
 }
 
 async function signOut() {
-  await fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await fireEvent.press(screen.getByRole('button', { name: /Sign out/ }));
   const sheet = await screen.findByLabelText('Sign out?');
-  await fireEvent.press(within(sheet).getByRole('button', { name: 'Sign out' }));
+  await fireEvent.press(within(sheet).getByRole('button', { name: /Sign out/ }));
   await screen.findByLabelText('Mobile number');
 }
 
@@ -43,7 +43,7 @@ test('a chosen language is saved to the account', async () => {
   const { requests } = await renderAccount({}, { 'PATCH /me': createProfile({ locale: 'ar' }) });
 
   await fireEvent.press(screen.getByRole('button', { name: /Language/ }));
-  await fireEvent.press(await screen.findByRole('radio', { name: 'العربية' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: /العربية/ }));
 
   await waitFor(() => expect(requests.find(({ route }) => route === 'PATCH /me')?.body).toEqual({ locale: 'ar' }));
 });

@@ -28,5 +28,5 @@ test('the recovery screen returns to Home with fresh data', async () => {
 
   await fireEvent.press(screen.getByRole('button', { name: 'Back to Sabat' }));
 
-  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: /Home/, selected: true })).toBeOnTheScreen();
 });
