@@ -10,7 +10,9 @@ import { DEMO_PHONES, type TestServer } from './support/testServer';
 const BANNER_TEXT = 'You’re offline. Showing what was saved.';
 
 async function waitForSavedText(page: Page, topic: Topic, text: string): Promise<void> {
-  await expect.poll(() => page.evaluate((key) => localStorage.getItem(key) ?? '', `account:queries:${topic}`)).toContain(text);
+  await expect
+    .poll(() => page.evaluate((key) => localStorage.getItem(key) ?? '', `account:queries:${topic}`))
+    .toContain(text);
 }
 
 /** Only the API becomes unreachable, because a phone has the app itself installed. */

@@ -27,7 +27,7 @@ export function AccountScreen() {
       {role === 'vendor' && <VendorRows />}
       <SettingsRows />
       {role === 'customer' && <ApplicationRows profile={profile} />}
-      <SignOutRows />
+      <SignOutRows isCaptain={profile.roles.includes('captain')} />
       {Boolean(version) && (
         <Text variant="caption" color="muted" align="center">
           {t('account.version', { version })}

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useProfile } from '@/lib/account/profile';
-import { signOut } from '@/lib/session/session';
+import { useSignOut } from '@/lib/account/useSignOut';
 
-export function SignOutRows() {
+export function SignOutRows({ isCaptain }: { isCaptain: boolean }) {
   const { t } = useTranslation();
   const confirmation = useDisclosure();
-  const isCaptain = useProfile()?.roles.includes('captain');
+  const signOut = useSignOut({ isCaptain });
   return (
     <RowGroup>
       <Row icon="log-out-outline" tone="neutral" title={t('account.signOut')} onPress={confirmation.open} />
@@ -26,7 +25,8 @@ export function SignOutRows() {
         confirmTitle={t('account.signOut')}
         isOpen={confirmation.isOpen}
         onClose={confirmation.close}
-        onConfirm={signOut}
+        isLoading={signOut.isPending}
+        onConfirm={() => signOut.mutate()}
       />
     </RowGroup>
   );

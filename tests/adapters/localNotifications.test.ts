@@ -38,7 +38,7 @@ function setScheduledIds(identifiers: string[]) {
 }
 
 beforeEach(() => {
-  jest.resetAllMocks();
+  jest.clearAllMocks();
   setPermission(true);
 });
 

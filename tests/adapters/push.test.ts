@@ -4,7 +4,10 @@ import { Platform } from 'react-native';
 import { push } from '@/adapters/push';
 import { startTestApp } from '@/tests/support/startTestApp';
 
-jest.mock('expo-notifications', () => ({ addNotificationReceivedListener: jest.fn(), getDevicePushTokenAsync: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  addNotificationReceivedListener: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+}));
 
 test('the device token is sent to the server with its platform', async () => {
   const { requests } = await startTestApp({ routes: { 'PUT /notifications/device-token': {} } });

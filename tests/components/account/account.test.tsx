@@ -2,10 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Profile } from '@/lib/api/generated';
-import { createProfile } from '@/tests/support/factories';
-import { createErrorResponse, type Routes } from '@/tests/support/mockApi';
+import { getTokens } from '@/lib/session/sessionStore';
+import { en } from '@/locales/en';
+import { createProfile, TOKENS } from '@/tests/support/factories';
+import { createErrorResponse, NETWORK_FAILURE, type Routes } from '@/tests/support/mockApi';
 import { createMembership } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
+
+const CAPTAIN: Partial<Profile> = { roles: ['customer', 'captain'] };
 
 async function renderAccount(profile: Partial<Profile> = {}, routes: Routes = {}) {
   const app = await renderApp('/account', { routes: { 'GET /me': createProfile(profile), ...routes } });
@@ -13,10 +17,14 @@ async function renderAccount(profile: Partial<Profile> = {}, routes: Routes = {}
   return app;
 }
 
-async function signOut() {
+async function confirmSignOut() {
   await fireEvent.press(screen.getByRole('button', { name: /Sign out/ }));
   const sheet = await screen.findByLabelText('Sign out?');
   await fireEvent.press(within(sheet).getByRole('button', { name: /Sign out/ }));
+}
+
+async function signOut() {
+  await confirmSignOut();
   await screen.findByLabelText('Mobile number');
 }
 
@@ -75,4 +83,30 @@ test('signing out cancels the scheduled reminders', async () => {
   await signOut();
 
   expect(globalThis.sabatNotifications.reminders).toEqual({});
+});
+
+test('a captain goes offline before signing out', async () => {
+  const { requests } = await renderAccount(CAPTAIN, { 'POST /captain/offline': {} });
+
+  await signOut();
+
+  const request = requests.find(({ route }) => route === 'POST /captain/offline');
+  expect(request?.headers.Authorization).toBe('Bearer access-1');
+});
+
+test('a captain cannot sign out during a job', async () => {
+  await renderAccount(CAPTAIN, { 'POST /captain/offline': createErrorResponse(409, 'captain_has_active_job') });
+
+  await confirmSignOut();
+
+  await screen.findByText(en.errors.captain_has_active_job);
+  expect(getTokens()).toEqual(TOKENS);
+});
+
+test('a captain can sign out without a connection', async () => {
+  await renderAccount(CAPTAIN, { 'POST /captain/offline': NETWORK_FAILURE });
+
+  await signOut();
+
+  expect(getTokens()).toBeNull();
 });

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getCurrentPathname } from '@/tests/support/getCurrentPathname';
 
 import { localNotifications } from '@/dev/standIns/localNotifications';
 import { emitPushMessage, push } from '@/dev/standIns/push';
@@ -8,6 +7,7 @@ import type { Services } from '@/lib/services';
 import type { NotificationLink } from '@/lib/services/localNotifications';
 import { createProfile } from '@/tests/support/factories';
 import { FakeWebSocket } from '@/tests/support/FakeWebSocket';
+import { getCurrentPathname } from '@/tests/support/getCurrentPathname';
 import { NETWORK_FAILURE } from '@/tests/support/mockApi';
 import { createMembership, createNotification } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
@@ -36,7 +36,10 @@ function findBell(unreadCount: number) {
 }
 
 function createUndeterminedPermission() {
-  const permission = { getStatus: async () => 'undetermined' as const, request: jest.fn().mockResolvedValue('granted') };
+  const permission = {
+    getStatus: async () => 'undetermined' as const,
+    request: jest.fn().mockResolvedValue('granted'),
+  };
   return { request: permission.request, services: { localNotifications: { ...localNotifications, permission } } };
 }
 

@@ -16,8 +16,8 @@ function buildKey(topic: Topic, id: string) {
 }
 
 /** Resolves to the topic's storage row once it contains `text`. */
-function waitForSave(topic: Topic, text: string): Promise<string> {
-  return waitFor(
+async function waitForSave(topic: Topic, text: string): Promise<string> {
+  return await waitFor(
     async () => {
       const row = (await AsyncStorage.getItem(`account:queries:${topic}`)) ?? '';
       expect(row.includes(text)).toBe(true);
