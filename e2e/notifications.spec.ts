@@ -1,31 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import { acceptOrder, calculateQuote, placeOrder } from '@/lib/api/generated';
+import { acceptOrder } from '@/lib/api/generated';
 
-import { BASMATI_RICE, GROCERY, HOME_ADDRESS } from './support/demoData';
+import { RESTAURANT } from './support/demoData';
 import { expect, test } from './support/fixtures';
+import { createOrder } from './support/orders';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES, type TestServer } from './support/testServer';
 
-async function placeGroceryOrder(server: TestServer): Promise<string> {
-  const { client } = await server.signIn(DEMO_PHONES.customer);
-  const lines = [{ product_id: BASMATI_RICE.id, quantity: 1 }];
-  const content = { type: 'vendor', vendor_id: GROCERY.id, address_id: HOME_ADDRESS.id, lines } as const;
-  const { data: quote } = await calculateQuote({ client, body: { content } });
-  const { data: order } = await placeOrder({
-    client,
-    headers: { 'Idempotency-Key': randomUUID() },
-    body: { content, expected_total: quote.total, payment_method: 'cash' },
-  });
-  return order.id;
-}
-
 async function createAcceptedOrder(server: TestServer): Promise<string> {
-  const orderId = await placeGroceryOrder(server);
-  const { client } = await server.signIn(GROCERY.ownerPhone);
-  await acceptOrder({ client, path: { vendor_id: GROCERY.id, order_id: orderId }, body: { preparation_minutes: 15 } });
+  const { id: orderId } = await createOrder(await server.signIn(DEMO_PHONES.customer));
+  const { client } = await server.signIn(RESTAURANT.ownerPhone);
+  await acceptOrder({ client, path: { vendor_id: RESTAURANT.id, order_id: orderId }, body: { preparation_minutes: 15 } });
   return orderId;
 }
 
@@ -50,11 +36,11 @@ test('an order update raises the badge, and its inbox entry opens the order', as
 });
 
 test('a new order rings for staff in customer mode, and a tap opens it', async ({ openApp, server }) => {
-  const page = await openApp('/notifications', { user: await server.signIn(GROCERY.ownerPhone) });
+  const page = await openApp('/notifications', { user: await server.signIn(RESTAURANT.ownerPhone) });
   await expect(page.getByText('Nothing new yet')).toBeVisible();
   await captureScreen(page, 'inbox-empty');
 
-  const orderId = await placeGroceryOrder(server);
+  const { id: orderId } = await createOrder(await server.signIn(DEMO_PHONES.customer));
   await expect.poll(() => listShownNotifications(page)).toMatchObject([{ targetId: orderId, isUrgent: true }]);
   await page.evaluate(() => globalThis.sabatNotifications.shown.forEach(globalThis.sabatNotifications.tap));
 

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { SettingsRows } from '@/components/settings/SettingsRows';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -22,6 +23,7 @@ export function AccountScreen() {
 
   return (
     <ScrollScreen hero={<ProfileHero profile={profile} />} onRefresh={refetch}>
+      {role !== 'customer' && <NotificationPermissionPrompt message={t('notifications.workPermissionReason')} />}
       <ModeSwitch profile={profile} />
       {role === 'customer' && <CustomerRows profile={profile} />}
       {role === 'vendor' && <VendorRows />}
