@@ -11,7 +11,11 @@ import { DEMO_PHONES, type TestServer } from './support/testServer';
 async function createAcceptedOrder(server: TestServer): Promise<string> {
   const { id: orderId } = await createOrder(await server.signIn(DEMO_PHONES.customer));
   const { client } = await server.signIn(RESTAURANT.ownerPhone);
-  await acceptOrder({ client, path: { vendor_id: RESTAURANT.id, order_id: orderId }, body: { preparation_minutes: 15 } });
+  await acceptOrder({
+    client,
+    path: { vendor_id: RESTAURANT.id, order_id: orderId },
+    body: { preparation_minutes: 15 },
+  });
   return orderId;
 }
 
