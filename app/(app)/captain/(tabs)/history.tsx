@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { JobHistoryScreen as default } from '@/components/captain/JobHistoryScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { CaptainHomeScreen as default } from '@/components/captain/CaptainHomeScreen';

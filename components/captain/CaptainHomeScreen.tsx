@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { radii, sizes } from '@/constants/theme';
+import type { CaptainState } from '@/lib/api/generated';
+import { useCaptainStateQuery } from '@/lib/captain/captainState';
+import { applySteps, useStepQueue } from '@/lib/captain/stepQueue';
+import { type OnlineToggle, useOnlineToggle } from '@/lib/captain/useOnlineToggle';
+
+import { ActiveJobPanel } from './ActiveJobPanel';
+import { CaptainMap } from './CaptainMap';
+import { IdlePanel } from './IdlePanel';
+import { OfferPanel } from './OfferPanel';
+import { Panel } from './Panel';
+import { ShiftPills } from './ShiftPills';
+
+export function CaptainHomeScreen() {
+  const query = useCaptainStateQuery();
+  const toggle = useOnlineToggle();
+  const steps = useStepQueue((queue) => queue.steps);
+  const state = query.data && { ...query.data, job: query.data.job && applySteps(query.data.job, steps) };
+
+  return (
+    <Screen>
+      <View className="-mb-7 flex-1">
+        <CaptainMap state={state} />
+        {state && <ShiftPills isOnline={state.is_online} toggle={toggle} />}
+      </View>
+      {state ? (
+        <StatePanel state={state} toggle={toggle} />
+      ) : (
+        <Panel>
+          <QueryPlaceholder query={query} skeleton={<PanelSkeleton />} />
+        </Panel>
+      )}
+    </Screen>
+  );
+}
+
+function StatePanel({ state, toggle }: { state: CaptainState; toggle: OnlineToggle }) {
+  if (state.job) return <ActiveJobPanel key={state.job.id} job={state.job} toggle={toggle} />;
+  if (state.offer) return <OfferPanel key={state.offer.id} offer={state.offer} />;
+  return <IdlePanel state={state} toggle={toggle} />;
+}
+
+function PanelSkeleton() {
+  return (
+    <View className="gap-3">
+      <Skeleton height={64} />
+      <Skeleton height={sizes.button} radius={radii.sheet} />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { PrivateImage } from '@/components/ui/PrivateImage';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { JobDispute, PastJob } from '@/lib/api/generated';
+import { joinParts } from '@/lib/captain/jobLabels';
+import { useFormatter } from '@/lib/i18n/format';
+
+import { TripCard } from './TripCard';
+
+const RECEIPT_STYLE = { width: '100%', height: 240 } as const;
+const OUTCOME_TONES = { open: 'brand', completed: 'success', cancelled: 'danger' } as const;
+
+export function PastJobSheet({ job, isOpen, onClose }: { job: PastJob; isOpen: boolean; onClose(): void }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatter();
+  const isDelivered = job.status === 'delivered';
+
+  return (
+    <Sheet title={t('captain.orderNumber', { number: job.number })} isOpen={isOpen} onClose={onClose}>
+      <Text color="muted" className="-mt-3">
+        {joinParts(formatDayAndTime(job.created_at), job.status === 'cancelled' && t('captain.cancelled'))}
+      </Text>
+      {job.dispute && <DisputeNotice dispute={job.dispute} />}
+      <TripCard trip={job} />
+      {isDelivered && (
+        <Card className="gap-1">
+          <AmountLine label={t('captain.earning')} amount={job.earning} />
+          <AmountLine label={t('captain.cashDue')} amount={job.cash_due} />
+        </Card>
+      )}
+      {job.receipt_amount !== null && (
+        <Card className="gap-2">
+          <AmountLine label={t('captain.receipt')} amount={job.receipt_amount} />
+          <PrivateImage
+            alt={t('captain.receiptPhoto')}
+            path={`/captain/jobs/${job.id}/receipt`}
+            contentFit="contain"
+            style={RECEIPT_STYLE}
+          />
+        </Card>
+      )}
+    </Sheet>
+  );
+}
+
+function DisputeNotice({ dispute }: { dispute: JobDispute }) {
+  const { t } = useTranslation();
+  const outcome = dispute.outcome ?? 'open';
+  const message = `${t(`captain.problems.${dispute.reason}`)}\n${t(`captain.disputeOutcomes.${outcome}`)}`;
+  return <Notice tone={OUTCOME_TONES[outcome]} icon="alert-circle" message={message} />;
+}
+
+function AmountLine({ label, amount }: { label: string; amount: string }) {
+  const { formatMoney } = useFormatter();
+  return (
+    <View className="flex-row items-center justify-between gap-3">
+      <Text color="ink-soft">{label}</Text>
+      <Text weight="black">{formatMoney(amount)}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,191 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import {
+  acceptOrder,
+  calculateQuote,
+  decideReceipt,
+  getCaptainState,
+  markOrderReady,
+  type OrderRequest,
+  placeOrder,
+  startPreparingOrder,
+} from '@/lib/api/generated';
+
+import { acceptNextOffer, startCaptainShift } from './support/captain';
+import { BASMATI_RICE, GROCERY, HOME_ADDRESS, RESTAURANT } from './support/demoData';
+import { expect, test } from './support/fixtures';
+import { captureScreen } from './support/screenshots';
+import { DEMO_PHONES, type TestServer, type TestUser } from './support/testServer';
+
+const CAPTAIN_MODE = { role: 'captain' } as const;
+const PHOTO_PATH = path.join(__dirname, '../assets/brand/icon.png');
+const CART: OrderRequest['content'] = {
+  type: 'vendor',
+  vendor_id: GROCERY.id,
+  address_id: HOME_ADDRESS.id,
+  lines: [{ product_id: BASMATI_RICE.id, quantity: 2 }],
+};
+const ERRAND: OrderRequest['content'] = {
+  type: 'errand',
+  address_id: HOME_ADDRESS.id,
+  request_text: 'Two AA batteries and a phone charger',
+  budget_egp: '100',
+};
+const PARCEL: OrderRequest['content'] = {
+  type: 'parcel',
+  pickup: { ...GROCERY, text: 'Tahrir Square', contact_name: 'Sender', contact_phone: '01200000001' },
+  dropoff: { ...HOME_ADDRESS, text: 'Brazil Street', contact_name: 'Receiver', contact_phone: '01200000002' },
+  size: 'M',
+  weight_kg: '2.5',
+  description: 'Books',
+  role: 'sender',
+};
+
+async function placeCashOrder(server: TestServer, content: OrderRequest['content'], banknote?: number) {
+  const { client } = await server.signIn(DEMO_PHONES.customer);
+  const { data: quote } = await calculateQuote({ client, body: { content } });
+  const body = { content, expected_total: quote.total, payment_method: 'cash', banknote } as const;
+  const { data } = await placeOrder({ client, body, headers: { 'Idempotency-Key': crypto.randomUUID() } });
+  return data.id;
+}
+
+async function startJob(server: TestServer, content: OrderRequest['content']): Promise<TestUser> {
+  const captain = await startCaptainShift(server, RESTAURANT);
+  await placeCashOrder(server, content);
+  await acceptNextOffer(captain, RESTAURANT);
+  return captain;
+}
+
+async function fetchJob({ client }: TestUser) {
+  return (await getCaptainState({ client })).data.job;
+}
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name });
+}
+
+async function sendReceipt(page: Page, amount: string): Promise<void> {
+  await getButton(page, /Add photo/).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from gallery').click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByLabel('Amount paid').fill(amount);
+  await getButton(page, 'Send receipt').click();
+}
+
+async function answerReceipt(server: TestServer, captain: TestUser, isApproved: boolean): Promise<void> {
+  const { client } = await server.signIn(DEMO_PHONES.customer);
+  const job = await fetchJob(captain);
+  const receipt = { image_id: job?.errand?.receipt_image_id ?? '', amount: job?.errand?.actual_cost_egp ?? '' };
+  await decideReceipt({ client, path: { order_id: job?.id ?? '' }, body: { ...receipt, is_approved: isApproved } });
+}
+
+test('a captain goes online, accepts an offer and delivers the order', async ({ server, openApp }) => {
+  const page = await openApp('/captain', { user: await server.signIn(DEMO_PHONES.captain), mode: CAPTAIN_MODE });
+  await expect(page.getByText('Ready to ride?')).toBeVisible();
+  await captureScreen(page, 'captain-offline');
+  await getButton(page, 'Go online').click();
+  await expect(page.getByText('Looking for jobs')).toBeVisible();
+  await captureScreen(page, 'captain-waiting');
+
+  const { client } = await server.signIn(GROCERY.ownerPhone);
+  const order = { client, path: { vendor_id: GROCERY.id, order_id: await placeCashOrder(server, CART, 300) } };
+  await acceptOrder({ ...order, body: { preparation_minutes: 10 } });
+  await expect(page.getByText(/^New job/)).toBeVisible();
+  expect(await page.evaluate(() => globalThis.sabatNotifications.shown.map(({ id }) => id))).toContain('job-offer');
+  await captureScreen(page, 'captain-offer');
+  await getButton(page, 'Accept').click();
+  await expect(getButton(page, 'Still being prepared')).toBeDisabled();
+
+  await startPreparingOrder(order);
+  await markOrderReady(order);
+  await expect(getButton(page, 'I’ve picked it up')).toBeVisible();
+  await captureScreen(page, 'captain-pickup');
+  await getButton(page, 'I’ve picked it up').click();
+  await expect(page.getByText(/Paying with EGP 300/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Deliver the order')).toBeVisible();
+  await captureScreen(page, 'captain-delivery');
+  await getButton(page, 'I’ve delivered it').click();
+  await captureScreen(page, 'captain-confirm-delivery');
+  await getButton(page, 'I have the cash').click();
+
+  await expect(page.getByText('Looking for jobs')).toBeVisible();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(getButton(page, /Tahrir Market.*Delivered/)).toBeVisible();
+  await captureScreen(page, 'captain-history');
+});
+
+test('an errand’s declined receipt is corrected, and the errand is delivered', async ({ server, openApp }) => {
+  const captain = await startJob(server, ERRAND);
+  const page = await openApp('/captain', { user: captain, mode: CAPTAIN_MODE });
+  await getButton(page, 'Start shopping').click();
+  await captureScreen(page, 'captain-errand');
+  await getButton(page, 'Confirm purchase').click();
+  await getButton(page, 'Confirm and pay').click();
+  await getButton(page, 'Add the receipt').click();
+  await getButton(page, 'Send receipt').click();
+  await expect(page.getByText('Add a photo of the receipt.')).toBeVisible();
+  await captureScreen(page, 'captain-receipt');
+
+  await sendReceipt(page, '١٣٠');
+  await expect(getButton(page, 'Waiting for approval')).toBeDisabled();
+  await captureScreen(page, 'captain-receipt-pending');
+  await answerReceipt(server, captain, false);
+  await expect(page.getByText(/declined the EGP 130 receipt/)).toBeVisible();
+  await captureScreen(page, 'captain-receipt-declined');
+  await getButton(page, 'Send a new receipt').click();
+  await sendReceipt(page, '120');
+
+  await expect(page.getByText('Collect EGP 138 in cash from the customer')).toBeVisible();
+  await getButton(page, 'I’ve delivered it').click();
+  await getButton(page, 'I have the cash').click();
+  await expect(getButton(page, /Today.*EGP 15/)).toBeVisible();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await getButton(page, /Errand.*Delivered/).click();
+  await expect(page.getByText('EGP 120', { exact: true })).toBeVisible();
+  await captureScreen(page, 'captain-past-job');
+});
+
+test('a pickup without a connection survives a restart and is sent later', async ({ server, openApp }) => {
+  const captain = await startJob(server, PARCEL);
+  const page = await openApp('/captain', { user: captain, mode: CAPTAIN_MODE });
+  await expect(page.getByText(/in cash from the sender/)).toBeVisible();
+  await captureScreen(page, 'captain-parcel');
+  await page.waitForFunction(() => localStorage.getItem('account:queries')?.includes('Books'));
+
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await getButton(page, 'I’ve picked it up').click();
+  await getButton(page, 'I have the cash').click();
+  await expect(page.getByText(/Saved on your phone/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Deliver the order')).toBeVisible();
+  await captureScreen(page, 'captain-step-queued');
+  expect((await fetchJob(captain))?.status).toBe('accepted');
+  await page.unrouteAll();
+
+  await expect(page.getByText(/Saved on your phone/)).toBeHidden();
+  expect((await fetchJob(captain))?.status).toBe('picked_up');
+});
+
+test('a captain releases one job and reports a problem with the next', async ({ server, openApp }) => {
+  const page = await openApp('/captain', { user: await startJob(server, PARCEL), mode: CAPTAIN_MODE });
+  await getButton(page, 'Release this job').click();
+  await getButton(page, 'Yes, release it').click();
+  await expect(page.getByText('Looking for jobs')).toBeVisible();
+
+  await placeCashOrder(server, { ...PARCEL, role: 'receiver' });
+  await getButton(page, 'Accept').click();
+  await getButton(page, 'I’ve picked it up').click();
+  await getButton(page, 'Report a problem').click();
+  await page.getByRole('radio', { name: 'The customer refused the order' }).click();
+  await captureScreen(page, 'captain-problem');
+  await getButton(page, 'Send to support').click();
+
+  await expect(page.getByText('Looking for jobs')).toBeVisible();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await getButton(page, /Parcel.*In review/).click();
+  await expect(page.getByText(/refused the order\s+Support is reviewing it/)).toBeVisible();
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { IllustrationName } from '@/constants/illustrations';
+import type { ActiveJob, StopArea } from '@/lib/api/generated';
+import { useFormatter } from '@/lib/i18n/format';
+import { getIllustration } from '@/lib/vendors/illustrations';
+
+type JobSource = Pick<ActiveJob, 'type' | 'vendor'>;
+
+export function getJobIllustration({ type, vendor }: JobSource): IllustrationName {
+  if (vendor) return getIllustration(vendor, vendor.category);
+  return type === 'parcel' ? 'parcel' : 'shopping_bags';
+}
+
+export function useJobLabels() {
+  const { t } = useTranslation();
+  const { pickName, pickText } = useFormatter();
+
+  return {
+    /** Returns the vendor's name, "Parcel" or "Errand". */
+    getJobName({ type, vendor }: JobSource): string {
+      return vendor ? pickName(vendor) : t(type === 'parcel' ? 'captain.parcel' : 'captain.errand');
+    },
+    getDistrict: (stop: StopArea | null) => (stop ? pickText(stop.district_ar, stop.district_en) : ''),
+  };
+}
+
+export function joinParts(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
