@@ -43,6 +43,11 @@ def build_match(tsquery: str) -> ColumnElement[bool]:
     return col(ImportedPlace.lexemes).bool_op("@@")(cast(tsquery, TSQUERY))
 
 
+def build_index_condition(tsquery: str) -> ColumnElement[bool]:
+    """Hide the value in a subquery: for a common word, the planner would choose a slower sequential scan."""
+    return col(ImportedPlace.lexemes).bool_op("@@")(select(cast(tsquery, TSQUERY)).scalar_subquery())
+
+
 def build_match_count(tsqueries: Iterable[str]) -> ColumnElement[Any]:
     return sum((cast(build_match(tsquery), Integer) for tsquery in tsqueries), start=cast(0, Float))
 
@@ -77,7 +82,8 @@ async def fetch_candidates(
     house_number = col(ImportedPlace.house_number)
     statement = (
         select(ImportedPlace)
-        .where(build_match(" & ".join(f"({condition})" for condition in conditions)))
+        # GIN intersects separate conditions much faster than the clauses of one tsquery.
+        .where(*map(build_index_condition, conditions))
         .where(or_(house_number.is_(None), house_number == any_(literal([term.word for term in terms], ARRAY(Text)))))
         .order_by(build_approximate_score(terms, origin).desc(), col(ImportedPlace.id))
         .limit(CANDIDATE_COUNT)

@@ -12,6 +12,7 @@ from sabat.geo.words import GENERIC_WORDS, build_spelling_keys, calculate_simila
 
 MAX_TERM_COUNT = 12
 MAX_VARIANT_COUNT = 16
+MAX_KNOWN_WORD_VARIANT_COUNT = 8
 MIN_MISTYPED_GENERIC_LENGTH = 5
 PART_SEPARATOR_PATTERN = re.compile("[,،]")
 MIN_SIMILARITY = 0.6
@@ -49,7 +50,8 @@ class Term:
         similarities = {word: calculate_similarity(self.word, word) for word in sorted(words)}
         similar_words = [word for word, similarity in similarities.items() if similarity >= MIN_SIMILARITY]
         self.has_variants = bool(similar_words)
-        for word in sorted(similar_words, key=lambda word: -similarities[word])[:MAX_VARIANT_COUNT]:
+        variant_count = MAX_KNOWN_WORD_VARIANT_COUNT if self.word in similarities else MAX_VARIANT_COUNT
+        for word in sorted(similar_words, key=lambda word: -similarities[word])[:variant_count]:
             self.qualities.setdefault(word, MAX_VARIANT_QUALITY * similarities[word])
 
     def match_word(self, word: str) -> float:

@@ -28,7 +28,9 @@ async def add_spelling_variants(session: AsyncSession, terms: list[Term]) -> Non
     words_by_key = await fetch_words_by_key(session, {key for term in terms for key in term.keys})
     for term in terms:
         imported_words = {word for key in term.keys for word in words_by_key.get(key, ())}
-        term.add_variants(imported_words | load_bundled_index().find_variants(term))
+        # As variants of each other, "محمد محمود" would match every place that has only one of the two.
+        other_query_words = {other.word for other in terms} - {term.word}
+        term.add_variants((imported_words | load_bundled_index().find_variants(term)) - other_query_words)
 
 
 def list_search_rounds(terms: list[Term]) -> list[list[list[Term]]]:

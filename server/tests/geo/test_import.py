@@ -3,7 +3,7 @@ from typer.testing import CliRunner
 
 from dev.geodata import prepare_geodata
 from sabat.geo.commands import app as geo_commands
-from sabat.geo.importer import GeoImportError
+from sabat.geo.importer import GeoImportError, import_osm_file
 from tests.geo.support import (
     ROAD_END,
     ROAD_START,
@@ -78,3 +78,11 @@ async def test_dev_entry_imports_a_changed_file(runtime, user, imported_roads, t
     await prepare_geodata(runtime, write_modified_roads(tmp_path, "El Amal Library", "El Amal Bookshop"))
 
     assert (await search_places(user, "مكتبة الأمل"))[0]["label"] == "El Amal Bookshop"
+
+
+def test_concurrent_import_is_refused(settings):
+    def start_second_import(message):
+        import_file(settings, ROADS_PATH)
+
+    with pytest.raises(GeoImportError, match="Another geodata import is running"):
+        import_osm_file(settings.database_url, settings.geo_directory, ROADS_PATH, start_second_import)
