@@ -45,6 +45,7 @@ export function BookingDetails({ booking }: { booking: Booking }) {
             accessibilityLabel={t('bookings.requestPhoto')}
             path={`/bookings/${booking.id}/image`}
             contentFit="contain"
+            contentPosition="top"
             style={{ width: '100%', aspectRatio: 3 / 4, borderRadius: radii.thumbnail }}
           />
         </>

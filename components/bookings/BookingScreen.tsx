@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Header } from '@/components/ui/Header';
@@ -39,6 +40,9 @@ export function BookingScreen() {
           <>
             <BookingTimeCard booking={booking} />
             <Notice {...STATUS_STYLES[booking.status]} message={t(getStatusMessageKey(booking))} />
+            {booking.is_upcoming && (
+              <NotificationPermissionPrompt isHiddenWhenDenied message={t('bookings.detail.permissionReason')} />
+            )}
             <CenterContactCard center={booking.vendor} hasDirections={getBookingLocation(booking) === 'center'} />
             <BookingDetails booking={booking} />
             {booking.is_upcoming ? (

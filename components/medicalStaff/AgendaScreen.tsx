@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { BookingSummary } from '@/components/bookings/BookingSummary';
 import { DayTile, SelectableTile } from '@/components/bookings/DayTile';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -77,6 +78,7 @@ export function AgendaScreen() {
       </View>
       <PagedList
         query={query}
+        header={<NotificationPermissionPrompt message={t('notifications.workPermissionReason')} />}
         skeleton={<ListSkeleton pictureSize={64} />}
         renderItem={(booking) => <AgendaCard booking={booking} />}
         empty={

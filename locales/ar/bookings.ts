@@ -94,6 +94,7 @@ export const bookings = {
       unconfirmed: 'المركز مأكدش قبل الميعاد، فالحجز اتلغى.',
     },
     cancelMessage: 'الميعاد هيبقى متاح لمريض تاني.',
+    permissionReason: 'شغّل الإشعارات عشان نفكّرك قبل ميعادك.',
     bookAgain: 'احجز تاني',
   },
   list: {

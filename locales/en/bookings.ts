@@ -90,6 +90,7 @@ export const bookings = {
       unconfirmed: 'The centre didn’t confirm in time, so this was cancelled.',
     },
     cancelMessage: 'The time becomes free for other patients.',
+    permissionReason: 'Turn on notifications to get a reminder before your appointment.',
     bookAgain: 'Book again',
   },
   list: {

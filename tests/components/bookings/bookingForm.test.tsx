@@ -93,7 +93,7 @@ test('a request that timed out is repeated with its key, although its slot is no
 test('a home visit outside the range cannot be requested', async () => {
   await selectFirstSlot({ [AVAILABILITY_ROUTE]: createAvailability([NINE_AM], true) });
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'At home' }));
+  await fireEvent.press(screen.getByRole('checkbox', { name: /At home/ }));
 
   expect(await screen.findByRole('button', { name: /Choose a closer address/ })).toBeDisabled();
 });
