@@ -22,6 +22,7 @@ import {
 } from '@/lib/catalogEditor/productForm';
 import { useFormatter } from '@/lib/i18n/format';
 import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
+import { showToast } from '@/lib/toast';
 import { showConflictAtField } from '@/lib/vendorSettings/conflictErrors';
 import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
@@ -65,6 +66,11 @@ function ProductForm({ product, defaultValues }: { product?: StaffProduct; defau
     onSuccess: saveCallbacks.onSuccess,
     onError: (error) => showConflictAtField(form, error, 'duplicate_barcode', 'barcode'),
   });
+  // The form is long, so the invalid field may be out of view.
+  const saveProduct = form.handleSubmit(
+    (values) => save.mutate(values),
+    () => showToast(t('errors.invalid_input'), 'danger'),
+  );
 
   return (
     <ScrollScreen
@@ -77,12 +83,7 @@ function ProductForm({ product, defaultValues }: { product?: StaffProduct; defau
         />
       }
       footer={
-        <SubmitButton
-          title={t('common.save')}
-          uploads={[photo]}
-          isLoading={save.isPending}
-          onPress={form.handleSubmit((values) => save.mutate(values))}
-        />
+        <SubmitButton title={t('common.save')} uploads={[photo]} isLoading={save.isPending} onPress={saveProduct} />
       }
     >
       <ProductPictureField control={form.control} photo={photo} />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { getFieldFailures } from '@/lib/api/errors';
-import { showFormError } from '@/lib/api/formErrors';
+import { type FieldFailure, getFieldFailures, translateFieldFailure } from '@/lib/api/errors';
 import {
   resubmitVendorApplication,
   submitVendorApplication,
@@ -18,19 +17,20 @@ export const STEPS = ['category', 'identity', 'area', 'hours', 'photos'] as cons
 
 export type Step = (typeof STEPS)[number];
 
-const VALIDATED_FIELDS: Partial<Record<Step, string[]>> = {
+const VALIDATED_FIELDS: Partial<Record<Step, (keyof VendorFormValues)[]>> = {
   identity: ['name_ar', 'name_en', 'phone', 'tags'],
   area: ['address_text', 'radius_km', 'preparation_minutes'],
   hours: ['open_hours'],
 };
 
-/** Ignores failures that concern only other fields than `fields`, because later steps are still empty. */
-async function validateFields(body: VendorApplicationInput, fields: string[]): Promise<void> {
+async function fetchFieldFailures(body: VendorApplicationInput): Promise<FieldFailure[]> {
   try {
     await validateVendorApplication({ body });
+    return [];
   } catch (error) {
     const failures = getFieldFailures(error);
-    if (failures.length === 0 || failures.some(({ field }) => fields.includes(field))) throw error;
+    if (failures.length === 0) throw error;
+    return failures;
   }
 }
 
@@ -43,9 +43,16 @@ export function useVendorApplication(rejected: VendorApplication | undefined, on
   const step = STEPS[stepIndex] ?? 'category';
 
   const validation = useApiMutation({
-    mutationFn: (body: VendorApplicationInput) => validateFields(body, VALIDATED_FIELDS[step] ?? []),
-    onSuccess: () => setStepIndex(stepIndex + 1),
-    onError: (error) => showFormError(form, error),
+    mutationFn: fetchFieldFailures,
+    onSuccess(failures) {
+      // The fields of later steps are still empty, so their failures are ignored.
+      const stepErrors = (VALIDATED_FIELDS[step] ?? []).flatMap((name) => {
+        const failure = failures.find(({ field }) => field === name);
+        return failure ? [{ name, message: translateFieldFailure(failure) }] : [];
+      });
+      stepErrors.forEach(({ name, message }, index) => form.setError(name, { message }, { shouldFocus: index === 0 }));
+      if (stepErrors.length === 0) setStepIndex(stepIndex + 1);
+    },
   });
   const submission = useApiMutation({
     mutationFn: (body: VendorApplicationInput) =>

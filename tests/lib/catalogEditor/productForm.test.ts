@@ -1,0 +1,33 @@
+import {
+  buildNewProductValues,
+  buildProductBody,
+  EMPTY_OPTION_GROUP,
+  formatBarcode,
+} from '@/lib/catalogEditor/productForm';
+
+const VALUES = buildNewProductValues('section-1', '');
+
+test.each([
+  ['06223000000014', '6223000000014'],
+  ['00096619663712', '096619663712'],
+  ['00000096385074', '96385074'],
+  ['16223000000011', '16223000000011'],
+])('GTIN %s is shown as %s', (gtin, expectedText) => {
+  expect(formatBarcode(gtin)).toBe(expectedText);
+});
+
+test('a blank barcode is sent as null', () => {
+  expect(buildProductBody({ ...VALUES, barcode: ' ' }, null).barcode).toBeNull();
+});
+
+test('a choice without a price costs nothing extra', () => {
+  const body = buildProductBody({ ...VALUES, options: [EMPTY_OPTION_GROUP] }, null);
+
+  expect(body.options?.[0]?.choices[0]?.price_egp).toBe('0');
+});
+
+test('max_choice_count never exceeds the number of choices', () => {
+  const body = buildProductBody({ ...VALUES, options: [{ ...EMPTY_OPTION_GROUP, max_choice_count: 3 }] }, null);
+
+  expect(body.options?.[0]?.max_choice_count).toBe(1);
+});
