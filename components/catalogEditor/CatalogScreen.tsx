@@ -20,7 +20,7 @@ import { useCurrentVendor } from '@/lib/account/staffVendor';
 import type { StaffProduct } from '@/lib/api/generated';
 import { listStaffProductsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
-import { useSections } from '@/lib/catalogEditor/useSections';
+import { MAX_SHOWN_SECTION_COUNT, useSections } from '@/lib/catalogEditor/useSections';
 import { useFormatter } from '@/lib/i18n/format';
 
 import { ProductRow } from './ProductRow';
@@ -96,7 +96,7 @@ export function CatalogScreen() {
               isSelected={isSoldOutOnly}
               onPress={() => setIsSoldOutOnly(!isSoldOutOnly)}
             />
-            {sections.map((section) => (
+            {sections.slice(0, MAX_SHOWN_SECTION_COUNT).map((section) => (
               <Chip
                 key={section.id}
                 label={pickName(section)}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { ChoiceRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Disclosure } from '@/hooks/useDisclosure';
 import type { StaffSection } from '@/lib/api/generated';
@@ -12,6 +11,8 @@ import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useSections } from '@/lib/catalogEditor/useSections';
 import { useFormatter } from '@/lib/i18n/format';
 import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
+
+import { SectionChoices } from './SectionChoices';
 
 /** Confirms the deletion, and asks which section receives the products. */
 export function DeleteSectionSheet({ section, sheet }: { section: StaffSection; sheet: Disclosure }) {
@@ -45,14 +46,7 @@ export function DeleteSectionSheet({ section, sheet }: { section: StaffSection; 
       isLoading={deletion.isPending}
       onConfirm={() => deletion.mutate({ path, query: { move_to: destinationId } })}
     >
-      {destinations.map((destination) => (
-        <ChoiceRow
-          key={destination.id}
-          title={pickName(destination)}
-          isSelected={destination.id === destinationId}
-          onPress={() => setChosenId(destination.id)}
-        />
-      ))}
+      <SectionChoices sections={destinations} selectedId={destinationId} onSelect={({ id }) => setChosenId(id)} />
     </ConfirmSheet>
   );
 }

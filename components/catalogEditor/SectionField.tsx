@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { ChoiceRow, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ProductFormValues } from '@/lib/catalogEditor/productForm';
@@ -12,6 +12,7 @@ import { useSections } from '@/lib/catalogEditor/useSections';
 import { useFormatter } from '@/lib/i18n/format';
 import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
+import { SectionChoices } from './SectionChoices';
 import { SectionForm } from './SectionForm';
 
 /** Chooses the product's section, or creates one without leaving the form. */
@@ -58,16 +59,7 @@ export function SectionField({ control }: { control: Control<ProductFormValues> 
           <>
             <Button variant="secondary" icon="add" title={t('catalogEditor.sections.new')} onPress={creation.open} />
             <QueryContent query={sectionsQuery}>
-              {(sections) =>
-                sections.map((section) => (
-                  <ChoiceRow
-                    key={section.id}
-                    title={pickName(section)}
-                    isSelected={section === selected}
-                    onPress={() => selectSection(section)}
-                  />
-                ))
-              }
+              {(sections) => <SectionChoices sections={sections} selectedId={field.value} onSelect={selectSection} />}
             </QueryContent>
           </>
         )}

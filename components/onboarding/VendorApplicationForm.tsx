@@ -1,4 +1,5 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
@@ -73,15 +74,18 @@ export function VendorApplicationForm({ rejected, onSubmitted }: VendorApplicati
 function StepHero({ step, onBack }: { step: Step; onBack(): void }) {
   const { t } = useTranslation();
   const stepNumber = STEPS.indexOf(step) + 1;
-
-  // Android's back button returns to the previous step, like the button on the screen.
-  useFocusEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
+  const isFocused = useIsFocused();
+  const handleBackPress = useEffectEvent(() => {
+    onBack();
+    return true;
   });
+
+  // Android's back button returns to the previous step. A sheet subscribes later, so it still closes first.
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isFocused]);
 
   return (
     <Hero>

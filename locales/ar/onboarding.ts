@@ -40,7 +40,7 @@ export const onboarding = {
     sent: 'الطلب اتبعت',
     done: 'تمام',
     edit: 'عدّل وابعت تاني',
-    pending: { title: 'طلبك بيتراجع', message: 'هنبعتلك إشعار أول ما ناخد قرار.', review: 'بنراجع بياناتك' },
+    pending: { title: 'بنراجع طلبك', message: 'هنبعتلك إشعار أول ما ناخد قرار.', review: 'بنراجع بياناتك' },
     approved: { title: 'مبروك، اتقبلت!', message: 'أهلًا بيك في سَبَت. تقدر تبدأ من دلوقتي.', review: 'الطلب اتقبل' },
     rejected: { title: 'طلبك متقبلش', message: 'صلّح المكتوب تحت وابعت طلبك تاني.', review: 'محتاج تعديل' },
     suspended: {

@@ -56,6 +56,7 @@ export const catalogEditor = {
     hint: 'Add, rename, reorder or delete',
     orderHint: 'Customers see your sections in this order.',
     choose: 'Choose a section',
+    search: 'Search sections',
     new: 'New section',
     edit: 'Edit section',
     delete: 'Delete section',
