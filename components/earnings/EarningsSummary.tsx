@@ -28,7 +28,7 @@ export function EarningsSummary({ earnings }: { earnings: Earnings | undefined }
         label={t('earnings.today')}
         figure={formatMoney(earnings.today.amount)}
         detail={t('earnings.orders', { count: earnings.today.order_count })}
-        illustration="banknote"
+        illustration="coin"
       />
       <WeekChart earnings={earnings} />
       <Row
