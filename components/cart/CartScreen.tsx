@@ -10,7 +10,6 @@ import { Picture } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { AvailabilityNotice } from '@/components/vendors/AvailabilityNotice';
 import { ProductSheet } from '@/components/vendors/ProductSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -22,6 +21,7 @@ import { getIllustration } from '@/lib/vendors/illustrations';
 import { useVendorQuery } from '@/lib/vendors/queries';
 
 import { CartLineCard } from './CartLineCard';
+import { CartSummary } from './CartSummary';
 
 export function CartScreen() {
   const { t } = useTranslation();
@@ -34,17 +34,12 @@ export function CartScreen() {
       header={<Header title={t('cart.title')} action={clearButton} />}
       footer={
         vendor && (
-          <>
-            <Text variant="caption" color="muted" align="center">
-              {t('cart.feesHint')}
-            </Text>
-            <Button
-              title={t('cart.checkout')}
-              trailingText={formatMoney(estimateSubtotal(lines))}
-              isDisabled={!lines.every(isLineOrderable)}
-              onPress={() => router.push('/checkout')}
-            />
-          </>
+          <Button
+            title={t('cart.checkout')}
+            trailingText={formatMoney(estimateSubtotal(lines))}
+            isDisabled={!lines.every(isLineOrderable)}
+            onPress={() => router.push('/checkout')}
+          />
         )
       }
     >
@@ -109,7 +104,7 @@ function CartContent({ vendor, lines }: { vendor: CartVendor; lines: CartLine[] 
           line={line}
           category={vendor.category}
           onEdit={() => {
-            setEditedLine(line);
+            setEditedLine({ ...line });
             editSheet.open();
           }}
         />
@@ -117,6 +112,7 @@ function CartContent({ vendor, lines }: { vendor: CartVendor; lines: CartLine[] 
       {lines.some(({ product }) => product.requires_prescription) && (
         <Notice icon="document-text" message={t('cart.prescriptionNotice')} />
       )}
+      <CartSummary lines={lines} delivery={vendorDetail?.delivery} />
       {editedLine && (
         <ProductSheet
           initialLine={editedLine}

@@ -12,7 +12,7 @@ import { DeliveryFacts } from '@/components/vendors/VendorFacts';
 import type { ProductOut, VendorOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { saveCurrentSearch } from '@/lib/search/searchStore';
-import { getIllustration } from '@/lib/vendors/illustrations';
+import { getIllustration, getProductFill } from '@/lib/vendors/illustrations';
 
 type ProductResultProps = { product: ProductOut; vendor: VendorOut; actions: ProductActions };
 
@@ -30,32 +30,34 @@ export function ProductResult({ product, vendor, actions }: ProductResultProps) 
   }
 
   return (
-    <View>
-      <Touchable className="gap-2 rounded-card bg-surface p-3" onPress={openInCatalog}>
-        <View className="flex-row gap-3">
-          <Picture illustration={getIllustration(product, vendor.category)} imageId={product.image_id} size={72} />
+    <View className="gap-2 rounded-card bg-surface p-3">
+      <View className="flex-row items-center gap-2">
+        <Touchable flex={1} className="flex-row items-center gap-3" onPress={openInCatalog}>
+          <Picture
+            illustration={getIllustration(product, vendor.category)}
+            imageId={product.image_id}
+            fill={getProductFill(product.id)}
+            size={68}
+          />
           <View className="flex-1">
-            <Text weight="bold" numberOfLines={2}>
+            <Text weight="bold" numberOfLines={3}>
               {pickName(product)}
             </Text>
-            <View className="min-h-control justify-center">
-              <Text variant="button" weight="black">
-                {formatMoney(product.price_egp)}
-              </Text>
-            </View>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {pickName(vendor)}
+            </Text>
+            <Text variant="button" weight="black">
+              {formatMoney(product.price_egp)}
+            </Text>
           </View>
-        </View>
-        <View className="flex-row flex-wrap items-center gap-x-2.5">
-          <Text variant="caption" weight="bold" color="muted" numberOfLines={1} className="shrink grow">
-            {pickName(vendor)}
-          </Text>
-          <ProductBadges product={product} />
-          {!vendor.is_open && <OpenBadge vendor={vendor} />}
-          {vendor.delivery && <DeliveryFacts delivery={vendor.delivery} />}
-        </View>
-      </Touchable>
-      <View className="absolute end-3 top-10">
+        </Touchable>
         <AddButton product={product} onAdd={addProduct} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2.5">
+        {vendor.delivery && <DeliveryFacts delivery={vendor.delivery} />}
+        <View className="grow" />
+        <ProductBadges product={product} />
+        <OpenBadge vendor={vendor} />
       </View>
     </View>
   );

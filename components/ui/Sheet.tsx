@@ -1,6 +1,8 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -15,7 +17,14 @@ import { colors, radii, sizes } from '@/constants/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
-export type SheetProps = { title: string; isOpen: boolean; onClose(): void; children: ReactNode };
+export type SheetProps = {
+  title: string;
+  isOpen: boolean;
+  onClose(): void;
+  children: ReactNode;
+  /** A button that stays in view below long content. */
+  footer?: ReactNode;
+};
 
 /**
  * A bottom sheet as tall as its content. The content mounts on each opening, in a portal at the root: it cannot read
@@ -27,7 +36,14 @@ export function Sheet(props: SheetProps) {
   return isMounted && <PresentedSheet {...props} onDismissed={() => setIsMounted(false)} />;
 }
 
-function PresentedSheet({ title, isOpen, onClose, onDismissed, children }: SheetProps & { onDismissed(): void }) {
+function PresentedSheet({
+  title,
+  isOpen,
+  onClose,
+  onDismissed,
+  children,
+  footer,
+}: SheetProps & { onDismissed(): void }) {
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
@@ -36,6 +52,18 @@ function PresentedSheet({ title, isOpen, onClose, onDismissed, children }: Sheet
     onClose();
     return true;
   });
+
+  const bottomPadding = Math.max(keyboardHeight, insets.bottom) + sizes.gutter;
+
+  function renderFooter(footerProps: BottomSheetFooterProps) {
+    return (
+      <BottomSheetFooter {...footerProps}>
+        <View className="bg-background px-gutter pt-2" style={{ paddingBottom: bottomPadding }}>
+          {footer}
+        </View>
+      </BottomSheetFooter>
+    );
+  }
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -60,6 +88,7 @@ function PresentedSheet({ title, isOpen, onClose, onDismissed, children }: Sheet
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      footerComponent={footer ? renderFooter : undefined}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -67,7 +96,7 @@ function PresentedSheet({ title, isOpen, onClose, onDismissed, children }: Sheet
           aria-modal
           aria-label={title}
           className="gap-3 px-gutter"
-          style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) + sizes.gutter }}
+          style={{ paddingBottom: bottomPadding + (footer ? sizes.button + sizes.gutter : 0) }}
         >
           <View className="flex-row items-center gap-2">
             <Text role="heading" variant="title" className="flex-1">

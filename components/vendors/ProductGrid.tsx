@@ -10,7 +10,7 @@ import { radii } from '@/constants/theme';
 import type { ProductOut, VendorDetail } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { type CatalogRow, COLUMN_COUNT } from '@/lib/vendors/catalogRows';
-import { getIllustration } from '@/lib/vendors/illustrations';
+import { getIllustration, getProductFill } from '@/lib/vendors/illustrations';
 
 import { AddButton } from './AddButton';
 import { ProductBadges } from './ProductBadges';
@@ -43,12 +43,13 @@ function ProductCard({ product, vendor, actions }: GridProps & { product: Produc
   const description = pickText(product.description_ar, product.description_en);
   const isDescriptionShown = product.sale_unit === 'piece' && description !== '';
   return (
-    <View className="flex-1">
-      <Touchable flex={1} className="rounded-card bg-surface p-2" onPress={() => actions.openProduct(vendor, product)}>
+    <View className="flex-1 rounded-card bg-surface">
+      <Touchable flex={1} className="px-2 pt-2" onPress={() => actions.openProduct(vendor, product)}>
         <View className={product.in_stock ? '' : 'opacity-40'}>
           <Picture
             illustration={getIllustration(product, vendor.category)}
             imageId={product.image_id}
+            fill={getProductFill(product.id)}
             size={PICTURE_HEIGHT}
             isFullWidth
             radius={radii.row}
@@ -62,18 +63,18 @@ function ProductCard({ product, vendor, actions }: GridProps & { product: Produc
             {isDescriptionShown ? description : t(`vendors.saleUnits.${product.sale_unit}`)}
           </Text>
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-1 px-1">
-          <Text variant="button" weight="black">
-            {formatMoney(product.price_egp)}
-          </Text>
+        <View className="absolute start-3 top-3 items-start gap-1">
           <ProductBadges product={product} />
         </View>
       </Touchable>
-      {product.in_stock && (
-        <View className="absolute end-3" style={{ top: PICTURE_HEIGHT - 40 }}>
-          <AddButton product={product} onAdd={() => actions.addProduct(vendor, product)} />
+      <View className="flex-row flex-wrap items-center px-2 pb-2">
+        <Text weight="black" className="ps-1">
+          {formatMoney(product.price_egp)}
+        </Text>
+        <View className="min-h-control grow items-end">
+          {product.in_stock && <AddButton product={product} onAdd={() => actions.addProduct(vendor, product)} />}
         </View>
-      )}
+      </View>
     </View>
   );
 }

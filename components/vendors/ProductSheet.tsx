@@ -19,7 +19,7 @@ import {
   MAX_LINE_QUANTITY,
 } from '@/lib/cart/lines';
 import { useFormatter } from '@/lib/i18n/format';
-import { getIllustration } from '@/lib/vendors/illustrations';
+import { getIllustration, getProductFill } from '@/lib/vendors/illustrations';
 
 import { OptionGroupField } from './OptionGroupField';
 import { ProductBadges } from './ProductBadges';
@@ -28,6 +28,7 @@ import { RatingFact } from './VendorFacts';
 const MAX_NOTE_LENGTH = 500;
 
 type ProductSheetProps = {
+  /** A new object resets the form. */
   initialLine: CartLine;
   category: VendorCategory;
   submitTitle: string;
@@ -36,14 +37,30 @@ type ProductSheetProps = {
   onSubmit(line: CartLine): void;
 };
 
-export function ProductSheet(props: ProductSheetProps) {
-  const { pickName } = useFormatter();
-  const { product } = props.initialLine;
+export function ProductSheet({ initialLine, category, submitTitle, isOpen, onClose, onSubmit }: ProductSheetProps) {
+  const { t } = useTranslation();
+  const { formatMoney, pickName } = useFormatter();
+  const [draft, setDraft] = useState({ source: initialLine, line: keepAllowedChoices(initialLine) });
+  if (draft.source !== initialLine) setDraft({ source: initialLine, line: keepAllowedChoices(initialLine) });
+  const { line } = draft;
+  const { product } = line;
+  const missingGroup = findMissingGroup(line);
+  const submitButton = (
+    <Button
+      title={missingGroup ? t('vendors.product.choose', { name: pickName(missingGroup) }) : submitTitle}
+      trailingText={formatMoney(estimateSubtotal([line]))}
+      isDisabled={missingGroup !== undefined}
+      // A second tap while the sheet slides away must not add the line again.
+      onPress={() => isOpen && onSubmit({ ...line, note: line.note.trim() })}
+    />
+  );
   return (
-    <Sheet title={pickName(product)} isOpen={props.isOpen} onClose={props.onClose}>
-      <ProductSummary product={product} category={props.category} />
-      {product.in_stock && <LineForm key={product.id} {...props} />}
-      {props.category === 'pharmacy' && <SaveMedicineButton productId={product.id} onLeave={props.onClose} />}
+    <Sheet title={pickName(product)} isOpen={isOpen} onClose={onClose} footer={product.in_stock && submitButton}>
+      <ProductSummary product={product} category={category} />
+      {product.in_stock && (
+        <LineFields line={line} onChange={(changedLine) => setDraft({ ...draft, line: changedLine })} />
+      )}
+      {category === 'pharmacy' && <SaveMedicineButton productId={product.id} onLeave={onClose} />}
     </Sheet>
   );
 }
@@ -59,6 +76,7 @@ function ProductSummary({ product, category }: { product: ProductOut; category: 
         imageId={product.image_id}
         size={product.image_id ? 200 : 132}
         isFullWidth
+        fill={getProductFill(product.id)}
         radius={radii.card}
       />
       <View className="flex-row flex-wrap items-center gap-2">
@@ -74,11 +92,8 @@ function ProductSummary({ product, category }: { product: ProductOut; category: 
   );
 }
 
-function LineForm({ initialLine, submitTitle, isOpen, onSubmit }: ProductSheetProps) {
+function LineFields({ line, onChange }: { line: CartLine; onChange(line: CartLine): void }) {
   const { t } = useTranslation();
-  const { formatMoney, pickName } = useFormatter();
-  const [line, setLine] = useState(() => keepAllowedChoices(initialLine));
-  const missingGroup = findMissingGroup(line);
   return (
     <>
       {line.product.options.map((group) => (
@@ -86,7 +101,7 @@ function LineForm({ initialLine, submitTitle, isOpen, onSubmit }: ProductSheetPr
           key={group.id}
           group={group}
           choiceIds={line.choiceIds}
-          onChange={(choiceIds) => setLine({ ...line, choiceIds })}
+          onChange={(choiceIds) => onChange({ ...line, choiceIds })}
         />
       ))}
       <TextField
@@ -94,7 +109,7 @@ function LineForm({ initialLine, submitTitle, isOpen, onSubmit }: ProductSheetPr
         placeholder={t('vendors.product.notePlaceholder')}
         maxLength={MAX_NOTE_LENGTH}
         value={line.note}
-        onChangeText={(note) => setLine({ ...line, note })}
+        onChangeText={(note) => onChange({ ...line, note })}
       />
       <View className="flex-row items-center justify-between">
         <Text weight="bold">{t('vendors.product.quantity')}</Text>
@@ -103,16 +118,9 @@ function LineForm({ initialLine, submitTitle, isOpen, onSubmit }: ProductSheetPr
           min={1}
           max={MAX_LINE_QUANTITY}
           value={line.quantity}
-          onChange={(quantity) => setLine({ ...line, quantity })}
+          onChange={(quantity) => onChange({ ...line, quantity })}
         />
       </View>
-      <Button
-        title={missingGroup ? t('vendors.product.choose', { name: pickName(missingGroup) }) : submitTitle}
-        trailingText={formatMoney(estimateSubtotal([line]))}
-        isDisabled={missingGroup !== undefined}
-        // A second tap while the sheet slides away must not add the line again.
-        onPress={() => isOpen && onSubmit({ ...line, note: line.note.trim() })}
-      />
     </>
   );
 }

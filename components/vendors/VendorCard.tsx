@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
@@ -14,10 +14,13 @@ import { OpenBadge } from './OpenBadge';
 import { VendorFacts } from './VendorFacts';
 
 export const VENDOR_PICTURE_SIZE = 84;
+const NARROW_PICTURE_SIZE = 56;
+const NARROW_SCREEN_WIDTH = 360;
 
 export function VendorCard({ vendor, onOpen }: { vendor: VendorOut; onOpen?(): void }) {
   const { t } = useTranslation();
   const { pickName, pickText } = useFormatter();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const details = [
     ...vendor.tags.map((tag) => t(`vendors.tags.${tag}`)),
     pickText(vendor.district_ar, vendor.district_en),
@@ -35,7 +38,7 @@ export function VendorCard({ vendor, onOpen }: { vendor: VendorOut; onOpen?(): v
           illustration={getIllustration(vendor, vendor.category)}
           imageId={vendor.logo_image_id}
           fill={vendor.is_open ? undefined : 'border'}
-          size={VENDOR_PICTURE_SIZE}
+          size={isNarrow ? NARROW_PICTURE_SIZE : VENDOR_PICTURE_SIZE}
           radius={radii.row}
         />
       </View>

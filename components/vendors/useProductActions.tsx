@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAddToCart } from '@/components/cart/useAddToCart';
 import type { ProductOut } from '@/lib/api/generated';
 import type { CartVendor } from '@/lib/cart/cartStore';
-import { createLine } from '@/lib/cart/lines';
+import { type CartLine, createLine } from '@/lib/cart/lines';
 
 import { ProductSheet } from './ProductSheet';
 
@@ -18,11 +18,11 @@ export type ProductActions = {
 export function useProductActions(): { actions: ProductActions; sheets: ReactElement } {
   const { t } = useTranslation();
   const { addToCart, confirmSheet } = useAddToCart();
-  const [selection, setSelection] = useState<{ vendor: CartVendor; product: ProductOut } | null>(null);
+  const [selection, setSelection] = useState<{ vendor: CartVendor; line: CartLine } | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
   function openProduct(vendor: CartVendor, product: ProductOut): void {
-    setSelection({ vendor, product });
+    setSelection({ vendor, line: createLine(product) });
     setIsOpen(true);
   }
 
@@ -35,7 +35,7 @@ export function useProductActions(): { actions: ProductActions; sheets: ReactEle
     <>
       {selection && (
         <ProductSheet
-          initialLine={createLine(selection.product)}
+          initialLine={selection.line}
           category={selection.vendor.category}
           submitTitle={t('vendors.product.addToCart')}
           isOpen={isOpen}

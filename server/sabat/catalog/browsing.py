@@ -2,40 +2,25 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement
-from sqlmodel import col, exists, tuple_
+from sqlmodel import col, exists
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.catalog.models import Product, Section
-from sabat.catalog.schemas import CatalogParams, ProductOut, SectionOut, VendorDetail
+from sabat.catalog.schemas import ProductOut, SectionOut, VendorDetail
 from sabat.core.coordinates import Located
 from sabat.core.database import select_fields
 from sabat.core.errors import NotFoundError
-from sabat.core.pagination import Page, decode_cursor, split_page
-from sabat.core.text_search import fetch_matches
 from sabat.integrations.road_router import RoadRouter
 from sabat.vendors.discovery import IS_APPROVED, VENDOR_STATEMENT, VendorRow, describe_vendors
 from sabat.vendors.models import Vendor
 
-SortIndex = Annotated[int, Field(ge=-(2**31), lt=2**31)]
-
-CATALOG_KEY_ADAPTER = TypeAdapter(tuple[SortIndex, UUID, SortIndex, UUID])
-SECTION_ORDER = (col(Section.sort_index), col(Section.id))
-CATALOG_ORDER = (*SECTION_ORDER, col(Product.sort_index), col(Product.id))
-
 PRODUCT_STATEMENT = select_fields(Product, ProductOut).join(Vendor).where(IS_APPROVED)
-CATALOG_STATEMENT = (
-    select_fields(Product, ProductOut, col(Section.sort_index).label("section_sort_index"), col(Product.sort_index))
-    .join_from(Section, Product)
-    .order_by(*CATALOG_ORDER)
-)
 SECTION_STATEMENT = (
     select_fields(Section, SectionOut).where(exists().where(col(Product.section_id) == Section.id))
-).order_by(*SECTION_ORDER)
+).order_by(col(Section.sort_index), col(Section.id))
 
 
 async def get_vendor_detail(
@@ -53,22 +38,6 @@ async def get_vendor_detail(
         open_hours=row.open_hours,
         sections=[SectionOut.model_validate(section) for section in sections],
     )
-
-
-async def list_products(session: AsyncSession, vendor_id: UUID, params: CatalogParams) -> Page[ProductOut]:
-    is_vendor_visible = exists().where(col(Vendor.id) == vendor_id, IS_APPROVED)
-    statement = CATALOG_STATEMENT.where(col(Section.vendor_id) == vendor_id, is_vendor_visible).limit(params.limit + 1)
-    if params.section_id:
-        statement = statement.where(col(Section.id) == params.section_id)
-    if params.cursor:
-        last_key = decode_cursor(params.cursor, CATALOG_KEY_ADAPTER)
-        # The first condition is implied by the second, and lets the index skip the earlier sections.
-        statement = statement.where(tuple_(*SECTION_ORDER) >= last_key[:2], tuple_(*CATALOG_ORDER) > last_key)
-    matches = await fetch_matches(session, statement, Product.search_text, params.q)
-    rows, next_cursor = split_page(
-        matches, params.limit, lambda row: (row.section_sort_index, row.section_id, row.sort_index, row.id)
-    )
-    return Page[ProductOut](items=[ProductOut.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
 async def fetch_products(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[ProductOut]:

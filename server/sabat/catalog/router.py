@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from sabat.accounts.dependencies import require_access_token
-from sabat.catalog import browsing
+from sabat.catalog import browsing, paging
 from sabat.catalog.barcodes import Barcode
 from sabat.catalog.schemas import CatalogParams, ProductOut, VendorDetail
 from sabat.core.coordinates import Point
@@ -37,7 +37,7 @@ async def list_products(
     vendor_id: UUID, params: Annotated[CatalogParams, Query()], session: Session
 ) -> Page[ProductOut]:
     """List a vendor's products in catalog order, section by section."""
-    return await browsing.list_products(session, vendor_id, params)
+    return await paging.list_products(session, vendor_id, params)
 
 
 @router.get("/vendors/{vendor_id}/products/by-barcode")

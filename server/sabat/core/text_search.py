@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, bindparam, cast, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
-from sqlmodel import Field, Index, SQLModel, String, col, func, select
+from sqlmodel import Field, Index, SQLModel, String, and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -13,6 +13,7 @@ from sabat.core.search_text import normalize_search_text
 
 MAX_WORD_COUNT = 12
 MAX_CORRECTION_COUNT = 12
+MIN_SELECTIVE_WORD_LENGTH = 4
 MIN_CORRECTED_WORD_LENGTH = 3
 # "With the", "and the" and "for the", which Arabic joins to the next word.
 ARABIC_PROCLITICS = ("بال", "وال", "لل")
@@ -44,10 +45,16 @@ def build_word_index(name: str) -> Index:
     )
 
 
-def match_words(search_text_column: Any, parameter_name: str = "word_query") -> ColumnElement[bool]:
-    """Return a condition on a `tsquery` parameter. `fetch_matches` supplies the default parameter."""
+def match_query(search_text_column: Any, parameter_name: str) -> ColumnElement[bool]:
+    """Return a condition that the column matches the `tsquery` in a statement parameter."""
     words = func.array_to_tsvector(func.string_to_array(search_text_column, literal_column("' '")))
     return words.bool_op("@@")(cast(bindparam(parameter_name, type_=String), TSQUERY))
+
+
+def match_words(search_text_column: Any) -> ColumnElement[bool]:
+    """Return a condition on the parameters of `build_match_parameters`."""
+    # IS TRUE keeps the second query out of the index scan.
+    return and_(match_query(search_text_column, "index_query"), match_query(search_text_column, "word_query").is_(True))
 
 
 def split_query(query: str) -> list[str]:
@@ -55,14 +62,23 @@ def split_query(query: str) -> list[str]:
     return normalize_search_text(query).split()[:MAX_WORD_COUNT]
 
 
-def build_word_query(words: Sequence[str], corrections: dict[str, list[str]] | None = None) -> str:
+def build_word_query(words: Sequence[str], corrections: dict[str, list[str]]) -> str:
     """Return a `tsquery` that requires each word, as a prefix or as one of its corrections."""
     clauses = []
     for word in words:
         proclitics = () if word.isascii() else ARABIC_PROCLITICS
         prefixes = [f"{proclitic}{word}:*" for proclitic in ("", *proclitics)]
-        clauses.append(f"({' | '.join(prefixes + (corrections or {}).get(word, []))})")
+        clauses.append(f"({' | '.join(prefixes + corrections.get(word, []))})")
     return " & ".join(clauses)
+
+
+def build_match_parameters(words: Sequence[str], corrections: dict[str, list[str]]) -> dict[str, str]:
+    """Only the longer words go to the index: a prefix such as `mg` or `1` would read most of it."""
+    selective_words = [word for word in words if len(word) >= MIN_SELECTIVE_WORD_LENGTH] or [max(words, key=len)]
+    return {
+        "index_query": build_word_query(selective_words, corrections),
+        "word_query": build_word_query(words, corrections),
+    }
 
 
 QUERY_WORD = func.unnest(bindparam("words", type_=ARRAY(String))).column_valued("word")
@@ -85,14 +101,10 @@ async def find_corrections(session: AsyncSession, words: Sequence[str]) -> dict[
 
 
 async def fetch_matches(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]], search_text_column: Any, query: str, **parameters: Any
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], words: Sequence[str], parameters: dict[str, Any]
 ) -> Sequence[Any]:
-    """Return the rows of `statement` that match `query`. A query without words matches every row."""
-    words = split_query(query)
-    if not words:
-        return (await session.exec(statement, params=parameters)).all()
-    statement = statement.where(match_words(search_text_column))
-    if rows := (await session.exec(statement, params=parameters | {"word_query": build_word_query(words)})).all():
+    """Run a statement that has a `match_words` condition; if it finds nothing, run it again with corrections."""
+    if rows := (await session.exec(statement, params=parameters | build_match_parameters(words, {}))).all():
         return rows
-    word_query = build_word_query(words, await find_corrections(session, words))
-    return (await session.exec(statement, params=parameters | {"word_query": word_query})).all()
+    corrections = await find_corrections(session, words)
+    return (await session.exec(statement, params=parameters | build_match_parameters(words, corrections))).all()

@@ -1,9 +1,10 @@
 """Searches the products and names of all vendors that deliver to a point."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import bindparam
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import String, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -11,24 +12,26 @@ from sqlmodel.sql.expression import Select
 from sabat.catalog.models import Product
 from sabat.catalog.schemas import ProductOut
 from sabat.core.database import select_fields
-from sabat.core.text_search import build_word_query, find_corrections, match_words, split_query
+from sabat.core.text_search import build_match_parameters, find_corrections, match_query, match_words, split_query
 from sabat.integrations.road_router import RoadRouter
 from sabat.search.schemas import SearchParams, SearchResults
 from sabat.vendors.discovery import (
     DISTANCE_KM,
     IS_APPROVED,
     IS_IN_RANGE,
-    VENDOR_STATEMENT,
+    VENDOR_STATE_COLUMNS,
     VendorRow,
     describe_vendors,
 )
 from sabat.vendors.models import Vendor, VendorCategory
+from sabat.vendors.schemas import VendorSummary
 
 MAX_VENDOR_COUNT = 5
 # Bounds the cost of ranking for a query as general as "tab".
 MAX_CANDIDATE_COUNT = 1000
 CATALOG_CATEGORIES = (VendorCategory.FOOD, VendorCategory.GROCERY, VendorCategory.PHARMACY, VendorCategory.STORE)
 
+HAS_CATALOG = or_(*(Vendor.category == category for category in CATALOG_CATEGORIES))
 CANDIDATES = (
     select(Product.id, Product.search_text, Product.name_en, DISTANCE_KM.label("distance_km"))
     .join(Vendor)
@@ -52,7 +55,7 @@ def build_product_statement(*relevance: Any) -> Select[*tuple[Any, ...]]:
 
 FIRST_WORD = bindparam("first_word", type_=String)
 PREFIX_PRODUCT_STATEMENT = build_product_statement(
-    match_words(CANDIDATES.c.search_text, "whole_word_query").desc(),
+    match_query(CANDIDATES.c.search_text, "whole_word_query").desc(),
     or_(
         func.starts_with(CANDIDATES.c.search_text, FIRST_WORD),
         func.starts_with(func.lower(CANDIDATES.c.name_en), FIRST_WORD),
@@ -62,12 +65,32 @@ APPROXIMATE_PRODUCT_STATEMENT = build_product_statement(
     func.strict_word_similarity(bindparam("text", type_=String), CANDIDATES.c.search_text).desc()
 )
 
-NAMED_VENDOR_STATEMENT = (
-    VENDOR_STATEMENT.where(match_words(Vendor.search_text), col(Vendor.category).in_(CATALOG_CATEGORIES), IS_IN_RANGE)
+NAMED_VENDOR_IDS = (
+    select(Vendor.id)
+    .where(match_words(Vendor.search_text), HAS_CATALOG, IS_APPROVED, IS_IN_RANGE)
     .order_by(DISTANCE_KM)
     .limit(MAX_VENDOR_COUNT)
+    .correlate(None)
 )
-PRODUCT_VENDOR_STATEMENT = VENDOR_STATEMENT.where(col(Vendor.id).in_(bindparam("vendor_ids")))
+# The vendors whose name matches and those in the parameter `vendor_ids`, nearest first.
+RESULT_VENDOR_STATEMENT = (
+    select_fields(Vendor, VendorSummary, *VENDOR_STATE_COLUMNS, match_words(Vendor.search_text).label("is_named"))
+    .where(
+        col(Vendor.id)
+        == any_(
+            func.array_cat(bindparam("vendor_ids", type_=ARRAY(Uuid)), func.array(NAMED_VENDOR_IDS.scalar_subquery()))
+        )
+    )
+    .order_by(DISTANCE_KM)
+)
+
+
+async def fetch_results(
+    session: AsyncSession, product_statement: Select[*tuple[Any, ...]], parameters: dict[str, Any]
+) -> tuple[list[ProductOut], Sequence[VendorRow]]:
+    products = [ProductOut.model_validate(row) for row in await session.exec(product_statement, params=parameters)]
+    vendor_ids = list({product.vendor_id for product in products})
+    return products, (await session.exec(RESULT_VENDOR_STATEMENT, params=parameters | {"vendor_ids": vendor_ids})).all()
 
 
 async def search_marketplace(
@@ -76,27 +99,23 @@ async def search_marketplace(
     words = split_query(params.q)
     if not words:
         return SearchResults(products=[], product_vendors=[], vendors=[], is_approximate=False)
-    values = params.model_dump() | {
-        "word_query": build_word_query(words),
+    parameters = params.model_dump() | {
+        **build_match_parameters(words, {}),
         "whole_word_query": " & ".join(words),
         "first_word": words[0],
         "text": " ".join(words),
     }
-    product_rows = (await session.exec(PREFIX_PRODUCT_STATEMENT, params=values)).all()
-    named_rows: list[VendorRow] = list(await session.exec(NAMED_VENDOR_STATEMENT, params=values))
-    is_approximate = not product_rows and not named_rows
+    products, vendor_rows = await fetch_results(session, PREFIX_PRODUCT_STATEMENT, parameters)
+    is_approximate = not vendor_rows
     if is_approximate:
-        values["word_query"] = build_word_query(words, await find_corrections(session, words))
-        product_rows = (await session.exec(APPROXIMATE_PRODUCT_STATEMENT, params=values)).all()
-        named_rows = list(await session.exec(NAMED_VENDOR_STATEMENT, params=values))
+        parameters |= build_match_parameters(words, await find_corrections(session, words))
+        products, vendor_rows = await fetch_results(session, APPROXIMATE_PRODUCT_STATEMENT, parameters)
 
-    products = [ProductOut.model_validate(row) for row in product_rows]
-    vendor_ids = list({product.vendor_id for product in products})
-    product_vendor_rows = list(await session.exec(PRODUCT_VENDOR_STATEMENT, params={"vendor_ids": vendor_ids}))
-    vendors = describe_vendors(named_rows + product_vendor_rows, params, road_router, now)
+    vendors = describe_vendors(vendor_rows, params, road_router, now)
+    product_vendor_ids = {product.vendor_id for product in products}
     return SearchResults(
         products=products,
-        product_vendors=vendors[len(named_rows) :],
-        vendors=vendors[: len(named_rows)],
+        product_vendors=[vendor for vendor in vendors if vendor.id in product_vendor_ids],
+        vendors=[vendor for vendor, row in zip(vendors, vendor_rows, strict=True) if row.is_named][:MAX_VENDOR_COUNT],
         is_approximate=is_approximate,
     )

@@ -15,7 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sabat.core.coordinates import Located, build_distance_km_expression
 from sabat.core.database import select_fields
 from sabat.core.pagination import decode_cursor, split_page
-from sabat.core.text_search import fetch_matches
+from sabat.core.text_search import fetch_matches, split_query
 from sabat.core.types import ApprovalStatus
 from sabat.integrations.road_router import RoadRouter, estimate_road_distance
 from sabat.vendors.delivery_terms import calculate_delivery_fee, calculate_travel_minutes
@@ -30,15 +30,16 @@ type SortKey = tuple[bool, float, UUID]
 
 SORT_KEY_ADAPTER: TypeAdapter[SortKey] = TypeAdapter(tuple[bool, float, UUID])
 IS_APPROVED = col(Vendor.status) == ApprovalStatus.APPROVED
-VENDOR_STATEMENT = select_fields(
-    Vendor, VendorSummary, Vendor.open_hours, Vendor.radius_km, Vendor.preparation_minutes, Vendor.address_text
-).where(IS_APPROVED)
+VENDOR_STATE_COLUMNS = (Vendor.open_hours, Vendor.radius_km, Vendor.preparation_minutes)
+VENDOR_STATEMENT = select_fields(Vendor, VendorSummary, *VENDOR_STATE_COLUMNS, Vendor.address_text).where(IS_APPROVED)
 
 # These take the destination from the statement parameters `lat` and `lng`, so that statements are built only once.
 DISTANCE_KM = build_distance_km_expression(
     Vendor.lat, Vendor.lng, SimpleNamespace(lat=bindparam("lat", type_=Float), lng=bindparam("lng", type_=Float))
 )
 IS_IN_RANGE = Vendor.radius_km >= DISTANCE_KM
+CANDIDATE_STATEMENT = VENDOR_STATEMENT.where(col(Vendor.category) == bindparam("category"), IS_IN_RANGE)
+MATCHING_CANDIDATE_STATEMENT = CANDIDATE_STATEMENT.where(match_words(Vendor.search_text))
 
 
 def estimate_delivery(vendor: VendorRow, distance_km: Decimal) -> DeliveryEstimate:
@@ -91,11 +92,17 @@ def rank_vendors(
     return sorted(ranked, key=lambda entry: entry[0])
 
 
+async def fetch_candidates(session: AsyncSession, params: VendorListParams) -> Sequence[VendorRow]:
+    parameters = {"category": params.category, "lat": params.lat, "lng": params.lng}
+    if words := split_query(params.q):
+        return await fetch_matches(session, MATCHING_CANDIDATE_STATEMENT, words, parameters)
+    return (await session.exec(CANDIDATE_STATEMENT, params=parameters)).all()
+
+
 async def list_vendors(
     session: AsyncSession, params: VendorListParams, road_router: RoadRouter, now: datetime
 ) -> VendorPage:
-    statement = VENDOR_STATEMENT.where(col(Vendor.category) == params.category, IS_IN_RANGE)
-    candidates = await fetch_matches(session, statement, Vendor.search_text, params.q, lat=params.lat, lng=params.lng)
+    candidates = await fetch_candidates(session, params)
     ranked = rank_vendors(candidates, params, now)
     total_count = len(ranked)
     if params.cursor:

@@ -144,11 +144,11 @@ async def test_symbols_are_not_query_syntax(factory, customer, vendor, query):
     assert await fetch_product_names(customer, query) == []
 
 
-async def test_exact_search_takes_three_queries(factory, customer, vendor, runtime):
+async def test_exact_search_takes_two_queries(factory, customer, vendor, runtime):
     await factory.create_product(vendor)
     await factory.create_product(await factory.create_vendor())
 
     with capture_statements(runtime) as statements:
         await fetch_results(customer, "rice")
 
-    assert len(statements) == 3
+    assert len(statements) == 2

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Divider } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { DeliveryEstimate } from '@/lib/api/generated';
+import { type CartLine, countItems, estimateSubtotal } from '@/lib/cart/lines';
+import { useFormatter } from '@/lib/i18n/format';
+
+export function CartSummary({ lines, delivery }: { lines: CartLine[]; delivery: DeliveryEstimate | null | undefined }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  return (
+    <Card className="gap-2">
+      <AmountRow label={t('units.items', { count: countItems(lines) })} amount={estimateSubtotal(lines)} />
+      {delivery && (
+        <AmountRow
+          label={t('cart.delivery', { distance: formatDistance(delivery.distance_km) })}
+          amount={delivery.fee}
+        />
+      )}
+      <Divider />
+      <Text variant="caption" color="muted">
+        {t('cart.feesHint')}
+      </Text>
+    </Card>
+  );
+}
+
+function AmountRow({ label, amount }: { label: string; amount: number | string }) {
+  const { formatMoney } = useFormatter();
+  return (
+    <View className="flex-row gap-3">
+      <Text color="ink-soft" className="flex-1">
+        {label}
+      </Text>
+      <Text weight="bold">{formatMoney(amount)}</Text>
+    </View>
+  );
+}
