@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { updateProfile } from '@/lib/api/generated';
+import { createAddress, updateProfile } from '@/lib/api/generated';
 
 import {
   AMOXICILLIN,
@@ -160,4 +160,32 @@ test('acceptance check 12: switching language flips the layout without a restart
   await expect(page.getByRole('button', { name: 'السلة (1)' })).toBeVisible();
   expect(await isRightToLeft()).toBe(true);
   expect(loadCount).toBe(0);
+});
+
+test('a line is edited in the cart', async ({ openApp, server }) => {
+  const user = await server.signIn(DEMO_PHONES.customer);
+  const page = await openApp(`/vendors/${RESTAURANT.id}?productId=${KOSHARY.id}`, { user });
+  await page.getByRole('radio', { name: 'Large' }).click();
+  await page.getByRole('button', { name: 'Add to cart' }).click();
+  await page.goto('/cart');
+
+  await page.getByRole('button', { name: 'Koshary Large' }).click();
+  await page.getByRole('radio', { name: 'Small' }).click();
+  await page.getByRole('button', { name: 'Update' }).click();
+
+  await expect(page.getByRole('button', { name: 'Koshary Small EGP 45' })).toBeVisible();
+});
+
+test('a vendor out of range says so and offers the other addresses', async ({ openApp, server }) => {
+  const user = await server.signIn('+201011112222');
+  await updateProfile({ client: user.client, body: { name: 'New Customer' } });
+  const alexandria = { label: 'Beach', text: 'Corniche', building: '1', lat: 31.2001, lng: 29.9187 };
+  await createAddress({ client: user.client, body: alexandria });
+  const page = await openApp(`/vendors/${GROCERY.id}`, { user });
+  await expect(page.getByText('This place doesn’t deliver to your address.')).toBeVisible();
+  await captureScreen(page, 'vendor-out-of-range');
+
+  await page.getByRole('button', { name: 'Change address' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Beach' })).toBeVisible();
 });

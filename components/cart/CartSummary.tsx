@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { AmountLine } from '@/components/checkout/TotalsCard';
 import { Card, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { DeliveryEstimate } from '@/lib/api/generated';
@@ -12,9 +12,9 @@ export function CartSummary({ lines, delivery }: { lines: CartLine[]; delivery: 
   const { formatDistance } = useFormatter();
   return (
     <Card className="gap-2">
-      <AmountRow label={t('units.items', { count: countItems(lines) })} amount={estimateSubtotal(lines)} />
+      <AmountLine label={t('units.items', { count: countItems(lines) })} amount={estimateSubtotal(lines)} />
       {delivery && (
-        <AmountRow
+        <AmountLine
           label={t('cart.delivery', { distance: formatDistance(delivery.distance_km) })}
           amount={delivery.fee}
         />
@@ -24,17 +24,5 @@ export function CartSummary({ lines, delivery }: { lines: CartLine[]; delivery: 
         {t('cart.feesHint')}
       </Text>
     </Card>
-  );
-}
-
-function AmountRow({ label, amount }: { label: string; amount: number | string }) {
-  const { formatMoney } = useFormatter();
-  return (
-    <View className="flex-row gap-3">
-      <Text color="ink-soft" className="flex-1">
-        {label}
-      </Text>
-      <Text weight="bold">{formatMoney(amount)}</Text>
-    </View>
   );
 }

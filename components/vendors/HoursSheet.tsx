@@ -8,46 +8,25 @@ import { Text } from '@/components/ui/Text';
 import type { Disclosure } from '@/hooks/useDisclosure';
 import type { OpeningInterval, VendorDetail } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
-
-/** The Egyptian week starts on Saturday; the API counts from Monday. */
-const WEEKDAYS = [5, 6, 0, 1, 2, 3, 4];
-
-/** Returns an instant with this Cairo weekday and time, for the date formatters. 2024-01-01 was a Monday. */
-function buildInstant(weekday: number, time: string): string {
-  return `2024-01-0${weekday + 1}T${time}:00+02:00`;
-}
-
-function isAllDay({ opens, closes }: OpeningInterval): boolean {
-  return opens === closes;
-}
+import { getDayPeriods, isAllDay, WEEKDAYS } from '@/lib/vendorSettings/openingHours';
+import { useHoursText } from '@/lib/vendorSettings/useHoursText';
 
 export function isAlwaysOpen(hours: OpeningInterval[]): boolean {
-  return WEEKDAYS.every((weekday) => hours.some((interval) => interval.weekday === weekday && isAllDay(interval)));
+  return WEEKDAYS.every((weekday) => isAllDay(getDayPeriods(hours, weekday)));
 }
 
 export function HoursSheet({ vendor, sheet }: { vendor: VendorDetail; sheet: Disclosure }) {
   const { t } = useTranslation();
-  const { formatTime, formatWeekday, pickText } = useFormatter();
-
-  function formatHours(weekday: number): string {
-    const periods = vendor.open_hours
-      .filter((interval) => interval.weekday === weekday)
-      .map((interval) =>
-        isAllDay(interval)
-          ? t('vendors.hours.allDay')
-          : [interval.opens, interval.closes].map((time) => formatTime(buildInstant(weekday, time))).join(' – '),
-      );
-    return periods.join('\n') || t('vendors.status.closed');
-  }
-
+  const { pickText } = useFormatter();
+  const { formatDayName, formatPeriods } = useHoursText();
   return (
     <Sheet title={t('vendors.hours.title')} isOpen={sheet.isOpen} onClose={sheet.close}>
       <Card className="gap-2">
         {WEEKDAYS.map((weekday) => (
           <View key={weekday} className="flex-row justify-between gap-3">
-            <Text weight="bold">{formatWeekday(buildInstant(weekday, '12:00'))}</Text>
+            <Text weight="bold">{formatDayName(weekday)}</Text>
             <Text color="ink-soft" align="end" className="shrink">
-              {formatHours(weekday)}
+              {formatPeriods(getDayPeriods(vendor.open_hours, weekday)).join('\n')}
             </Text>
           </View>
         ))}

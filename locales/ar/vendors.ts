@@ -102,7 +102,6 @@ export const vendors = {
   },
   hours: {
     title: 'مواعيد الشغل',
-    allDay: '24 ساعة',
   },
   catalog: {
     all: 'الكل',

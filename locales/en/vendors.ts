@@ -98,7 +98,6 @@ export const vendors = {
   },
   hours: {
     title: 'Opening hours',
-    allDay: '24 hours',
   },
   catalog: {
     all: 'All',

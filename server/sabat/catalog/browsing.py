@@ -2,8 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement
 from sqlmodel import col, exists
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -17,10 +19,18 @@ from sabat.integrations.road_router import RoadRouter
 from sabat.vendors.discovery import IS_APPROVED, VENDOR_STATEMENT, VendorRow, describe_vendors
 from sabat.vendors.models import Vendor
 
+MIN_SORT_INDEX = -(2**31)
+SortIndex = Annotated[int, Field(ge=MIN_SORT_INDEX, lt=2**31)]
+
+SECTION_ORDER = (col(Section.sort_index), col(Section.id))
+CATALOG_ORDER = (*SECTION_ORDER, col(Product.sort_index), col(Product.id))
+# The values of CATALOG_ORDER in a cursor.
+CATALOG_KEY_ADAPTER = TypeAdapter(tuple[SortIndex, UUID, SortIndex, UUID])
+
 PRODUCT_STATEMENT = select_fields(Product, ProductOut).join(Vendor).where(IS_APPROVED)
 SECTION_STATEMENT = (
     select_fields(Section, SectionOut).where(exists().where(col(Product.section_id) == Section.id))
-).order_by(col(Section.sort_index), col(Section.id))
+).order_by(*SECTION_ORDER)
 
 
 async def get_vendor_detail(

@@ -1,14 +1,14 @@
 """Pages of a vendor's catalog, in section order. The statements are built once, because this is the hottest read."""
 
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
 from sqlalchemy import Integer, Uuid, bindparam, true
 from sqlmodel import case, col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
+from sabat.catalog.browsing import CATALOG_KEY_ADAPTER, MIN_SORT_INDEX
 from sabat.catalog.models import Product, Section
 from sabat.catalog.schemas import CatalogParams, ProductOut
 from sabat.core.database import select_fields
@@ -17,12 +17,8 @@ from sabat.core.text_search import fetch_matches, match_words, split_query
 from sabat.vendors.discovery import IS_APPROVED
 from sabat.vendors.models import Vendor
 
-MIN_SORT_INDEX = -(2**31)
-SortIndex = Annotated[int, Field(ge=MIN_SORT_INDEX, lt=2**31)]
-
 # A cursor holds these statement parameters, which describe the last product of the previous page.
 CURSOR_PARAMETERS = ("last_section_index", "last_section_id", "last_product_index", "last_product_id")
-CURSOR_ADAPTER = TypeAdapter(tuple[SortIndex, UUID, SortIndex, UUID])
 START_KEY = (MIN_SORT_INDEX, UUID(int=0), MIN_SORT_INDEX, UUID(int=0))
 
 LAST_SECTION_ID = bindparam("last_section_id", type_=Uuid)
@@ -65,7 +61,7 @@ MATCHING_PAGE_STATEMENT = build_page_statement(REMAINING_PRODUCTS.where(match_wo
 
 
 async def list_products(session: AsyncSession, vendor_id: UUID, params: CatalogParams) -> Page[ProductOut]:
-    last_key = decode_cursor(params.cursor, CURSOR_ADAPTER) if params.cursor else START_KEY
+    last_key = decode_cursor(params.cursor, CATALOG_KEY_ADAPTER) if params.cursor else START_KEY
     parameters: dict[str, Any] = dict(zip(CURSOR_PARAMETERS, last_key, strict=True))
     parameters |= {"vendor_id": vendor_id, "section_id": params.section_id, "row_count": params.limit + 1}
     if words := split_query(params.q):

@@ -15,7 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sabat.core.coordinates import Located, build_distance_km_expression
 from sabat.core.database import select_fields
 from sabat.core.pagination import decode_cursor, split_page
-from sabat.core.text_search import fetch_matches, split_query
+from sabat.core.text_search import fetch_matches, match_words, split_query
 from sabat.core.types import ApprovalStatus
 from sabat.integrations.road_router import RoadRouter, estimate_road_distance
 from sabat.vendors.delivery_terms import calculate_delivery_fee, calculate_travel_minutes
