@@ -55,7 +55,7 @@ function ProductCard({ product, vendor, actions }: GridProps & { product: Produc
             radius={radii.row}
           />
         </View>
-        <View className="grow px-1 pt-1.5">
+        <View className="grow px-1 pb-1 pt-1.5">
           <Text weight="bold" numberOfLines={2}>
             {pickName(product)}
           </Text>

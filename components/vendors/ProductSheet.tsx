@@ -108,7 +108,8 @@ function LineFields({ line, onChange }: { line: CartLine; onChange(line: CartLin
         label={t('vendors.product.note')}
         placeholder={t('vendors.product.notePlaceholder')}
         maxLength={MAX_NOTE_LENGTH}
-        value={line.note}
+        // Uncontrolled: state reaches the sheet through a portal one render late, which would move the cursor.
+        defaultValue={line.note}
         onChangeText={(note) => onChange({ ...line, note })}
       />
       <View className="flex-row items-center justify-between">
