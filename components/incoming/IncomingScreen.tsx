@@ -1,3 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen, ScrollScreen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import type { VendorOrderOut } from '@/lib/api/generated';
+import { useOpenOrdersQuery } from '@/lib/incoming/queries';
+import { filterByStage, OPEN_STAGES, type OpenStage, type Stage } from '@/lib/incoming/stages';
+import { useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
+
+import { AcceptedOrderCard } from './AcceptedOrderCard';
+import { IncomingHero } from './IncomingHero';
+import { NewOrderCard } from './NewOrderCard';
+import { PastOrders } from './PastOrders';
+
 export function IncomingScreen() {
-  return null;
+  const { t } = useTranslation();
+  const [stage, setStage] = useState<Stage>('new');
+  const query = useOpenOrdersQuery();
+
+  function formatChipLabel(chipStage: Stage): string {
+    const count = filterByStage(query.data ?? [], chipStage).length;
+    return [t(`incoming.stages.${chipStage}`), count].filter(Boolean).join(' ');
+  }
+
+  return (
+    <Screen header={<IncomingHero />}>
+      <View className="px-gutter pb-3">
+        <ChipRow>
+          {[...OPEN_STAGES, 'past' as const].map((chipStage) => (
+            <Chip
+              key={chipStage}
+              label={formatChipLabel(chipStage)}
+              isSelected={chipStage === stage}
+              onPress={() => setStage(chipStage)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {stage === 'past' ? (
+        <PastOrders />
+      ) : (
+        <ScrollScreen onRefresh={query.refetch}>
+          <QueryContent query={query}>
+            {(orders) =>
+              stage === 'new' ? <OrderOverview orders={orders} /> : <StageOrders orders={orders} stage={stage} />
+            }
+          </QueryContent>
+          <NotificationPermissionPrompt message={t('incoming.notificationReason')} />
+        </ScrollScreen>
+      )}
+    </Screen>
+  );
+}
+
+/** New orders in full, then the accepted ones without their lines. */
+function OrderOverview({ orders }: { orders: VendorOrderOut[] }) {
+  const { t } = useTranslation();
+  if (orders.length === 0) return <NoOrders stage="new" />;
+  return (
+    <>
+      {filterByStage(orders, 'new').map((order) => (
+        <NewOrderCard key={order.id} order={order} />
+      ))}
+      {(['preparing', 'ready'] as const).map((stage) => {
+        const cards = filterByStage(orders, stage).map((order) => <AcceptedOrderCard key={order.id} order={order} />);
+        return (
+          cards.length > 0 && (
+            <View key={stage} className="gap-3">
+              <SectionTitle title={t(`incoming.stages.${stage}`)} />
+              {cards}
+            </View>
+          )
+        );
+      })}
+    </>
+  );
+}
+
+function StageOrders({ orders, stage }: { orders: VendorOrderOut[]; stage: OpenStage }) {
+  const stageOrders = filterByStage(orders, stage);
+  if (stageOrders.length === 0) return <NoOrders stage={stage} />;
+  return stageOrders.map((order) => <AcceptedOrderCard key={order.id} order={order} showsLines />);
+}
+
+const EMPTY_ILLUSTRATIONS = { new: 'bell', preparing: 'hourglass', ready: 'shopping_bags' } as const;
+
+function NoOrders({ stage }: { stage: OpenStage }) {
+  const { t } = useTranslation();
+  const isPaused = useVendorSettings().data?.is_paused;
+  const textKey = stage === 'new' && isPaused ? 'paused' : stage;
+  return (
+    <EmptyState
+      illustration={EMPTY_ILLUSTRATIONS[stage]}
+      title={t(`incoming.empty.${textKey}.title`)}
+      message={t(`incoming.empty.${textKey}.message`)}
+    />
+  );
 }

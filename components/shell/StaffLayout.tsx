@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IncomingScreen } from '@/components/incoming/IncomingScreen';
+import { NewOrderAlert } from '@/components/incoming/NewOrderAlert';
 import { OwnerListingsScreen } from '@/components/listings/OwnerListingsScreen';
 import { AgendaScreen } from '@/components/medicalStaff/AgendaScreen';
 import { useStaffVendor } from '@/lib/account/profile';
@@ -15,8 +16,10 @@ export function StaffLayout() {
   const vendor = useStaffVendor();
   const stackOptions = useStackOptions();
   if (!vendor) return <Redirect href="/" />;
+  const receivesOrders = vendor.category !== 'medical' && vendor.category !== 'rental';
   return (
     <StaffVendorContext value={vendor}>
+      {receivesOrders && <NewOrderAlert />}
       <Stack screenOptions={stackOptions} />
     </StaffVendorContext>
   );

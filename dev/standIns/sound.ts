@@ -1,3 +1,15 @@
 import type { SoundService } from '@/lib/services/sound';
 
-export const sound: SoundService = {};
+declare global {
+  /** True while a phone would be playing the chime. */
+  var sabatIsChimePlaying: boolean | undefined;
+}
+
+export const sound: SoundService = {
+  startChime() {
+    globalThis.sabatIsChimePlaying = true;
+    return () => {
+      globalThis.sabatIsChimePlaying = false;
+    };
+  },
+};

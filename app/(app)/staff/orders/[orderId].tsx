@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { VendorOrderScreen as default } from '@/components/incoming/VendorOrderScreen';

@@ -1,0 +1,55 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { VendorOrderOut } from '@/lib/api/generated';
+import { listPastVendorOrdersInfiniteOptions } from '@/lib/api/queries';
+import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
+import { useFormatter } from '@/lib/i18n/format';
+import { useOrderText } from '@/lib/incoming/useOrderText';
+import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
+
+import { StatusBadge } from './OrderHeading';
+
+export function PastOrders() {
+  const { t } = useTranslation();
+  const path = useVendorPath();
+  const query = useInfiniteQuery({ ...listPastVendorOrdersInfiniteOptions({ path }), ...CURSOR_PAGINATION });
+  return (
+    <PagedList
+      query={query}
+      renderItem={(order) => <PastOrderRow order={order} />}
+      empty={
+        <EmptyState
+          illustration="receipt"
+          title={t('incoming.empty.past.title')}
+          message={t('incoming.empty.past.message')}
+        />
+      }
+    />
+  );
+}
+
+function PastOrderRow({ order }: { order: VendorOrderOut }) {
+  const { formatDayAndTime, formatMoney } = useFormatter();
+  const { title, itemCountText } = useOrderText(order);
+  return (
+    <Row
+      icon="receipt"
+      title={`${title} · ${itemCountText}`}
+      subtitle={formatDayAndTime(order.released_at)}
+      trailing={
+        <View className="items-end gap-0.5">
+          <Text weight="black">{formatMoney(order.subtotal)}</Text>
+          <StatusBadge status={order.status} />
+        </View>
+      }
+      onPress={() => router.push(`/staff/orders/${order.id}`)}
+    />
+  );
+}
