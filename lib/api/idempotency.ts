@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import { createAccountStore } from '@/lib/session/accountStorage';
 
-type PendingRequest = { body: string; key: string };
+type PendingRequest = { bodyHash: string; key: string };
 
 const usePendingRequestStore = createAccountStore<Record<string, PendingRequest | undefined>>('idempotencyKeys', {});
 
@@ -12,10 +12,11 @@ export async function sendIdempotently<Result>(
   body: unknown,
   send: (headers: { 'Idempotency-Key': string }) => Promise<Result>,
 ): Promise<Result> {
-  const serializedBody = JSON.stringify(body);
+  // Only a hash is stored, because a body can hold health data.
+  const bodyHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(body));
   const pending = usePendingRequestStore.getState()[operation];
-  const key = pending?.body === serializedBody ? pending.key : randomUUID();
-  await usePendingRequestStore.setState({ [operation]: { body: serializedBody, key } });
+  const key = pending?.bodyHash === bodyHash ? pending.key : randomUUID();
+  await usePendingRequestStore.setState({ [operation]: { bodyHash, key } });
   const result = await send({ 'Idempotency-Key': key });
   usePendingRequestStore.setState({ [operation]: undefined });
   return result;
