@@ -12,6 +12,7 @@ import sabat.catalog.models
 import sabat.core.database
 import sabat.core.idempotency
 import sabat.core.rate_limits
+import sabat.core.text_search
 import sabat.dispatch.models
 import sabat.errands.models
 import sabat.geo.models
@@ -26,7 +27,6 @@ import sabat.payments.models
 import sabat.pharmacy.models
 import sabat.points.models
 import sabat.ratings.models
-import sabat.search.models
 import sabat.vendors.models
 
 metadata = SQLModel.metadata
