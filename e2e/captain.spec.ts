@@ -4,18 +4,17 @@ import type { Page } from '@playwright/test';
 
 import {
   acceptOrder,
-  calculateQuote,
   decideReceipt,
   getCaptainState,
   markOrderReady,
   type OrderRequest,
-  placeOrder,
   startPreparingOrder,
 } from '@/lib/api/generated';
 
 import { acceptNextOffer, startCaptainShift } from './support/captain';
 import { BASMATI_RICE, GROCERY, HOME_ADDRESS, RESTAURANT } from './support/demoData';
 import { expect, test } from './support/fixtures';
+import { createOrder } from './support/orders';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES, type TestServer, type TestUser } from './support/testServer';
 
@@ -44,11 +43,7 @@ const PARCEL: OrderRequest['content'] = {
 };
 
 async function placeCashOrder(server: TestServer, content: OrderRequest['content'], banknote?: number) {
-  const { client } = await server.signIn(DEMO_PHONES.customer);
-  const { data: quote } = await calculateQuote({ client, body: { content } });
-  const body = { content, expected_total: quote.total, payment_method: 'cash', banknote } as const;
-  const { data } = await placeOrder({ client, body, headers: { 'Idempotency-Key': crypto.randomUUID() } });
-  return data.id;
+  return (await createOrder(await server.signIn(DEMO_PHONES.customer), { content, banknote })).id;
 }
 
 async function startJob(server: TestServer, content: OrderRequest['content']): Promise<TestUser> {

@@ -51,7 +51,7 @@ export function ActiveJobPanel({ job, toggle }: { job: ActiveJob; toggle: Online
       {isDelivering && isCashAtPickup && Number(job.cash_due) > 0 ? (
         <Notice tone="success" icon="checkmark-circle" message={t('captain.paidBySender')} />
       ) : (
-        <CashNotice amount={job.cash_due} banknote={job.banknote} isFromSender={isCashAtPickup} />
+        <CashNotice amount={job.cash_due} banknote={job.banknote} isFromSender={isCashAtPickup} isEstimate={job.errand !== null && job.errand.receipt_status !== 'accepted'} />
       )}
       {isDelivering ? <JobContents job={job} /> : <DropoffCard job={job} />}
       {job.is_releasable ? <ReleaseJobButton orderId={job.id} /> : <ReportProblemButton orderId={job.id} />}

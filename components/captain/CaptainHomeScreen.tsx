@@ -26,7 +26,7 @@ export function CaptainHomeScreen() {
     <Screen>
       <View className="-mb-7 flex-1">
         <CaptainMap state={state} />
-        {state && <ShiftPills isOnline={state.is_online} toggle={toggle} />}
+        {state && !state.job && <ShiftPills isOnline={state.is_online} toggle={toggle} />}
       </View>
       {state ? (
         <StatePanel state={state} toggle={toggle} />

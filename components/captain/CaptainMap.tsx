@@ -5,7 +5,9 @@ import type { CaptainState } from '@/lib/api/generated';
 import { getJobIllustration } from '@/lib/captain/jobLabels';
 import { hasLeftPickup } from '@/lib/captain/jobStage';
 import { useServices } from '@/lib/services';
-import type { MapMarker } from '@/lib/services/map';
+import type { Coordinates, MapMarker } from '@/lib/services/map';
+
+const TOP_MARGIN_FRACTION = 0.3;
 
 export function CaptainMap({ state }: { state: CaptainState | undefined }) {
   const { t } = useTranslation();
@@ -26,5 +28,15 @@ export function CaptainMap({ state }: { state: CaptainState | undefined }) {
     markers.push({ id: 'captain', position: state.position, label: t('captain.yourPosition'), content });
   }
 
-  return <MapView focus={markers.map((marker) => marker.position)} markers={markers} route={state?.route} />;
+  const focus = addTopMargin(markers.map((marker) => marker.position));
+  return <MapView focus={focus} markers={markers} route={state?.route} />;
+}
+
+/** Keeps the northernmost marker clear of the status bar and the pills. */
+function addTopMargin(points: Coordinates[]): Coordinates[] {
+  const [firstPoint] = points;
+  if (!firstPoint) return points;
+  const latitudes = points.map(({ lat }) => lat);
+  const [north, south] = [Math.max(...latitudes), Math.min(...latitudes)];
+  return [...points, { lat: north + (north - south) * TOP_MARGIN_FRACTION, lng: firstPoint.lng }];
 }

@@ -37,7 +37,7 @@ export function OfferPanel({ offer }: { offer: JobOfferOut }) {
       {offer.type === 'errand' && (
         <Notice icon="wallet" message={t('captain.purchaseAdvance', { amount: formatMoney(offer.purchase_amount) })} />
       )}
-      <CashNotice amount={offer.cash_due} />
+      <CashNotice amount={offer.cash_due} isEstimate={offer.type === 'errand'} />
     </Panel>
   );
 }

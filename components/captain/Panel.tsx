@@ -12,10 +12,10 @@ export function Panel({ footer, children }: { footer?: ReactNode; children: Reac
       className="max-h-[72%] rounded-t-sheet bg-background pt-3"
       style={{ paddingBottom, boxShadow: shadows.floating }}
     >
-      <ScrollView className="shrink grow-0" contentContainerClassName="gap-2.5 px-gutter pb-3">
+      <ScrollView className="shrink grow-0" contentContainerClassName="gap-2.5 px-gutter pb-1">
         {children}
       </ScrollView>
-      <View className="flex-row gap-2 px-gutter">{footer}</View>
+      <View className="flex-row gap-2 px-gutter pt-2">{footer}</View>
     </View>
   );
 }

@@ -32,6 +32,8 @@ export const captain = {
   purchaseAdvance: 'هتدفع للمحل حوالي {{amount}} وهترجعلك',
   prepaid: 'الطلب مدفوع. متحصّلش حاجة.',
   collect: 'هتحصّل {{amount}} كاش من العميل',
+  collectEstimate: 'هتحصّل حوالي {{amount}} حسب الفاتورة',
+  budgetPrepaid: 'الميزانية مدفوعة. أي زيادة هتحصّلها كاش.',
   collectFromSender: 'هتحصّل {{amount}} كاش من الراسل',
   paidBySender: 'الراسل دفع. متحصّلش حاجة هنا.',
   change: 'هيدفع {{banknote}}: جهّز باقي {{change}}',

@@ -32,6 +32,8 @@ export const captain = {
   purchaseAdvance: 'You pay the store about {{amount}} and get it back',
   prepaid: 'Already paid. Collect nothing.',
   collect: 'Collect {{amount}} in cash from the customer',
+  collectEstimate: 'Collect about {{amount}}, depending on the receipt',
+  budgetPrepaid: 'The budget is paid. Collect anything above it in cash.',
   collectFromSender: 'Collect {{amount}} in cash from the sender',
   paidBySender: 'The sender paid. Collect nothing here.',
   change: 'Paying with {{banknote}}: bring {{change}} in change',

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from math import cos, hypot, radians
 from uuid import UUID
 
 from sqlmodel import col, exists, func, or_, select
@@ -11,11 +12,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.captains.models import Captain, CaptainLocation
 from sabat.core.coordinates import calculate_straight_distance_km
-from sabat.core.events import Topic, publish_event
 from sabat.core.money import ZERO
 from sabat.dispatch.cash_limit import exceeds_cash_limit
 from sabat.dispatch.models import JobOffer, JobOfferStatus
-from sabat.dispatch.offers import IS_CAPTAIN_AVAILABLE, IS_PENDING, close_stale_offers
+from sabat.dispatch.offers import IS_CAPTAIN_AVAILABLE, IS_PENDING, announce_offer_changes, close_stale_offers
 from sabat.integrations.road_router import RoadRouter
 from sabat.ledger.models import AccountKind, LedgerAccount
 from sabat.orders.models import Order
@@ -27,7 +27,7 @@ MAX_APPROACH_DISTANCE_KM = 10
 DISPATCH_LOCK_KEY = 2
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False)
 class Candidate:
     captain_id: UUID
     lat: float
@@ -52,8 +52,7 @@ async def dispatch_orders(session: AsyncSession, road_router: RoadRouter, now: d
             offers.append(build_offer(order, candidate, road_router, now))
     session.add_all(offers)
     await session.flush()
-    for offer in offers:
-        await publish_event(session, [offer.captain_id], Topic.CAPTAIN)
+    await announce_offer_changes(session, [offer.captain_id for offer in offers])
 
 
 async def list_waiting_orders(session: AsyncSession, now: datetime) -> Sequence[Order]:
@@ -100,15 +99,14 @@ async def list_excluded_captain_ids(
 def find_nearest_candidate(
     order: Order, candidates: Sequence[Candidate], excluded_ids: Collection[UUID]
 ) -> Candidate | None:
-    stop, has_cash = order.first_stop, order.cash_due > 0
-    eligible_candidates = (
-        candidate
-        for candidate in candidates
-        if candidate.captain_id not in excluded_ids and not (has_cash and candidate.is_over_cash_limit)
-    )
-    nearest = min(eligible_candidates, key=lambda other: calculate_straight_distance_km(other, stop), default=None)
-    if nearest and calculate_straight_distance_km(nearest, stop) <= MAX_APPROACH_DISTANCE_KM:
-        return nearest
+    stop = order.first_stop
+    # A flat projection sorts nearby points like the haversine, at a fraction of its cost.
+    lat, lng, lng_scale = stop.lat, stop.lng, cos(radians(stop.lat))
+    for candidate in sorted(candidates, key=lambda other: hypot(other.lat - lat, (other.lng - lng) * lng_scale)):
+        if calculate_straight_distance_km(candidate, stop) > MAX_APPROACH_DISTANCE_KM:
+            break
+        if candidate.captain_id not in excluded_ids and not (order.cash_due and candidate.is_over_cash_limit):
+            return candidate
     return None
 
 

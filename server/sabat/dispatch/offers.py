@@ -1,6 +1,8 @@
 """A pending offer and the ways in which it closes."""
 
+from collections.abc import Iterable
 from datetime import datetime
+from itertools import batched
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
@@ -17,6 +19,9 @@ from sabat.dispatch.models import JobOffer, JobOfferStatus
 from sabat.dispatch.schemas import JobOfferOut
 from sabat.orders.assignment import assign_captain
 from sabat.orders.models import Order
+
+# A NOTIFY payload holds 8000 bytes.
+MAX_EVENT_RECIPIENT_COUNT = 100
 
 # A literal, because a prepared statement's generic plan cannot match a parameter to the partial indexes.
 IS_PENDING = col(JobOffer.status) == literal_column(f"'{JobOfferStatus.PENDING.name}'")
@@ -76,5 +81,9 @@ async def close_stale_offers(session: AsyncSession, now: datetime) -> None:
 async def close_offers(session: AsyncSession, status: JobOfferStatus, condition: ColumnElement[bool]) -> None:
     statement = update(JobOffer).where(IS_PENDING, condition).values(status=status).returning(col(JobOffer.captain_id))
     result = await session.exec(statement, execution_options={"synchronize_session": False})
-    for captain_id in result.scalars().all():
-        await publish_event(session, [captain_id], Topic.CAPTAIN)
+    await announce_offer_changes(session, result.scalars().all())
+
+
+async def announce_offer_changes(session: AsyncSession, captain_ids: Iterable[UUID]) -> None:
+    for batch in batched(captain_ids, MAX_EVENT_RECIPIENT_COUNT):
+        await publish_event(session, batch, Topic.CAPTAIN)
