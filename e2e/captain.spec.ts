@@ -149,7 +149,7 @@ test('a pickup without a connection survives a restart and is sent later', async
   const page = await openApp('/captain', { user: captain, mode: CAPTAIN_MODE });
   await expect(page.getByText(/in cash from the sender/)).toBeVisible();
   await captureScreen(page, 'captain-parcel');
-  await page.waitForFunction(() => localStorage.getItem('account:queries')?.includes('Books'));
+  await page.waitForFunction(() => localStorage.getItem('account:queries:captain')?.includes('Books'));
 
   await page.route(`${server.url}/**`, (route) => route.abort());
   await getButton(page, 'I’ve picked it up').click();

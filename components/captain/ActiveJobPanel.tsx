@@ -25,7 +25,6 @@ export function ActiveJobPanel({ job, toggle }: { job: ActiveJob; toggle: Online
   const { formatMoney } = useFormatter();
   const isDelayed = useStepQueue((queue) => queue.isDelayed);
   const isDelivering = hasLeftPickup(job);
-  const isCashAtPickup = job.cash_stop === 'pickup';
 
   return (
     <Panel footer={<NextStepButton job={job} />}>
@@ -48,11 +47,7 @@ export function ActiveJobPanel({ job, toggle }: { job: ActiveJob; toggle: Online
       <StageNotice job={job} />
       {isDelivering ? <DropoffCard job={job} isCurrent /> : <PickupCard job={job} />}
       {!isDelivering && <JobContents job={job} />}
-      {isDelivering && isCashAtPickup && Number(job.cash_due) > 0 ? (
-        <Notice tone="success" icon="checkmark-circle" message={t('captain.paidBySender')} />
-      ) : (
-        <CashNotice amount={job.cash_due} banknote={job.banknote} isFromSender={isCashAtPickup} isEstimate={job.errand !== null && job.errand.receipt_status !== 'accepted'} />
-      )}
+      <JobCashNotice job={job} />
       {isDelivering ? <JobContents job={job} /> : <DropoffCard job={job} />}
       {job.is_releasable ? <ReleaseJobButton orderId={job.id} /> : <ReportProblemButton orderId={job.id} />}
     </Panel>
@@ -74,4 +69,20 @@ function StageNotice({ job }: { job: ActiveJob }) {
     return <Notice tone="danger" icon="close-circle" message={t('captain.receiptDeclined', { amount })} />;
   }
   return null;
+}
+
+function JobCashNotice({ job }: { job: ActiveJob }) {
+  const { t } = useTranslation();
+  const isFromSender = job.cash_stop === 'pickup';
+  const receiptStatus = job.errand?.receipt_status;
+
+  // `cash_due` still holds the budget, which the receipt has exceeded.
+  if (receiptStatus === 'awaiting_approval' || receiptStatus === 'declined') return null;
+  if (isFromSender && hasLeftPickup(job) && Number(job.cash_due) > 0) {
+    return <Notice tone="success" icon="checkmark-circle" message={t('captain.paidBySender')} />;
+  }
+  const isEstimate = receiptStatus === null;
+  return (
+    <CashNotice amount={job.cash_due} banknote={job.banknote} isFromSender={isFromSender} isEstimate={isEstimate} />
+  );
 }

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useFormatter } from '@/lib/i18n/format';
 
-type CashNoticeProps = { amount: string; banknote?: number | null; isFromSender?: boolean;
- /** An errand's amount until its receipt is accepted. */
- isEstimate?: boolean };
+type CashNoticeProps = {
+  amount: string;
+  banknote?: number | null;
+  isFromSender?: boolean;
+  /** An errand's amount until its receipt is accepted. */
+  isEstimate?: boolean;
+};
 
 export function CashNotice({ amount, banknote, isFromSender, isEstimate }: CashNoticeProps) {
   const { t } = useTranslation();
