@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ActiveJob } from '@/lib/api/generated';
@@ -63,8 +65,18 @@ function StageNotice({ job }: { job: ActiveJob }) {
   if (stage === 'awaitingVendor' && job.promised_ready_at) {
     return <Notice icon="time" message={t('captain.readyAt', { time: formatTime(job.promised_ready_at) })} />;
   }
-  if (stage === 'awaitingApproval')
-    return <Notice icon="hourglass" message={t('captain.receiptPending', { amount })} />;
+  if (stage === 'awaitingApproval') {
+    return (
+      <Notice icon="hourglass" message={t('captain.receiptPending', { amount })}>
+        <Button
+          isCompact
+          variant="secondary"
+          title={t('captain.correctReceipt')}
+          onPress={() => router.push('/captain/receipt')}
+        />
+      </Notice>
+    );
+  }
   if (stage === 'receiptDeclined') {
     return <Notice tone="danger" icon="close-circle" message={t('captain.receiptDeclined', { amount })} />;
   }

@@ -88,6 +88,7 @@ export const captain = {
   receiptAmount: 'المبلغ اللي دفعته',
   receiptAmountHint: 'الإجمالي المكتوب في الفاتورة.',
   awaitingUpload: 'مستنيين الصورة',
+  correctReceipt: 'عدّل الفاتورة',
   sendReceipt: 'ابعت الفاتورة',
   receiptPending: 'فاتورة {{amount}} أعلى من الحد. تقدر تسلّم أول ما العميل يوافق.',
   receiptDeclined: 'العميل رفض فاتورة {{amount}}. ابعت فاتورة معدّلة أو بلّغ عن مشكلة.',

@@ -89,6 +89,7 @@ export const captain = {
   receiptAmount: 'Amount paid',
   receiptAmountHint: 'The total on the receipt.',
   awaitingUpload: 'Waiting for the photo',
+  correctReceipt: 'Correct the receipt',
   sendReceipt: 'Send receipt',
   receiptPending: 'The {{amount}} receipt is over the limit. You can deliver once the customer approves it.',
   receiptDeclined: 'The customer declined the {{amount}} receipt. Send a corrected one, or report a problem.',

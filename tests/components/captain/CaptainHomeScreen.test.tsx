@@ -74,3 +74,18 @@ test('directions lead to the drop-off after pickup', async () => {
 
   expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('30.1,31.3'));
 });
+
+test('a receipt can be corrected while it waits for approval', async () => {
+  const request = { request_text: 'Batteries', store_text: '', budget_egp: '100.00', spending_limit: '120.00' };
+  const receipt = {
+    receipt_image_id: 'image-1',
+    actual_cost_egp: '1300.00',
+    receipt_status: 'awaiting_approval',
+  } as const;
+  const errand = { ...request, ...receipt };
+  await renderCaptainHome({ job: createActiveJob({ type: 'errand', status: 'picked_up', parcel: null, errand }) });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Correct the receipt' }));
+
+  expect(await screen.findByLabelText('Amount paid')).toBeOnTheScreen();
+});
