@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ErrandScreen as default } from '@/components/errands/ErrandScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ParcelScreen as default } from '@/components/parcels/ParcelScreen';

@@ -6,10 +6,16 @@ import { getFieldFailures, translateError, translateFieldFailure } from './error
 
 /**
  * Shows each rule that the server reported beside its field, and any other failure as a toast.
- * Input rules are declared on the server only, so form fields are named as in the request body.
+ * Input rules are declared on the server only, so form fields are named as in the request body, below `fieldPrefix`.
  */
-export function showFormError<Values extends FieldValues>(form: UseFormReturn<Values>, error: unknown): void {
-  const failures = getFieldFailures(error).filter(({ field }) => get(form.getValues(), field) !== undefined);
+export function showFormError<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  error: unknown,
+  fieldPrefix = '',
+): void {
+  const failures = getFieldFailures(error)
+    .map((failure) => ({ ...failure, field: failure.field.replace(fieldPrefix, '') }))
+    .filter(({ field }) => get(form.getValues(), field) !== undefined);
   failures.forEach((failure, index) => {
     form.setError(failure.field as Path<Values>, { message: translateFieldFailure(failure) }, { shouldFocus: !index });
   });

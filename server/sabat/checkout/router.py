@@ -8,10 +8,12 @@ from sabat.core.events import Topic
 from sabat.core.idempotency import IdempotencyKey, claim_idempotency_key
 from sabat.orders.enums import PaymentMethod
 from sabat.orders.models import Order
+from sabat.parcels.router import router as parcels_router
 from sabat.payments.gateway_calls import require_card_gateway
 from sabat.runtime import AppRuntime, Now, Session
 
 router = APIRouter(tags=[Topic.CHECKOUT])
+router.include_router(parcels_router)
 
 
 @router.post("/checkout/quote")

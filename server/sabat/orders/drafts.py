@@ -2,6 +2,7 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Self
 
+from sabat.core.coordinates import Located
 from sabat.core.money import ZERO
 from sabat.integrations.road_router import RoadRouter
 from sabat.orders.enums import OrderType
@@ -53,7 +54,7 @@ class OrderDraft:
         return self.preparation_minutes + calculate_travel_minutes(self.distance_km)
 
 
-def measure_captain_distance(road_router: RoadRouter, pickup: OrderStop, dropoff: OrderStop) -> Decimal:
+def measure_captain_distance(road_router: RoadRouter, pickup: Located, dropoff: Located) -> Decimal:
     """Return the road distance of a parcel or an errand, which no vendor's radius limits."""
     distance_km = road_router.measure_distance(pickup, dropoff).distance_km
     if distance_km > MAX_CAPTAIN_DISTANCE_KM:

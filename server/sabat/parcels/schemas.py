@@ -6,7 +6,8 @@ from pydantic import Field
 from sabat.core.coordinates import Point
 from sabat.core.numbers import TypedNumber
 from sabat.core.phone import Phone
-from sabat.core.types import Name, Note, RequiredNote, Schema, ShortText
+from sabat.core.types import Latitude, Longitude, Name, Note, RequiredNote, Schema, ShortText
+from sabat.orders.pricing import Totals
 from sabat.parcels.models import ParcelRole, ParcelSize
 
 MAX_WEIGHT_KG = 20
@@ -30,6 +31,18 @@ class ParcelContent(Schema):
     weight_kg: Annotated[Decimal, Field(gt=0, le=MAX_WEIGHT_KG, decimal_places=3), TypedNumber]
     description: RequiredNote
     role: ParcelRole
+
+
+class ParcelEstimateQuery(Schema):
+    from_lat: Latitude
+    from_lng: Longitude
+    to_lat: Latitude
+    to_lng: Longitude
+    size: ParcelSize
+
+
+class ParcelEstimate(Totals):
+    distance_km: float
 
 
 class ParcelOut(Schema):

@@ -3,18 +3,29 @@ from decimal import Decimal
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.core.coordinates import Point
+from sabat.core.money import ZERO
 from sabat.geo.service import find_district
 from sabat.integrations.road_router import RoadRouter
 from sabat.notifications.sms_queue import enqueue_sms
 from sabat.orders.drafts import OrderDraft, measure_captain_distance
 from sabat.orders.enums import OrderType
 from sabat.orders.models import Order
+from sabat.orders.pricing import calculate_totals
 from sabat.orders.snapshots import OrderStop
 from sabat.parcels.models import Parcel, ParcelRole, ParcelSize
-from sabat.parcels.schemas import ParcelContent, ParcelStop
+from sabat.parcels.schemas import ParcelContent, ParcelEstimate, ParcelEstimateQuery, ParcelStop
+from sabat.vendors.delivery_terms import calculate_delivery_fee
 
 SIZE_SURCHARGES = {ParcelSize.S: Decimal(0), ParcelSize.M: Decimal(10), ParcelSize.L: Decimal(25)}
 ESTIMATED_PICKUP_MINUTES = 15
+
+
+def estimate_parcel(query: ParcelEstimateQuery, road_router: RoadRouter) -> ParcelEstimate:
+    pickup, dropoff = Point(lat=query.from_lat, lng=query.from_lng), Point(lat=query.to_lat, lng=query.to_lng)
+    distance_km = measure_captain_distance(road_router, pickup, dropoff)
+    totals = calculate_totals(ZERO, calculate_delivery_fee(distance_km), SIZE_SURCHARGES[query.size], points=0)
+    return ParcelEstimate(**totals.model_dump(), distance_km=float(distance_km))
 
 
 async def build_parcel_draft(session: AsyncSession, content: ParcelContent, road_router: RoadRouter) -> OrderDraft:

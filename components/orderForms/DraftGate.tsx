@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { Header } from '@/components/ui/Header';
+import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
+import { type DraftStore, useIsDraftRestored } from '@/lib/orderForms/drafts';
+
+type DraftGateProps<Values> = { title: string; store: DraftStore<Values>; children: ReactNode };
+
+/** Mounts an order form once its initial values are known: the draft and the saved addresses. */
+export function DraftGate<Values>({ title, store, children }: DraftGateProps<Values>) {
+  const isRestored = useIsDraftRestored(store);
+  const addressesQuery = useAddressesQuery();
+  if (isRestored && addressesQuery.data) return children;
+  return (
+    <ScrollScreen header={<Header title={title} />}>
+      <QueryPlaceholder query={addressesQuery} />
+    </ScrollScreen>
+  );
+}

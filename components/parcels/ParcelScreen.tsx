@@ -1,0 +1,86 @@
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TotalsCard } from '@/components/checkout/TotalsCard';
+import { ContinueButton } from '@/components/orderForms/ContinueButton';
+import { DraftGate } from '@/components/orderForms/DraftGate';
+import { IntroCard } from '@/components/orderForms/IntroCard';
+import { Chip } from '@/components/ui/Chip';
+import { Header } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { useProfile } from '@/lib/account/profile';
+import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
+import { getErrorCode, translateError } from '@/lib/api/errors';
+import { useDraftForm } from '@/lib/orderForms/drafts';
+import { useContinueToCheckout } from '@/lib/orderForms/useContinueToCheckout';
+import {
+  buildInitialParcel,
+  buildParcelContent,
+  changeRole,
+  OWN_STOPS,
+  parcelDraftStore,
+} from '@/lib/parcels/parcelForm';
+import { useParcelEstimate } from '@/lib/parcels/useParcelEstimate';
+
+import { ParcelFields } from './ParcelFields';
+import { StopCard } from './StopCard';
+
+export function ParcelScreen() {
+  const { t } = useTranslation();
+  return (
+    <DraftGate title={t('parcels.title')} store={parcelDraftStore}>
+      <ParcelForm />
+    </DraftGate>
+  );
+}
+
+function ParcelForm() {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const address = useSelectedAddress();
+  const form = useDraftForm(parcelDraftStore, (draft) => draft ?? buildInitialParcel(profile, address));
+  const { isSubmitted, errors } = useFormState({ control: form.control });
+  const role = useWatch({ control: form.control, name: 'role' });
+  const estimateQuery = useParcelEstimate(form.control);
+  const estimate = estimateQuery.isError ? undefined : estimateQuery.data;
+  const continuation = useContinueToCheckout(form, parcelDraftStore);
+  const isTooFar = getErrorCode(estimateQuery.error) === 'distance_too_long';
+
+  const submit = form.handleSubmit((values) => {
+    const content = buildParcelContent(values);
+    if (content) continuation.mutate(content);
+  });
+  const footer = (
+    <ContinueButton
+      total={estimate?.total}
+      blocker={isTooFar ? translateError(estimateQuery.error) : undefined}
+      hasFieldErrors={isSubmitted && Object.keys(errors).length > 0}
+      isLoading={continuation.isPending}
+      onPress={submit}
+    />
+  );
+
+  return (
+    <ScrollScreen header={<Header title={t('parcels.title')} />} footer={footer}>
+      <IntroCard illustration="parcel" title={t('parcels.introTitle')} message={t('parcels.introMessage')} />
+      <View className="flex-row gap-2">
+        {(['sender', 'receiver'] as const).map((choice) => (
+          <Chip
+            key={choice}
+            flex={1}
+            icon={choice === 'sender' ? 'arrow-up-circle' : 'arrow-down-circle'}
+            label={t(`parcels.roles.${choice}`)}
+            isSelected={choice === role}
+            onPress={() => form.reset(changeRole(form.getValues(), choice))}
+          />
+        ))}
+      </View>
+      {(['pickup', 'dropoff'] as const).map((name) => (
+        <StopCard key={name} form={form} name={name} isOwn={OWN_STOPS[role] === name} />
+      ))}
+      <ParcelFields control={form.control} />
+      {estimate && <TotalsCard totals={estimate} distanceKm={estimate.distance_km} />}
+    </ScrollScreen>
+  );
+}
