@@ -1,3 +1,41 @@
-export const rating = {};
+export const rating = {
+  title: 'قيّم طلبك',
+  promptTitle: 'إيه رأيك في الطلب؟',
+  promptMessage: 'تقييمك بيساعد غيرك يختار.',
+  givenTitle: 'تقييمك',
+  rate: 'قيّم الطلب',
+  rateRest: 'قيّم الباقي',
+  products: 'إيه رأيك في كل صنف؟',
+  captain: 'الكابتن {{name}}',
+  vendorQuestion: 'الطلب كان عامل إيه؟',
+  captainQuestion: 'التوصيل كان عامل إيه؟',
+  starsLabel: '{{stars}} من 5',
+  starNames: { 1: 'وحش', 2: 'مش قد كده', 3: 'معقول', 4: 'كويس', 5: 'ممتاز' },
+  comment: 'تعليق (اختياري)',
+  publicHint: 'هيظهر لباقي العملاء مع اسمك الأول.',
+  submit: 'ابعت التقييم',
+  chooseStars: 'دوس على النجوم عشان تقيّم',
+  thanks: 'شكرًا على تقييمك!',
+  alreadyRated: 'قيّمت الطلب ده قبل كده، والتقييم مبيتغيّرش.',
+  closedTitle: 'التقييم مش متاح',
+  closedMessage: 'تقدر تقيّم الطلب خلال 7 أيام من توصيله.',
+  reviews: {
+    title: 'التقييمات',
+    total_zero: 'مفيش تقييمات',
+    total_one: 'تقييم واحد',
+    total_two: 'تقييمين',
+    total_few: '{{total}} تقييمات',
+    total_many: '{{total}} تقييم',
+    total_other: '{{total}} تقييم',
+    anonymous: 'عميل سَبَت',
+    emptyTitle: 'لسه مفيش آراء',
+    emptyMessage: 'الآراء بتظهر هنا لما العملاء يقيّموا طلباتهم بعد التوصيل.',
+  },
+};
 
-export const ratingErrors = {};
+export const ratingErrors = {
+  order_not_delivered: 'تقدر تقيّم الطلب بعد ما يوصل.',
+  rating_period_ended: 'التقييم بيقفل بعد 7 أيام من التوصيل.',
+  already_rated: 'قيّمت ده قبل كده.',
+  unknown_rating_target: 'ده مش من ضمن الطلب.',
+};

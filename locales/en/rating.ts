@@ -1,3 +1,37 @@
-export const rating = {};
+export const rating = {
+  title: 'Rate your order',
+  promptTitle: 'How was your order?',
+  promptMessage: 'Your rating helps others choose.',
+  givenTitle: 'Your rating',
+  rate: 'Rate order',
+  rateRest: 'Rate the rest',
+  products: 'What did you think of each item?',
+  captain: 'Captain {{name}}',
+  vendorQuestion: 'How was the order?',
+  captainQuestion: 'How was the delivery?',
+  starsLabel: '{{stars}} out of 5',
+  starNames: { 1: 'Bad', 2: 'Not great', 3: 'Okay', 4: 'Good', 5: 'Excellent' },
+  comment: 'Comment (optional)',
+  publicHint: 'Shown to other customers with your first name.',
+  submit: 'Send rating',
+  chooseStars: 'Tap the stars to rate',
+  thanks: 'Thanks for your rating!',
+  alreadyRated: 'You’ve already rated this order. Ratings can’t be changed.',
+  closedTitle: 'Rating isn’t available',
+  closedMessage: 'You can rate an order for 7 days after it’s delivered.',
+  reviews: {
+    title: 'Ratings',
+    total_one: '{{total}} rating',
+    total_other: '{{total}} ratings',
+    anonymous: 'Sabat customer',
+    emptyTitle: 'No reviews yet',
+    emptyMessage: 'Reviews appear here after customers rate their delivered orders.',
+  },
+};
 
-export const ratingErrors = {};
+export const ratingErrors = {
+  order_not_delivered: 'You can rate an order once it’s delivered.',
+  rating_period_ended: 'Rating closes 7 days after delivery.',
+  already_rated: 'You’ve already rated this.',
+  unknown_rating_target: 'That isn’t part of this order.',
+};

@@ -835,6 +835,31 @@ def upgrade() -> None:
         op.f("ix_products_section_id_sort_index_id"), "products", ["section_id", "sort_index", "id"], unique=False
     )
     op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.Enum("VENDOR", "PRODUCT", "CAPTAIN", name="ratingtargettype"), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=True),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.String(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars_range")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_ratings_author_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_ratings_order_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_ratings_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint(
+            "order_id", "target_type", "target_id", name=op.f("uq_ratings_order_id_target_type_target_id")
+        ),
+    )
+    op.create_index(op.f("ix_ratings_author_id"), "ratings", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_ratings_vendor_id_created_at_id"), "ratings", ["vendor_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "card_refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),

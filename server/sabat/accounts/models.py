@@ -22,6 +22,10 @@ class User(SQLModel, table=True):
     deleted: bool = False
     created_at: datetime
 
+    @property
+    def first_name(self) -> str:
+        return self.name.partition(" ")[0]
+
 
 class SignInCode(SQLModel, table=True):
     __tablename__ = "sign_in_codes"
