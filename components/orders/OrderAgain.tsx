@@ -1,3 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useRecentOrders } from '@/lib/orders/queries';
+import { selectOrdersToRepeat } from '@/lib/orders/reorder';
+
+import { OrderCard } from './OrderCard';
+import { useReorder } from './useReorder';
+
+const MAX_ORDER_COUNT = 3;
+
 export function OrderAgain() {
-  return null;
+  const { t } = useTranslation();
+  const orders = selectOrdersToRepeat(useRecentOrders()).slice(0, MAX_ORDER_COUNT);
+  const { startReorder, pendingOrderId, reorderSheets } = useReorder();
+  if (orders.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('orders.reorder.title')} />
+      {orders.map((order) => (
+        <OrderCard key={order.id} order={order} onReorder={startReorder} isReordering={order.id === pendingOrderId} />
+      ))}
+      {reorderSheets}
+    </>
+  );
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { OrdersScreen as default } from '@/components/orders/OrdersScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ReceivedRatingsScreen as default } from '@/components/rating/ReceivedRatingsScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { TrackingScreen as default } from '@/components/tracking/TrackingScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { RateScreen as default } from '@/components/rating/RateScreen';

@@ -1,0 +1,1 @@
+export { VendorReviewsScreen as default } from '@/components/rating/VendorReviewsScreen';

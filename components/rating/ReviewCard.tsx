@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { VendorReview } from '@/lib/api/generated';
+import { useFormatter } from '@/lib/i18n/format';
+
+import { Stars } from './Stars';
+
+export function ReviewCard({ review, children }: { review: VendorReview; children?: ReactNode }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text weight="black">{review.author_name || t('rating.reviews.anonymous')}</Text>
+          <Text variant="caption" color="muted">
+            {formatDay(review.created_at)}
+          </Text>
+        </View>
+        <Stars stars={review.stars} />
+      </View>
+      {review.comment !== '' && <Text color="ink-soft">{review.comment}</Text>}
+      {children}
+    </Card>
+  );
+}

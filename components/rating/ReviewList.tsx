@@ -1,0 +1,64 @@
+import { type InfiniteData, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Illustration } from '@/components/ui/Illustration';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import type { VendorOut, VendorReview } from '@/lib/api/generated';
+import { getVendorOptions } from '@/lib/api/queries';
+import { formatNumber, useFormatter } from '@/lib/i18n/format';
+
+type ReviewListProps<Review> = {
+  vendorId: string;
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Review[] }>, unknown>;
+  renderReview(review: Review): ReactElement;
+};
+
+/** A screen with a vendor's average above a list of its ratings. */
+export function ReviewList<Review extends VendorReview>({ vendorId, query, renderReview }: ReviewListProps<Review>) {
+  const { t } = useTranslation();
+  const { data: vendor, refetch } = useQuery(getVendorOptions({ path: { vendor_id: vendorId } }));
+  return (
+    <Screen header={<Header title={t('rating.reviews.title')} />}>
+      <PagedList
+        query={query}
+        onRefresh={refetch}
+        header={vendor && vendor.rating_count > 0 && <AverageCard vendor={vendor} />}
+        renderItem={renderReview}
+        empty={
+          <EmptyState
+            illustration="chat"
+            title={t('rating.reviews.emptyTitle')}
+            message={t('rating.reviews.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function AverageCard({ vendor }: { vendor: VendorOut }) {
+  const { t } = useTranslation();
+  const { pickName } = useFormatter();
+  const count = vendor.rating_count;
+  return (
+    <Card isDark className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text weight="bold" color="surface">
+          {pickName(vendor)}
+        </Text>
+        <Text variant="figure" color="brand">
+          {vendor.rating_avg.toFixed(1)}
+        </Text>
+        <Text color="muted-on-dark">{t('rating.reviews.total', { count, total: formatNumber(count) })}</Text>
+      </View>
+      <Illustration name="star" size={80} />
+    </Card>
+  );
+}
