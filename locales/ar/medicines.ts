@@ -1,3 +1,5 @@
 export const medicines = {};
 
-export const medicinesErrors = {};
+export const medicinesErrors = {
+  medicine_limit_reached: 'تقدر تحفظ لحد {{limit}} دوا. امسح واحد الأول.',
+};

@@ -6,11 +6,12 @@ import structlog
 
 from dev.simulator.bookings import confirm_bookings
 from dev.simulator.captains import operate_captains
+from dev.simulator.pharmacy import send_pharmacy_offers
 from dev.simulator.vendors import advance_vendor_orders
 from sabat.runtime import Runtime
 
 STEP_INTERVAL_SECONDS = 2
-STEPS = (advance_vendor_orders, operate_captains, confirm_bookings)
+STEPS = (advance_vendor_orders, operate_captains, confirm_bookings, send_pharmacy_offers)
 
 logger = structlog.get_logger()
 

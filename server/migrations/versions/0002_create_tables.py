@@ -174,6 +174,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_addresses_user_id"), "addresses", ["user_id"], unique=False)
     op.create_table(
+        "chronic_medicines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("interval_days", sa.Integer(), nullable=False),
+        sa.Column("last_ordered", sa.Date(), nullable=False),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("interval_days > 0", name=op.f("ck_chronic_medicines_interval_positive")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chronic_medicines_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chronic_medicines")),
+    )
+    op.create_index(
+        op.f("ix_chronic_medicines_reminder_due_at"), "chronic_medicines", ["reminder_due_at"], unique=False
+    )
+    op.create_index(op.f("ix_chronic_medicines_user_id"), "chronic_medicines", ["user_id"], unique=False)
+    op.create_table(
         "images",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -795,6 +813,44 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "prescription_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("OPEN", "OFFERED", "ACCEPTED", "EXPIRED", "CANCELLED", name="prescriptionrequeststatus"),
+            nullable=False,
+        ),
+        sa.Column("image_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("medicine_names", sa.String(), nullable=False),
+        sa.Column("barcode", sa.String(), nullable=True),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("dropoff", postgresql.JSONB(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'ACCEPTED') = (order_id IS NOT NULL)", name=op.f("ck_prescription_requests_accepted_has_order")
+        ),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_prescription_requests_customer_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_prescription_requests_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prescription_requests")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_prescription_requests_order_id")),
+    )
+    op.create_index(
+        op.f("ix_prescription_requests_customer_id_created_at_id"),
+        "prescription_requests",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_prescription_requests_open",
+        "prescription_requests",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'OPEN'"),
+    )
+    op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vendor_id", sa.Uuid(), nullable=False),
@@ -871,3 +927,64 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_card_refunds_next_attempt_at"), "card_refunds", ["next_attempt_at"], unique=False)
     op.create_index(op.f("ix_card_refunds_payment_id"), "card_refunds", ["payment_id"], unique=False)
+    op.create_table(
+        "prescription_invitations",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("distance_km", sa.Numeric(precision=6, scale=1), nullable=False),
+        sa.Column("is_declined", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["pharmacy_id"], ["vendors.id"], name=op.f("fk_prescription_invitations_pharmacy_id")),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["prescription_requests.id"], name=op.f("fk_prescription_invitations_request_id")
+        ),
+        sa.PrimaryKeyConstraint("request_id", "pharmacy_id", name=op.f("pk_prescription_invitations")),
+    )
+    op.create_index(
+        op.f("ix_prescription_invitations_pharmacy_id"), "prescription_invitations", ["pharmacy_id"], unique=False
+    )
+    op.create_table(
+        "prescription_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("PENDING", "ACCEPTED", "DECLINED", "WITHDRAWN", "EXPIRED", name="prescriptionofferstatus"),
+            nullable=False,
+        ),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("valid_until", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("is_current OR status <> 'PENDING'", name=op.f("ck_prescription_offers_pending_is_current")),
+        sa.CheckConstraint("total > 0", name=op.f("ck_prescription_offers_total_positive")),
+        sa.ForeignKeyConstraint(["pharmacy_id"], ["vendors.id"], name=op.f("fk_prescription_offers_pharmacy_id")),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["prescription_requests.id"], name=op.f("fk_prescription_offers_request_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prescription_offers")),
+    )
+    op.create_index(
+        "ix_prescription_offers_accepted",
+        "prescription_offers",
+        ["request_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'ACCEPTED'"),
+    )
+    op.create_index(
+        "ix_prescription_offers_current",
+        "prescription_offers",
+        ["request_id", "pharmacy_id"],
+        unique=True,
+        postgresql_where=sa.text("is_current"),
+    )
+    op.create_index(
+        "ix_prescription_offers_pending",
+        "prescription_offers",
+        ["valid_until"],
+        unique=False,
+        postgresql_where=sa.text("status = 'PENDING'"),
+    )
+    op.create_index(op.f("ix_prescription_offers_request_id"), "prescription_offers", ["request_id"], unique=False)

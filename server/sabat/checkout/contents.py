@@ -15,8 +15,10 @@ from sabat.orders.drafts import OrderDraft
 from sabat.orders.models import Order
 from sabat.parcels.schemas import ParcelContent
 from sabat.parcels.service import build_parcel_draft, create_parcel
+from sabat.pharmacy.ordering import accept_offer, build_offer_draft
+from sabat.pharmacy.schemas import PrescriptionContent
 
-OrderContent = Annotated[CartContent | ParcelContent | ErrandContent, Field(discriminator="type")]
+OrderContent = Annotated[CartContent | ParcelContent | ErrandContent | PrescriptionContent, Field(discriminator="type")]
 
 
 async def build_draft(
@@ -29,6 +31,8 @@ async def build_draft(
             return await build_parcel_draft(session, content, road_router)
         case ErrandContent():
             return await build_errand_draft(session, content, customer, road_router)
+        case PrescriptionContent():
+            return await build_offer_draft(session, content.offer_id, customer.id, road_router, now)
 
 
 async def save_content(session: AsyncSession, order: Order, content: OrderContent, now: datetime) -> None:
@@ -37,3 +41,5 @@ async def save_content(session: AsyncSession, order: Order, content: OrderConten
             create_parcel(session, order, content)
         case ErrandContent():
             create_errand(session, order, content)
+        case PrescriptionContent():
+            await accept_offer(session, order, content.offer_id, now)

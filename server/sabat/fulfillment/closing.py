@@ -12,6 +12,8 @@ from sabat.orders.service import notify_captain, notify_customer, notify_vendor,
 from sabat.orders.transitions import Actor, is_cancellable, record_transition
 from sabat.payments.refunds import refund_cancelled_order
 from sabat.payments.settlement import settle_order
+from sabat.pharmacy.medicines import record_refills
+from sabat.pharmacy.ordering import reopen_request
 
 
 async def cancel_order(
@@ -31,6 +33,8 @@ async def cancel_order(
         raise CancellationNotAllowedError(f"Order {order.id} cannot be cancelled in status {order.status}")
 
     record_transition(order, OrderStatus.CANCELLED, actor, now, reason, note)
+    if reason is TransitionReason.PAYMENT_TIMEOUT:
+        await reopen_request(session, order, now)
     await refund_cancelled_order(session, order, now, to_wallet=refund_to_wallet)
 
     reason_ar, reason_en = messages.CANCELLATION_TEXTS[reason]
@@ -45,6 +49,7 @@ async def cancel_order(
 
 async def complete_delivery(session: AsyncSession, order: Order, now: datetime) -> None:
     """Settle an order that has just moved to `delivered`."""
+    await record_refills(session, order, now)
     await settle_order(session, order, now)
     await notify_customer(session, order, messages.ORDER_DELIVERED, now)
     await publish_order_change(session, order)

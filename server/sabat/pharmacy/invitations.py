@@ -1,0 +1,62 @@
+"""Chooses the pharmacies for a request, and tells everyone involved when it changes."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from itertools import batched
+from uuid import UUID
+
+from sqlmodel import col, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sabat.core.coordinates import Located, build_distance_km_expression
+from sabat.core.events import Topic, publish_event
+from sabat.notifications.service import NotificationMessage, notify_users
+from sabat.pharmacy import messages
+from sabat.pharmacy.models import PrescriptionInvitation, PrescriptionRequest
+from sabat.vendors.discovery import IS_APPROVED
+from sabat.vendors.models import Vendor, VendorCategory, VendorStaff
+from sabat.vendors.service import is_in_range, is_vendor_open, notify_staff
+
+MAX_INVITATION_COUNT = 10
+INVITATION_RADIUS_KM = 5
+# PostgreSQL limits a NOTIFY payload to 8000 bytes, which holds about 200 user ids.
+EVENT_BATCH_SIZE = 100
+
+
+async def select_pharmacies(
+    session: AsyncSession, destination: Located, preferred_id: UUID | None, now: datetime
+) -> list[Vendor]:
+    """Return the nearest open pharmacies that deliver there. `preferred_id` is exempt from the radius and the rank."""
+    distance_km = build_distance_km_expression(Vendor.lat, Vendor.lng, destination)
+    is_preferred = col(Vendor.id) == preferred_id
+    statement = select(Vendor).where(
+        Vendor.category == VendorCategory.PHARMACY, IS_APPROVED, or_(distance_km <= INVITATION_RADIUS_KM, is_preferred)
+    )
+    candidates = await session.exec(statement.order_by(is_preferred.desc(), distance_km))
+    available = [vendor for vendor in candidates if is_in_range(vendor, destination) and is_vendor_open(vendor, now)]
+    return available[:MAX_INVITATION_COUNT]
+
+
+async def list_undeclined_pharmacy_ids(session: AsyncSession, request_id: UUID) -> Sequence[UUID]:
+    statement = select(PrescriptionInvitation.pharmacy_id).where(
+        PrescriptionInvitation.request_id == request_id, ~col(PrescriptionInvitation.is_declined)
+    )
+    return (await session.exec(statement)).all()
+
+
+async def notify_pharmacies(session: AsyncSession, request: PrescriptionRequest, now: datetime) -> None:
+    for pharmacy_id in await list_undeclined_pharmacy_ids(session, request.id):
+        await notify_staff(session, pharmacy_id, messages.REQUEST_RECEIVED, now, target_id=request.id)
+
+
+async def notify_customer(
+    session: AsyncSession, request: PrescriptionRequest, message: NotificationMessage, now: datetime
+) -> None:
+    await notify_users(session, [request.customer_id], message, now, target_id=request.id)
+
+
+async def publish_request_change(session: AsyncSession, request: PrescriptionRequest) -> None:
+    pharmacy_ids = select(PrescriptionInvitation.pharmacy_id).where(PrescriptionInvitation.request_id == request.id)
+    staff_ids = await session.exec(select(VendorStaff.user_id).where(col(VendorStaff.vendor_id).in_(pharmacy_ids)))
+    for user_ids in batched([request.customer_id, *staff_ids], EVENT_BATCH_SIZE):
+        await publish_event(session, user_ids, Topic.PRESCRIPTIONS, record_id=request.id)
