@@ -6,11 +6,12 @@ import { AddressRow } from '@/components/addresses/AddressRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useProfile } from '@/lib/account/profile';
-import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
+import { useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { type CheckoutSource, useCheckoutSource } from '@/lib/checkout/content';
 import { buildPaymentFields, calculateShortfall, DEFAULT_PAYMENT_CHOICE } from '@/lib/checkout/payment';
@@ -32,12 +33,18 @@ const MAX_PRESCRIPTION_PAGE_COUNT = 3;
 export function CheckoutScreen() {
   const { t } = useTranslation();
   const source = useCheckoutSource(useLocalSearchParams<{ type?: string }>().type);
-  if (!source.isEmpty) return <CheckoutForm source={source} />;
+  const addressesQuery = useAddressesQuery();
+  const lacksAddresses = source.usesSelectedAddress && !addressesQuery.data;
+  if (!source.isEmpty && !lacksAddresses) return <CheckoutForm source={source} />;
   return (
     <ScrollScreen header={<Header title={t('checkout.title')} />}>
-      <EmptyState illustration="basket" title={t('checkout.emptyTitle')} message={t('checkout.emptyMessage')}>
-        <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
-      </EmptyState>
+      {source.isEmpty ? (
+        <EmptyState illustration="basket" title={t('checkout.emptyTitle')} message={t('checkout.emptyMessage')}>
+          <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      ) : (
+        <QueryPlaceholder query={addressesQuery} />
+      )}
     </ScrollScreen>
   );
 }

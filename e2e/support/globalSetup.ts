@@ -6,6 +6,7 @@ import path from 'node:path';
 
 import serveFiles from 'serve-handler';
 
+import { listUncapturedRoutes } from './screenshots';
 import { PYTHON_PATH, SERVER_DIRECTORY } from './testServer';
 
 const WEB_EXPORT_DIRECTORY = path.join(__dirname, '../../dev/dist');
@@ -26,5 +27,7 @@ export default async function prepareTestRun(): Promise<() => void> {
   return () => {
     webServer.close();
     runCommand('delete');
+    const uncapturedRoutes = process.env.SCREENSHOTS === 'all' ? listUncapturedRoutes() : [];
+    if (uncapturedRoutes.length > 0) throw new Error(`No test calls captureScreen on ${uncapturedRoutes.join(', ')}`);
   };
 }
