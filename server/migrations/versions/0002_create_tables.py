@@ -10,6 +10,19 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_different_parties")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint("blocker_id", "blocked_id", name=op.f("uq_blocks_blocker_id_blocked_id")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "geo_imports",
         sa.Column("graph_directory_name", sa.String(), nullable=False),
         sa.Column("file_sha256", sa.String(), nullable=False),
@@ -191,6 +204,25 @@ def upgrade() -> None:
         op.f("ix_chronic_medicines_reminder_due_at"), "chronic_medicines", ["reminder_due_at"], unique=False
     )
     op.create_index(op.f("ix_chronic_medicines_user_id"), "chronic_medicines", ["user_id"], unique=False)
+    op.create_table(
+        "content_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.Enum("LISTING", "RATING", name="reporttargettype"), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum("SCAM", "OFFENSIVE", "PROHIBITED", "MISLEADING", "OTHER", name="reportreason"),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_content_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_reports")),
+        sa.UniqueConstraint("target_id", "reporter_id", name=op.f("uq_content_reports_target_id_reporter_id")),
+    )
+    op.create_index(op.f("ix_content_reports_reporter_id"), "content_reports", ["reporter_id"], unique=False)
     op.create_table(
         "images",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -467,6 +499,43 @@ def upgrade() -> None:
         prefixes=["UNLOGGED"],
     )
     op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Enum("CAR", "PROPERTY", "USED", name="listingkind"), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("price_egp", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("period", sa.Enum("ONCE", "DAY", "MONTH", name="listingperiod"), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("district_ar", sa.String(), nullable=False),
+        sa.Column("district_en", sa.String(), nullable=False),
+        sa.Column("status", sa.Enum("ACTIVE", "RESERVED", "CLOSED", name="listingstatus"), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(kind = 'USED') = (period = 'ONCE')", name=op.f("ck_listings_rental_has_period")),
+        sa.CheckConstraint("(kind = 'USED') = (vendor_id IS NULL)", name=op.f("ck_listings_rental_has_vendor")),
+        sa.CheckConstraint("price_egp > 0", name=op.f("ck_listings_price_positive")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_listings_owner_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_listings_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+    )
+    op.create_index(op.f("ix_listings_created_at_id"), "listings", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_listings_owner_id"), "listings", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_listings_price_egp_id"), "listings", ["price_egp", "id"], unique=False)
+    op.create_index(
+        "ix_listings_search_words",
+        "listings",
+        [sa.literal_column("array_to_tsvector(string_to_array(search_text::text, ' '::text))")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(op.f("ix_listings_vendor_id"), "listings", ["vendor_id"], unique=False)
+    op.create_table(
         "medical_services",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vendor_id", sa.Uuid(), nullable=False),
@@ -725,6 +794,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("order_id", name=op.f("pk_errands")),
     )
     op.create_table(
+        "inquiries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("has_owner_replied", sa.Boolean(), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("customer_unread_count", sa.Integer(), nullable=False),
+        sa.Column("owner_unread_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_inquiries_customer_id")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_inquiries_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inquiries")),
+        sa.UniqueConstraint("listing_id", "customer_id", name=op.f("uq_inquiries_listing_id_customer_id")),
+    )
+    op.create_index(op.f("ix_inquiries_customer_id"), "inquiries", ["customer_id"], unique=False)
+    op.create_table(
         "job_offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -756,6 +843,20 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'PENDING'"),
     )
+    op.create_table(
+        "listing_photos",
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["images.id"], name=op.f("fk_listing_photos_image_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_listing_photos_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("listing_id", "sort_index", name=op.f("pk_listing_photos")),
+    )
+    op.create_index(op.f("ix_listing_photos_image_id"), "listing_photos", ["image_id"], unique=False)
     op.create_table(
         "parcels",
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -928,6 +1029,46 @@ def upgrade() -> None:
     op.create_index(op.f("ix_card_refunds_next_attempt_at"), "card_refunds", ["next_attempt_at"], unique=False)
     op.create_index(op.f("ix_card_refunds_payment_id"), "card_refunds", ["payment_id"], unique=False)
     op.create_table(
+        "listing_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("inquiry_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=True),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("period", sa.Enum("ONCE", "DAY", "MONTH", name="listingperiod"), nullable=False),
+        sa.Column("period_count", sa.Integer(), nullable=False),
+        sa.Column("total_egp", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("PENDING", "ACCEPTED", "DECLINED", "CANCELLED", "EXPIRED", name="listingrequeststatus"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("listing_id"), "="),
+            (sa.text("daterange(starts_on, ends_on)"), "&&"),
+            where=sa.text("status = 'ACCEPTED'"),
+            using="gist",
+            name="ex_listing_requests_accepted_dates",
+        ),
+        sa.ForeignKeyConstraint(
+            ["inquiry_id"], ["inquiries.id"], name=op.f("fk_listing_requests_inquiry_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_listing_requests_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_requests")),
+    )
+    op.create_index(op.f("ix_listing_requests_inquiry_id"), "listing_requests", ["inquiry_id"], unique=False)
+    op.create_index(op.f("ix_listing_requests_listing_id"), "listing_requests", ["listing_id"], unique=False)
+    op.create_index(
+        "ix_listing_requests_pending",
+        "listing_requests",
+        ["inquiry_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'PENDING'"),
+    )
+    op.create_table(
         "prescription_invitations",
         sa.Column("request_id", sa.Uuid(), nullable=False),
         sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
@@ -988,3 +1129,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'PENDING'"),
     )
     op.create_index(op.f("ix_prescription_offers_request_id"), "prescription_offers", ["request_id"], unique=False)
+    op.create_table(
+        "inquiry_messages",
+        sa.Column("inquiry_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("side", sa.Enum("CUSTOMER", "OWNER", name="inquiryside"), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "request_status",
+            sa.Enum("PENDING", "ACCEPTED", "DECLINED", "CANCELLED", "EXPIRED", name="listingrequeststatus"),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inquiry_id"], ["inquiries.id"], name=op.f("fk_inquiry_messages_inquiry_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["listing_requests.id"], name=op.f("fk_inquiry_messages_request_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("inquiry_id", "number", name=op.f("pk_inquiry_messages")),
+    )
+    op.create_index(op.f("ix_inquiry_messages_request_id"), "inquiry_messages", ["request_id"], unique=False)
