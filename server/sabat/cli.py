@@ -49,8 +49,10 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
     """Run the API."""
     import uvicorn
 
+    from sabat.core.logging import configure_json_logging
     from sabat.production import create_production_runtime
 
+    configure_json_logging()
     # Fail here on missing settings; uvicorn would restart each failing process forever.
     create_production_runtime()
     uvicorn.run(
@@ -60,6 +62,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
         port=port,
         workers=processes,
         access_log=False,
+        log_config=None,
     )
 
 

@@ -1,5 +1,6 @@
 import asyncio
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from sabat.accounts import jobs as accounts_jobs
@@ -12,6 +13,8 @@ from sabat.payments import jobs as payments_jobs
 from sabat.pharmacy import jobs as pharmacy_jobs
 from sabat.privacy import jobs as privacy_jobs
 from sabat.runtime import Runtime
+
+logger = structlog.get_logger()
 
 JOBS = [
     *accounts_jobs.JOBS,
@@ -32,6 +35,7 @@ async def run_worker(runtime: Runtime) -> None:
     for job in JOBS:
         scheduler.add_job(job.run, "interval", args=[runtime], seconds=job.interval.total_seconds())
     scheduler.start()
+    logger.info("worker_started", job_count=len(JOBS))
     try:
         await asyncio.Event().wait()
     finally:

@@ -12,6 +12,8 @@ from sqlmodel.sql.expression import Select
 
 from sabat.core.settings import DatabaseSettings
 
+CONNECT_TIMEOUT_SECONDS = 10
+
 SQLModel.metadata.naming_convention = {
     "pk": "pk_%(table_name)s",
     "fk": "fk_%(table_name)s_%(column_0_name)s",
@@ -29,6 +31,16 @@ def build_libpq_url(database_url: str) -> str:
     return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
+def build_connect_arguments(settings: DatabaseSettings) -> dict[str, Any]:
+    return {
+        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        "options": (
+            f"-c lock_timeout={settings.database_lock_timeout_seconds}s"
+            f" -c idle_in_transaction_session_timeout={settings.database_idle_timeout_seconds}s"
+        ),
+    }
+
+
 class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = create_async_engine(
@@ -37,6 +49,7 @@ class Database:
             max_overflow=0,
             pool_timeout=settings.database_pool_timeout_seconds,
             hide_parameters=True,
+            connect_args=build_connect_arguments(settings),
         )
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 

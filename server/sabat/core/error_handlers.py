@@ -13,7 +13,6 @@ from starlette.exceptions import HTTPException
 
 from sabat.core.errors import (
     AppError,
-    InternalError,
     InvalidInputError,
     NotFoundError,
     ServiceUnavailableError,
@@ -38,7 +37,6 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(sqlalchemy.exc.TimeoutError)(handle_database_unavailable)
     app.exception_handler(sqlalchemy.exc.OperationalError)(handle_database_unavailable)
-    app.exception_handler(Exception)(handle_unexpected_error)
 
 
 async def handle_app_error(request: Request, error: AppError) -> JSONResponse:
@@ -63,6 +61,8 @@ def describe_field_failure(failure: dict[str, Any]) -> dict[str, Any]:
 
 
 async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    if isinstance(error.__cause__, RecursionError):
+        return await handle_app_error(request, InvalidInputError("The request body is nested too deeply"))
     code = NotFoundError.code if error.status_code == NotFoundError.status_code else InvalidInputError.code
     body = ErrorResponse(code=code, message=error.detail, details={})
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
@@ -72,7 +72,3 @@ async def handle_database_unavailable(request: Request, error: sqlalchemy.exc.SQ
     logger.warning("database_unavailable", error_type=type(getattr(error, "orig", error)).__name__)
     unavailable = ServiceUnavailableError("The database is unavailable or overloaded", DATABASE_RETRY_AFTER_SECONDS)
     return await handle_app_error(request, unavailable)
-
-
-async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    return await handle_app_error(request, InternalError("Internal server error"))

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Field, SQLModel, case, col, delete, update
+from sqlmodel import Field, SQLModel, case, col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.errors import RateLimitedError
@@ -64,4 +64,6 @@ async def release_rate_limit(session: AsyncSession, limit: RateLimit, subject: o
 
 
 async def delete_expired_rate_limit_windows(session: AsyncSession, now: datetime) -> None:
-    await session.exec(delete(RateLimitWindow).where(col(RateLimitWindow.expires_at) <= now))
+    # A request can lock several windows, so waiting for one of them could deadlock.
+    keys = select(RateLimitWindow.key).where(RateLimitWindow.expires_at <= now).with_for_update(skip_locked=True)
+    await session.exec(delete(RateLimitWindow).where(col(RateLimitWindow.key).in_(keys)))

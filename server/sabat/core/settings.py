@@ -9,6 +9,9 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
     database_pool_size: int = Field(default=15, ge=1)
     database_pool_timeout_seconds: float = Field(default=10, gt=0)
+    database_lock_timeout_seconds: float = Field(default=10, gt=0)
+    # PostgreSQL ends a transaction that is idle for this long, so that a frozen process releases its locks.
+    database_idle_timeout_seconds: float = Field(default=60, gt=0)
 
 
 class Settings(DatabaseSettings):
