@@ -20,6 +20,7 @@ from sabat.vendors.dependencies import StaffVendor, require_approved_vendor
 from sabat.vendors.settings import publish_staff_event
 
 UPLOAD_LIMIT = RateLimit("catalog_upload", 120, timedelta(hours=1))
+EXPORT_LIMIT = RateLimit("catalog_export", 60, timedelta(hours=1))
 MEDIA_TYPES = {
     CatalogFileFormat.XLSX: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
     CatalogFileFormat.CSV: "text/csv",
@@ -40,6 +41,10 @@ async def limit_uploads(user: CurrentUser, session: Session, now: Now) -> None:
     await consume_rate_limit(session, UPLOAD_LIMIT, user.id, now)
     # A rejected file counts too, and parsing holds no connection.
     await session.commit()
+
+
+async def limit_exports(user: CurrentUser, session: Session, now: Now) -> None:
+    await consume_rate_limit(session, EXPORT_LIMIT, user.id, now)
 
 
 router = APIRouter(
@@ -66,7 +71,7 @@ async def import_catalog(
     return report
 
 
-@router.get("/export", **DOWNLOAD_OPTIONS)
+@router.get("/export", dependencies=[Depends(limit_exports)], **DOWNLOAD_OPTIONS)
 async def export_catalog(
     vendor: StaffVendor, session: Session, locale: RequestLocale, file_format: FileFormat = CatalogFileFormat.XLSX
 ) -> Response:

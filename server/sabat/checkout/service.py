@@ -11,7 +11,8 @@ from sabat.checkout.contents import build_draft, save_content
 from sabat.checkout.errors import PrescriptionRequiredError, PriceChangedError
 from sabat.checkout.scheduling import choose_release_time
 from sabat.checkout.schemas import OrderRequest, Quote
-from sabat.core.errors import UnauthorizedError
+from sabat.core.errors import InvalidInputError, UnauthorizedError
+from sabat.core.money import MAX_AMOUNT
 from sabat.integrations.road_router import RoadRouter
 from sabat.media.models import ImagePurpose
 from sabat.media.service import require_own_images
@@ -31,6 +32,8 @@ from sabat.vendors.service import is_vendor_open
 
 
 def build_quote(draft: OrderDraft, customer: User, points: int, now: datetime) -> Quote:
+    if draft.subtotal > MAX_AMOUNT:
+        raise InvalidInputError(f"subtotal must be at most {MAX_AMOUNT}, got {draft.subtotal}", limit=MAX_AMOUNT)
     delivery_fee = calculate_delivery_fee(draft.distance_km)
     totals = calculate_totals(draft.subtotal, delivery_fee, draft.parcel_surcharge, min(points, customer.points))
     return Quote(

@@ -7,6 +7,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.service import lock_user
+from sabat.core.money import ZERO
 from sabat.errands.receipts import accept_receipt
 from sabat.fulfillment import messages
 from sabat.fulfillment.closing import cancel_order, complete_delivery
@@ -71,7 +72,8 @@ async def resolve_dispute(
     await lock_user(session, order.customer_id)
 
     if outcome is DisputeOutcome.CANCELLED:
-        dispute.refund_amount = order.total - order.cash_due
+        # An order that was cancelled during the dispute is already refunded.
+        dispute.refund_amount = ZERO if order.closed_at else order.total - order.cash_due
         await cancel_order(session, order, admin, TransitionReason.ADMIN_DECISION, now, note=note)
     else:
         await complete_disputed_order(session, order, note, admin, now)

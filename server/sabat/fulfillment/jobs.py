@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 import structlog
@@ -32,17 +32,17 @@ async def enforce_deadlines(runtime: Runtime, condition: ColumnElement[bool]) ->
         try:
             if deadline_kind is DeadlineKind.PAYMENT:
                 await check_order_card_payments(runtime, order_id)
-            await enforce_deadline(runtime, order_id, now)
+            await enforce_deadline(runtime, order_id)
         except Exception:
             # One failing order must not block the orders after it.
             logger.exception("order_deadline_failed", order_id=str(order_id))
 
 
-async def enforce_deadline(runtime: Runtime, order_id: UUID, now: datetime) -> None:
+async def enforce_deadline(runtime: Runtime, order_id: UUID) -> None:
     async with runtime.database.begin() as session:
         order = await session.get(Order, order_id, with_for_update={"key_share": True, "skip_locked": True})
         if order:
-            await apply_overdue_deadlines(session, order, now)
+            await apply_overdue_deadlines(session, order, runtime.clock.now())
 
 
 JOBS = [Job(cancel_unpaid_orders, timedelta(seconds=5)), Job(enforce_order_deadlines, timedelta(seconds=2))]

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.accounts.service import lock_user
 from sabat.core.errors import NotFoundError
 from sabat.core.events import Topic, publish_event
 from sabat.core.money import ZERO, format_money
@@ -61,9 +62,16 @@ async def record_card_result(session: AsyncSession, payment_id: UUID, status: Pa
 
 
 async def apply_top_up_result(session: AsyncSession, payment: Payment, now: datetime) -> None:
-    if payment.status is PaymentStatus.PAID:
-        amounts = {CARD_CLEARING: -payment.amount, AccountKey(AccountKind.WALLET, payment.user_id): payment.amount}
-        await post_transaction(session, TransactionKind.TOPUP, amounts, now)
+    if payment.status is not PaymentStatus.PAID:
+        return
+    # The lock excludes a concurrent deletion of the account.
+    user = await lock_user(session, payment.user_id)
+    wallet = AccountKey(AccountKind.WALLET, user.id)
+    amounts = {CARD_CLEARING: -payment.amount, wallet: payment.amount}
+    await post_transaction(session, TransactionKind.TOPUP, amounts, now)
+    if user.deleted:
+        await refund_payment(session, payment, payment.amount, wallet, TransactionKind.REFUND, now, to_wallet=False)
+    else:
         message = messages.WALLET_TOPPED_UP.format(amount=format_money(payment.amount))
         await notify_users(session, [payment.user_id], message, now)
 

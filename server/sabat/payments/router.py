@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from fastapi import APIRouter, Request, status
@@ -7,6 +8,7 @@ from sabat.accounts.dependencies import CurrentUser
 from sabat.core.errors import InvalidInputError, UnauthorizedError
 from sabat.core.events import Topic
 from sabat.core.idempotency import IdempotencyKey, claim_idempotency_key
+from sabat.core.rate_limits import RateLimit, consume_rate_limit
 from sabat.integrations.card_gateway import InvalidWebhookError
 from sabat.orders.models import Order
 from sabat.orders.service import lock_order
@@ -18,6 +20,8 @@ from sabat.payments.schemas import CardPaymentOut, CheckoutSession, TopUpRequest
 from sabat.runtime import AppRuntime, Now, Session
 
 APP_SCHEME = "sabat"
+TOP_UP_LIMIT = RateLimit("top_up", 60, timedelta(hours=1))
+GATEWAY_CALL_LIMIT = RateLimit("gateway_call", 30, timedelta(minutes=1))
 
 router = APIRouter(tags=[Topic.PAYMENTS])
 
@@ -30,6 +34,7 @@ async def create_top_up(
     claim = await claim_idempotency_key(session, user.id, key, body, now)
     if claim.is_replay:
         return await cards.describe_card_payment(session, await cards.get_card_payment(session, claim.resource_id))
+    await consume_rate_limit(session, TOP_UP_LIMIT, user.id, now)
     payment = create_card_payment(user.id, body.amount, now, order_id=None)
     payment.id = claim.resource_id
     session.add(payment)
@@ -63,6 +68,7 @@ async def create_checkout_session(
         raise PaymentClosedError(f"Payment {payment_id} has status {payment.status}")
     if payment.order_id:
         cards.require_card_due(await session.get_one(Order, payment.order_id), now)
+    await consume_rate_limit(session, GATEWAY_CALL_LIMIT, user.id, now)
     # Release the connection before the gateway call.
     await session.commit()
     return CheckoutSession(url=await gateway_calls.create_checkout_url(runtime, payment))
@@ -70,10 +76,11 @@ async def create_checkout_session(
 
 @router.post("/payments/{payment_id}/check")
 async def check_card_payment(
-    payment_id: UUID, user: CurrentUser, session: Session, runtime: AppRuntime
+    payment_id: UUID, user: CurrentUser, session: Session, runtime: AppRuntime, now: Now
 ) -> CardPaymentOut:
     """Ask the gateway for the result, when the customer returns from its page before the webhook has arrived."""
     payment = await cards.get_card_payment(session, payment_id, user.id)
+    await consume_rate_limit(session, GATEWAY_CALL_LIMIT, user.id, now)
     # Release the connection before the gateway call.
     await session.commit()
     await gateway_calls.check_card_payment(runtime, payment_id)
