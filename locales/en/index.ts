@@ -2,6 +2,7 @@ import type { ErrorCode } from '@/lib/api/generated';
 
 import { account, accountErrors } from './account';
 import { addresses, addressesErrors } from './addresses';
+import { adminErrors } from './admin';
 import { auth, authErrors } from './auth';
 import { bookings, bookingsErrors } from './bookings';
 import { camera } from './camera';
@@ -34,6 +35,7 @@ import { wallet, walletErrors } from './wallet';
 const errors = {
   ...accountErrors,
   ...addressesErrors,
+  ...adminErrors,
   ...authErrors,
   ...bookingsErrors,
   ...captainErrors,

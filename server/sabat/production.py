@@ -8,6 +8,7 @@ from pydantic_settings import BaseSettings
 
 from sabat.app import create_app
 from sabat.core.clock import SystemClock
+from sabat.core.command_line import require_valid_settings
 from sabat.core.logging import configure_json_logging
 from sabat.core.settings import Settings, SmtpSettings
 from sabat.integrations.card_gateway import CardGateway
@@ -24,6 +25,8 @@ class IntegrationSettings(BaseSettings):
 
 
 def create_production_runtime() -> Runtime:
+    """Exit with a list of the settings that are missing or invalid, if any."""
+    require_valid_settings(Settings, SmtpSettings, IntegrationSettings)
     integrations = IntegrationSettings()
     return Runtime(
         Settings(),

@@ -187,6 +187,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_addresses_user_id"), "addresses", ["user_id"], unique=False)
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "GRANT_ADMIN",
+                "REVOKE_ADMIN",
+                "READ_IMAGE",
+                "REVIEW_VENDOR",
+                "REVIEW_CAPTAIN",
+                "SET_COMMISSION",
+                "REASSIGN_ORDER",
+                "CANCEL_ORDER",
+                "RESOLVE_DISPUTE",
+                "ADJUST_BALANCE",
+                "RECORD_DEPOSIT",
+                "RECORD_PAYOUT",
+                "HIDE_CONTENT",
+                "DISMISS_REPORTS",
+                name="auditaction",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("details", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["admin_id"], ["users.id"], name=op.f("fk_audit_entries_admin_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False)
+    op.create_table(
         "chronic_medicines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -237,9 +271,11 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=False),
         sa.Column("height", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_images_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_images")),
     )
+    op.create_index(op.f("ix_images_expires_at"), "images", ["expires_at"], unique=False)
     op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
     op.create_table(
         "ledger_entries",

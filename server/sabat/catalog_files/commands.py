@@ -20,9 +20,8 @@ from sabat.catalog_files.schemas import CatalogFileFormat, CatalogImportReport
 from sabat.catalog_files.table import Table, read_table
 from sabat.catalog_files.writer import write_catalog
 from sabat.core.clock import SystemClock
-from sabat.core.database import Database
+from sabat.core.command_line import open_command_session
 from sabat.core.errors import AppError, NotFoundError
-from sabat.core.settings import DatabaseSettings
 from sabat.core.types import Locale
 from sabat.vendors.models import Vendor
 
@@ -125,14 +124,10 @@ def build_mapping(table: Table, assignments: list[str]) -> list[CatalogColumn]:
 
 @asynccontextmanager
 async def open_vendor_session(vendor_id: UUID) -> AsyncIterator[AsyncSession]:
-    database = Database(DatabaseSettings())
-    try:
-        async with database.begin() as session:
-            if await session.get(Vendor, vendor_id) is None:
-                raise NotFoundError(f"Vendor {vendor_id} not found")
-            yield session
-    finally:
-        await database.engine.dispose()
+    async with open_command_session() as session:
+        if await session.get(Vendor, vendor_id) is None:
+            raise NotFoundError(f"Vendor {vendor_id} not found")
+        yield session
 
 
 @contextmanager

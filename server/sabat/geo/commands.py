@@ -3,8 +3,8 @@ from time import monotonic
 from typing import Annotated
 
 import typer
-from pydantic import ValidationError
 
+from sabat.core.command_line import require_valid_settings
 from sabat.core.settings import DatabaseSettings
 from sabat.geo.importer import GeoImportError, import_osm_file
 
@@ -23,11 +23,8 @@ def import_geodata(osm_file: Annotated[Path, typer.Argument(exists=True, dir_oka
     def print_progress(message: str) -> None:
         typer.echo(f"[{monotonic() - start_time:4.0f} s] {message}")
 
-    try:
-        settings = GeoSettings()
-    except ValidationError as error:
-        problems = (f"{str(failure['loc'][0]).upper()}: {failure['msg']}" for failure in error.errors())
-        raise SystemExit("\n".join(problems)) from error
+    require_valid_settings(GeoSettings)
+    settings = GeoSettings()
     try:
         counts = import_osm_file(settings.database_url, settings.geo_directory, osm_file, print_progress)
     except GeoImportError as error:

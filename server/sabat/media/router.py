@@ -17,6 +17,7 @@ from sabat.runtime import AppRuntime, Now, Session
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 UPLOAD_LIMIT = RateLimit("image_upload", 200, timedelta(hours=1))
+UNUSED_UPLOAD_LIFETIME = timedelta(days=1)
 
 router = APIRouter(tags=[Topic.MEDIA])
 
@@ -34,6 +35,7 @@ async def upload_image(
     # A rejected file counts too, and decoding holds no connection.
     await session.commit()
     image = await service.store_image(runtime.settings.media_directory, file.file, user.id, purpose, now)
+    image.expires_at = now + UNUSED_UPLOAD_LIFETIME
     session.add(image)
     return ImageOut.model_validate(image)
 

@@ -5,7 +5,7 @@ from typing import BinaryIO
 from uuid import UUID, uuid4
 
 from anyio import to_thread
-from sqlmodel import col, select
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.media.errors import UnknownImageError
@@ -25,12 +25,15 @@ async def store_image(
 async def require_own_images(
     session: AsyncSession, image_ids: Iterable[UUID | None], owner_id: UUID, purpose: ImagePurpose
 ) -> None:
-    """Check image ids from a request before a record refers to them. None is ignored."""
+    """Check image ids from a request before a record refers to them, and keep them from expiring. None is ignored."""
     requested_ids = {image_id for image_id in image_ids if image_id}
     if not requested_ids:
         return
-    owned_ids = await session.exec(
-        select(Image.id).where(col(Image.id).in_(requested_ids), Image.owner_id == owner_id, Image.purpose == purpose)
+    result = await session.exec(
+        update(Image)
+        .where(col(Image.id).in_(requested_ids), col(Image.owner_id) == owner_id, col(Image.purpose) == purpose)
+        .values(expires_at=None)
+        .returning(col(Image.id))
     )
-    if unknown_ids := requested_ids - set(owned_ids):
+    if unknown_ids := requested_ids - set(result.scalars()):
         raise UnknownImageError(f"Image {unknown_ids.pop()} is not a {purpose} image that this user uploaded")

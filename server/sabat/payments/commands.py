@@ -2,20 +2,15 @@ import asyncio
 
 import typer
 
-from sabat.core.database import Database
-from sabat.core.settings import DatabaseSettings
+from sabat.core.command_line import open_command_session
 from sabat.payments.verification import find_ledger_violations
 
 app = typer.Typer(help="Inspect the ledger.", no_args_is_help=True)
 
 
 async def fetch_violations() -> list[str]:
-    database = Database(DatabaseSettings())
-    try:
-        async with database.begin() as session:
-            return await find_ledger_violations(session)
-    finally:
-        await database.engine.dispose()
+    async with open_command_session() as session:
+        return await find_ledger_violations(session)
 
 
 @app.command("verify")
