@@ -2,6 +2,7 @@
 
 import asyncio
 from typing import Annotated, Literal
+from urllib.parse import urlsplit
 from uuid import UUID
 
 import httpx
@@ -54,7 +55,7 @@ def create_card_page_router(gateway: FakeCardGateway) -> APIRouter:
         delay_seconds = LATE_EVENT_DELAY_SECONDS if outcome == "late" else 0
         background_tasks.add_task(send_webhooks, request, apply_outcome(gateway, payment_id, outcome), delay_seconds)
         # In the browser preview this page is a popup; on a phone it redirects to the app.
-        return_url = gateway.charges[payment_id].return_url
+        return_url = urlsplit(gateway.charges[payment_id].return_url).path
         script = f"<script>window.opener ? window.close() : location.replace('{return_url}')</script>"
         return HTMLResponse(PAGE_TEMPLATE.format(content=f'<a href="{return_url}">Return to Sabat</a>{script}'))
 

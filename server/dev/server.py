@@ -1,15 +1,15 @@
 """The dev entry: the API, the worker and the simulator in one process, with stand-ins and demo data."""
 
 import asyncio
-import socket
 from contextlib import suppress
 from pathlib import Path
 
 import psycopg
 import uvicorn
-from fastapi import FastAPI
+from fastapi import FastAPI, Request, Response
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import ValidationError
+from starlette.middleware.base import RequestResponseEndpoint
 
 from dev.card_gateway import FakeCardGateway
 from dev.card_page import create_card_page_router
@@ -17,6 +17,7 @@ from dev.clock import AdjustableClock
 from dev.demo.accounts import DEMO_SIGN_INS
 from dev.demo.seed import seed_demo_data
 from dev.geodata import prepare_geodata
+from dev.logging import configure_console_logging
 from dev.router import create_dev_router
 from dev.senders import FakePushSender, FakeSmsSender
 from dev.settings import DevSettings
@@ -32,14 +33,8 @@ DATABASE_HELP = (
 )
 
 
-def find_public_url(settings: DevSettings) -> str:
-    """Return the API's address as a phone on the local network sees it."""
-    host = f"{socket.gethostname().removesuffix('.local')}.local" if settings.host == "0.0.0.0" else settings.host
-    return f"http://{host}:{settings.port}"
-
-
 def create_dev_app(settings: DevSettings) -> FastAPI:
-    server_settings = settings.create_server_settings(find_public_url(settings))
+    server_settings = settings.create_server_settings(f"http://localhost:{settings.port}")
     clock, sms_sender, card_gateway = AdjustableClock(), FakeSmsSender(), FakeCardGateway(server_settings.public_url)
     runtime = Runtime(
         server_settings, clock=clock, sms_sender=sms_sender, card_gateway=card_gateway, push_sender=FakePushSender()
@@ -47,6 +42,13 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     app = create_app(runtime)
     app.include_router(create_dev_router(clock, sms_sender))
     app.include_router(create_card_page_router(card_gateway))
+
+    @app.middleware("http")
+    async def follow_request_host(request: Request, call_next: RequestResponseEndpoint) -> Response:
+        """A phone reaches this server at another address than a browser does, and must reach the card page too."""
+        card_gateway.public_url = str(request.base_url).removesuffix("/")
+        return await call_next(request)
+
     # The browser preview runs on another origin.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]
@@ -56,6 +58,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
 
 def print_instructions(settings: DevSettings) -> None:
     print(f"\nSabat API: http://localhost:{settings.port} (reference at /docs)")
+    print("With `npm run dev`, open http://localhost:8081 in a browser, or scan the QR code with a development build.")
     print("Sign in with any Egyptian mobile number; the code appears in this log. Demo accounts:")
     for role, phone in DEMO_SIGN_INS.items():
         print(f"  {role:<12}{phone.removeprefix('+2')}")
@@ -84,6 +87,7 @@ async def serve(settings: DevSettings) -> None:
 
 
 def main() -> None:
+    configure_console_logging()
     try:
         settings = DevSettings()
         create_database_if_missing(settings.database_url)
