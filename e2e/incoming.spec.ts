@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
-import { acceptOrder, cancelOrder, getVendorOrder, getVendorSettings } from '@/lib/api/generated';
+import { acceptOrder, cancelOrder, getVendorOrder, getVendorSettings, uploadImage } from '@/lib/api/generated';
 
 import { acceptNextOffer, startCaptainShift } from './support/captain';
-import { KOSHARY, LARGE_SIZE, RESTAURANT, RICE_PUDDING } from './support/demoData';
+import { AMOXICILLIN, KOSHARY, LARGE_SIZE, PHARMACY, RESTAURANT, RICE_PUDDING } from './support/demoData';
 import { expect, test as base } from './support/fixtures';
 import { clickButton } from './support/forms';
 import { createOrder, RESTAURANT_CART } from './support/orders';
@@ -12,6 +15,7 @@ import { DEMO_PHONES, type TestUser } from './support/testServer';
 
 // One polling interval, and the time to fetch and render.
 const POLL_TIMEOUT_MS = 13_000;
+const PHOTO_PATH = path.join(__dirname, '../assets/illustrations/memo.webp');
 const LINES = [{ product_id: KOSHARY.id, quantity: 1, choice_ids: [LARGE_SIZE.id] }, ...RESTAURANT_CART.lines];
 
 const test = base.extend<{ customer: TestUser; staff: TestUser; openAsStaff(route: string): Promise<Page> }>({
@@ -118,4 +122,18 @@ test('the switch in the hero pauses orders', async ({ openAsStaff, staff: { clie
 
   await expect(page.getByText('Orders are paused')).toBeVisible();
   expect((await getVendorSettings({ client, path: { vendor_id: RESTAURANT.id } })).data.is_paused).toBe(true);
+});
+
+test('a pharmacist checks the prescription of a new order', async ({ openApp, server, customer }) => {
+  const body = { file: new Blob([readFileSync(PHOTO_PATH)]), purpose: 'prescription' } as const;
+  const { data: image } = await uploadImage({ client: customer.client, body });
+  const content = { ...RESTAURANT_CART, vendor_id: PHARMACY.id, lines: [{ product_id: AMOXICILLIN.id, quantity: 1 }] };
+  await createOrder(customer, { content, prescription_image_ids: [image.id] });
+  const user = await server.signIn(PHARMACY.ownerPhone);
+  const page = await openApp('/staff', { user, mode: { role: 'vendor', vendorId: PHARMACY.id } });
+
+  await clickButton(page, 'Check the prescription');
+
+  await expect(page.getByRole('img', { name: 'Prescription page 1' })).toHaveJSProperty('naturalWidth', image.width);
+  await captureScreen(page, 'incoming-prescription');
 });

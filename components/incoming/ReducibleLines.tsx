@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { OrderLines } from '@/components/checkout/OrderLines';
 import { IconButton } from '@/components/ui/Button';
@@ -36,13 +37,15 @@ export function ReducibleLines({ order }: { order: VendorOrderOut }) {
       <OrderLines
         lines={order.items}
         renderAction={(item) => (
-          <IconButton
-            variant="subtle"
-            icon="remove"
-            label={t('incoming.reduction.open', { name: pickName(item) })}
-            isDisabled={item.quantity === 0}
-            onPress={() => editLine(item)}
-          />
+          <View className="-mt-2">
+            <IconButton
+              variant="subtle"
+              icon="remove"
+              label={t('incoming.reduction.open', { name: pickName(item) })}
+              isDisabled={item.quantity === 0}
+              onPress={() => editLine(item)}
+            />
+          </View>
         )}
       />
       {line && (

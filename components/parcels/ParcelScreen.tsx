@@ -40,7 +40,7 @@ function ParcelForm() {
   const profile = useProfile();
   const address = useSelectedAddress();
   const form = useDraftForm(parcelDraftStore, (draft) => draft ?? buildInitialParcel(profile, address));
-  const { isSubmitted, errors } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   const role = useWatch({ control: form.control, name: 'role' });
   const estimateQuery = useParcelEstimate(form.control);
   const estimate = estimateQuery.isError ? undefined : estimateQuery.data;
@@ -55,7 +55,7 @@ function ParcelForm() {
     <ContinueButton
       total={estimate?.total}
       blocker={isTooFar ? translateError(estimateQuery.error) : undefined}
-      hasFieldErrors={isSubmitted && Object.keys(errors).length > 0}
+      hasFieldErrors={Object.keys(errors).length > 0}
       isLoading={continuation.isPending}
       onPress={submit}
     />
@@ -77,7 +77,7 @@ function ParcelForm() {
         ))}
       </View>
       {(['pickup', 'dropoff'] as const).map((name) => (
-        <StopCard key={name} form={form} name={name} isOwn={OWN_STOPS[role] === name} />
+        <StopCard key={`${role}-${name}`} form={form} name={name} isOwn={OWN_STOPS[role] === name} />
       ))}
       <ParcelFields control={form.control} />
       {estimate && <TotalsCard totals={estimate} distanceKm={estimate.distance_km} />}

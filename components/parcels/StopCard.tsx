@@ -1,21 +1,50 @@
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useState } from 'react';
+import { useController, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddressSheet } from '@/components/addresses/AddressSheet';
 import { LocationField } from '@/components/addresses/LocationField';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Row, RowGroup } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FormField } from '@/components/ui/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAddressFormatter } from '@/lib/addresses/format';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import type { AddressOut } from '@/lib/api/generated';
+import { isolateLeftToRight } from '@/lib/i18n/format';
 import { applyAddress, type ParcelFormValues, type StopName } from '@/lib/parcels/parcelForm';
 
 type StopCardProps = { form: UseFormReturn<ParcelFormValues>; name: StopName; isOwn: boolean };
 
-export function StopCard({ form, name, isOwn }: StopCardProps) {
+/** A stop that is already filled in starts as a summary, and opens on a press or an error. */
+export function StopCard(props: StopCardProps) {
+  const { form, name } = props;
+  const { t } = useTranslation();
+  const { formatAddressDetails } = useAddressFormatter();
+  const stop = useWatch({ control: form.control, name });
+  const { errors } = useFormState({ control: form.control });
+  const [isEditing, setIsEditing] = useState(!(stop.location && stop.contact_name && stop.contact_phone));
+  if (errors[name] && !isEditing) setIsEditing(true);
+
+  if (isEditing || !stop.location) return <StopFields {...props} />;
+  return (
+    <RowGroup>
+      <Row
+        icon={name === 'pickup' ? 'flag' : 'location'}
+        title={`${t(`parcels.${name}.title`)}: ${formatAddressDetails({ ...stop, text: stop.location.label })}`}
+        subtitle={`${stop.contact_name} · ${isolateLeftToRight(stop.contact_phone)}`}
+        trailing={<Badge tone="brand" label={t('common.edit')} />}
+        onPress={() => setIsEditing(true)}
+      />
+    </RowGroup>
+  );
+}
+
+function StopFields({ form, name, isOwn }: StopCardProps) {
   const { t } = useTranslation();
   const { control } = form;
   const addressSheet = useDisclosure();

@@ -1,0 +1,70 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { VendorMembership, VendorOrderOut } from '@/lib/api/generated';
+import { createProfile } from '@/tests/support/factories';
+import { renderApp } from '@/tests/support/renderApp';
+
+const MINUTE_MS = 60_000;
+const ORDERS_PATH = '/staff/vendors/vendor-1/orders';
+const VENDOR = { id: 'vendor-1', category: 'food', status: 'approved', name_ar: 'مطعم', name_en: 'Grill' };
+
+function createNewOrder(ageMinutes: number): VendorOrderOut {
+  const releaseTime = Date.now() - ageMinutes * MINUTE_MS;
+  return {
+    id: 'order-1',
+    number: 1001,
+    status: 'placed',
+    items: [],
+    note: '',
+    prescription_image_ids: [],
+    subtotal: '80.00',
+    vendor_earning: null,
+    payment_method: 'cash',
+    district_ar: 'الزمالك',
+    district_en: 'Zamalek',
+    distance_km: 3,
+    preparation_minutes: 20,
+    released_at: new Date(releaseTime).toISOString(),
+    answer_deadline_at: new Date(releaseTime + 5 * MINUTE_MS).toISOString(),
+    scheduled_at: null,
+    promised_ready_at: null,
+    dispatch_at: null,
+    captain: null,
+    cancellation_reason: null,
+    cancellation_note: '',
+  };
+}
+
+async function renderIncoming(order: VendorOrderOut) {
+  const startChime = jest.fn(() => jest.fn());
+  const { requests } = await renderApp('/staff', {
+    mode: { role: 'vendor', vendorId: VENDOR.id },
+    services: { sound: { startChime } },
+    routes: {
+      'GET /me': createProfile({ vendors: [VENDOR as VendorMembership] }),
+      [`GET ${ORDERS_PATH}/open`]: [order],
+      [`POST ${ORDERS_PATH}/order-1/accept`]: {},
+    },
+  });
+  await screen.findByText('Order 1001');
+  return { requests, startChime };
+}
+
+test.each([
+  [1, 1],
+  [6, 0],
+])('an unanswered order that is %d minutes old starts %d chimes', async (ageMinutes, expectedCount) => {
+  const { startChime } = await renderIncoming(createNewOrder(ageMinutes));
+
+  expect(startChime).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('accepting sends the vendor’s usual preparation time by default', async () => {
+  const { requests } = await renderIncoming(createNewOrder(1));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Accept order' }));
+
+  await waitFor(() =>
+    expect(requests.find(({ route }) => route.endsWith('/accept'))?.body).toEqual({ preparation_minutes: 20 }),
+  );
+});
