@@ -26,7 +26,8 @@ export function PrescriptionPages({ order }: { order: VendorOrderOut }) {
         {order.prescription_image_ids.map((imageId, index) => (
           <PrivateImage
             key={imageId}
-            alt={t('incoming.prescriptionPage', { number: index + 1 })}
+            accessible
+            accessibilityLabel={t('incoming.prescriptionPage', { number: index + 1 })}
             path={`/staff/vendors/${vendor_id}/orders/${order.id}/images/${imageId}`}
             contentFit="contain"
             style={{ width: '100%', aspectRatio: 3 / 4, borderRadius: radii.row, backgroundColor: colors.surface }}
