@@ -50,18 +50,22 @@ async def check_health(session: Session) -> dict[str, str]:
     return {"status": "ok"}
 
 
+# Each request tries the routers in order, so those with the most traffic come first.
 ROUTERS = (
+    dispatch_router,
+    tracking_router,
+    search_router,
+    vendors_router,
+    catalog_router,
     health_router,
     accounts_router,
     addresses_router,
     admin_router,
     bookings_router,
     captains_router,
-    catalog_router,
     catalog_staff_router,
     catalog_files_router,
     checkout_router,
-    dispatch_router,
     earnings_router,
     fulfillment_router,
     geo_router,
@@ -75,10 +79,7 @@ ROUTERS = (
     privacy_router,
     profile_router,
     ratings_router,
-    search_router,
-    tracking_router,
     vendor_applications_router,
-    vendors_router,
     vendors_staff_router,
     wallet_router,
 )

@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends, Header, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam
 from sqlmodel import select
 
 from sabat.accounts.models import Login, User
@@ -9,6 +10,8 @@ from sabat.accounts.tokens import TokenClaims, decode_token
 from sabat.core.errors import ForbiddenError, UnauthorizedError
 from sabat.core.types import Locale
 from sabat.runtime import Session, get_runtime
+
+SELECT_LOGIN_USER = select(User).join(Login).where(Login.id == bindparam("login_id"))
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -26,7 +29,7 @@ AccessToken = Annotated[TokenClaims, Depends(require_access_token)]
 
 async def require_user(session: Session, claims: AccessToken) -> User:
     """Load the account through its login, so that sign-out and deletion end access at once."""
-    user = (await session.exec(select(User).join(Login).where(Login.id == claims.login_id))).first()
+    user = (await session.exec(SELECT_LOGIN_USER, params={"login_id": claims.login_id})).first()
     if user is None:
         raise UnauthorizedError("The login has been revoked")
     return user

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any, Literal
 from uuid import UUID
 
@@ -16,6 +16,7 @@ from sabat.core.settings import Settings
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 20_000
 
 type TokenKind = Literal["access", "refresh"]
 
@@ -52,12 +53,18 @@ def encode_token(settings: Settings, login: Login, kind: TokenKind, expires_at: 
     return jwt.encode(claims, load_signing_key(settings.secret_key.get_secret_value()), ALGORITHM)
 
 
-def decode_token(settings: Settings, token: str, kind: TokenKind, now: datetime) -> TokenClaims:
-    key = load_signing_key(settings.secret_key.get_secret_value())
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(secret: str, token: str, kind: TokenKind) -> TokenClaims:
+    """Check the signature and the kind, which never change for a token. An invalid token is not cached."""
     try:
-        claims = jwt.decode(token, key, [ALGORITHM], audience=kind, options={"verify_exp": False})
+        claims = jwt.decode(token, load_signing_key(secret), [ALGORITHM], audience=kind, options={"verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"The {kind} token is invalid") from error
-    if claims["exp"] <= now.timestamp():
-        raise UnauthorizedError(f"The {kind} token has expired")
     return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), claims["generation"], claims["exp"])
+
+
+def decode_token(settings: Settings, token: str, kind: TokenKind, now: datetime) -> TokenClaims:
+    claims = verify_token(settings.secret_key.get_secret_value(), token, kind)
+    if claims.expiry_timestamp <= now.timestamp():
+        raise UnauthorizedError(f"The {kind} token has expired")
+    return claims

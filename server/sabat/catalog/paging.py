@@ -8,7 +8,7 @@ from sqlmodel import case, col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from sabat.catalog.browsing import CATALOG_KEY_ADAPTER, MIN_SORT_INDEX
+from sabat.catalog.browsing import CATALOG_KEY_ADAPTER, MIN_SORT_INDEX, SECTION_ORDER
 from sabat.catalog.models import Product, Section
 from sabat.catalog.schemas import CatalogParams, ProductOut
 from sabat.core.database import select_fields
@@ -28,10 +28,12 @@ REMAINING_SECTIONS = (
     .where(
         Section.vendor_id == bindparam("vendor_id"),
         IS_APPROVED,
-        Section.id == func.coalesce(bindparam("section_id", type_=Uuid), Section.id),
+        func.coalesce(Section.id == bindparam("section_id", type_=Uuid), true()),
         tuple_(Section.sort_index, Section.id)
         >= tuple_(bindparam("last_section_index", type_=Integer), LAST_SECTION_ID),
     )
+    # Sorted input lets the page's sort stop after the first sections.
+    .order_by(*SECTION_ORDER)
     .subquery()
 )
 LOWER_PRODUCT_INDEX = case(
