@@ -87,11 +87,13 @@ function AddMedicineButton({ line }: { line: OrderLine }) {
   const name = useFormatter().pickName(line);
   const params = line.product_id ? { productId: line.product_id } : { name };
   return (
-    <IconButton
-      variant="subtle"
-      icon="alarm-outline"
-      label={t('orders.tracking.addMedicine', { name })}
-      onPress={() => router.push({ pathname: '/medicines', params })}
-    />
+    <View className="-mt-2.5">
+      <IconButton
+        variant="subtle"
+        icon="alarm-outline"
+        label={t('orders.tracking.addMedicine', { name })}
+        onPress={() => router.push({ pathname: '/medicines', params })}
+      />
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -71,7 +72,19 @@ export function VendorHeader({ vendor, onSearch }: VendorHeaderProps) {
               <Icon name="chevron-down" size={16} color="muted" />
             </Touchable>
           </View>
-          <VendorFacts vendor={vendor} hasDistance />
+          <Touchable
+            accessibilityHint={t('rating.reviews.title')}
+            className="min-h-control flex-row items-center gap-1"
+            onPress={() => router.push({ pathname: '/reviews/[vendorId]', params: { vendorId: vendor.id } })}
+          >
+            <View className="flex-1">
+              <VendorFacts vendor={vendor} hasDistance />
+            </View>
+            <Text variant="caption" weight="bold" color="muted">
+              {t('rating.reviews.title')}
+            </Text>
+            <Icon name="chevron-forward" size={16} color="muted" />
+          </Touchable>
         </View>
       </View>
       <AvailabilityNotice vendor={vendor} />

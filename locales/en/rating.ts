@@ -19,7 +19,7 @@ export const rating = {
   closedMessage: 'You can rate an order for 7 days after it’s delivered.',
   reviews: {
     title: 'Ratings',
-    total_one: '{{total}} rating',
+    total_one: '1 rating',
     total_other: '{{total}} ratings',
     anonymous: 'Sabat customer',
     emptyTitle: 'No reviews yet',
