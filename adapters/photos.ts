@@ -28,6 +28,12 @@ export const photos: PhotoService = {
     const { assets } = await ImagePicker.launchImageLibraryAsync(options);
     return assets?.slice(0, maxCount) ?? [];
   },
+  async cropPhoto(photo, region) {
+    const image = await ImageManipulator.manipulate(photo.uri).crop(region).renderAsync();
+    // The upload compresses it, and compressing twice would blur handwriting.
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 1 });
+    return { uri, width, height };
+  },
   async appendPhoto(form, fieldName, photo) {
     // React Native's FormData streams a file from this descriptor; the DOM types describe only Blob.
     const file = { uri: await encodePhoto(photo), name: 'photo.jpg', type: 'image/jpeg' };

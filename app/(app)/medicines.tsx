@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { MedicinesScreen as default } from '@/components/medicines/MedicinesScreen';

@@ -48,16 +48,7 @@ export function PhotoField({ label, uploads, hint, error, canReorder }: PhotoFie
           <PhotoThumbnail key={item.key} item={item} uploads={uploads} canMoveToFront={canReorder && index > 0} />
         ))}
         {uploads.remainingCount > 0 && (
-          <Touchable
-            aria-label={`${t('photos.add')}: ${label}`}
-            onPress={sourceSheet.open}
-            className="h-28 w-28 items-center justify-center rounded-row border border-dashed border-muted bg-surface"
-          >
-            <Icon name="camera-outline" size={28} />
-            <Text variant="caption" weight="bold">
-              {t('photos.add')}
-            </Text>
-          </Touchable>
+          <AddPhotoTile title={t('photos.add')} label={`${t('photos.add')}: ${label}`} onPress={sourceSheet.open} />
         )}
       </View>
       <Sheet title={t('photos.add')} isOpen={sourceSheet.isOpen} onClose={sourceSheet.close}>
@@ -69,6 +60,21 @@ export function PhotoField({ label, uploads, hint, error, canReorder }: PhotoFie
         <Row icon="images" title={t('photos.choose')} onPress={choosePhotos} />
       </Sheet>
     </FieldFrame>
+  );
+}
+
+export function AddPhotoTile({ title, label, onPress }: { title: string; label?: string; onPress(): void }) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      className="h-28 w-28 items-center justify-center rounded-row border border-dashed border-muted bg-surface"
+    >
+      <Icon name="camera-outline" size={28} />
+      <Text variant="caption" weight="bold">
+        {title}
+      </Text>
+    </Touchable>
   );
 }
 

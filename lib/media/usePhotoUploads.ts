@@ -20,12 +20,14 @@ export type PhotoUpload = {
 
 export type PhotoUploads = ReturnType<typeof usePhotoUploads>;
 
+function createUploadedItem(imageId: string): PhotoUpload {
+  return { key: imageId, imageId, progress: 1, hasFailed: false };
+}
+
 /** The photos of one form field. Each uploads as soon as it is added. */
 export function usePhotoUploads(purpose: ImagePurpose, maxCount: number, initialImageIds: string[] = []) {
   const { photos } = useServices();
-  const [items, setItems] = useState<PhotoUpload[]>(() =>
-    initialImageIds.map((imageId) => ({ key: imageId, imageId, progress: 1, hasFailed: false })),
-  );
+  const [items, setItems] = useState<PhotoUpload[]>(() => initialImageIds.map(createUploadedItem));
 
   function updateItem(key: string, changes: Partial<PhotoUpload>): void {
     setItems((current) => current.map((item) => (item.key === key ? { ...item, ...changes } : item)));
@@ -57,6 +59,8 @@ export function usePhotoUploads(purpose: ImagePurpose, maxCount: number, initial
     /** False while an upload is running or has failed. */
     isComplete: items.every((item) => item.imageId),
     addPhotos,
+    addUploadedImage: (imageId: string) =>
+      setItems((current) => [...current, createUploadedItem(imageId)].slice(0, maxCount)),
     retryUpload: startUpload,
     removeItem: (item: PhotoUpload) => setItems((current) => current.filter(({ key }) => key !== item.key)),
     moveItemToFront: (item: PhotoUpload) =>

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { RequestScreen as default } from '@/components/pharmacy/RequestScreen';

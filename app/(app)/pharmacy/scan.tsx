@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ScanScreen as default } from '@/components/pharmacy/ScanScreen';

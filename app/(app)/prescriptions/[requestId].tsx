@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { OffersScreen as default } from '@/components/pharmacy/OffersScreen';

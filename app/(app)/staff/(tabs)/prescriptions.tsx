@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { RequestInboxScreen as default } from '@/components/pharmacyStaff/RequestInboxScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { StaffRequestScreen as default } from '@/components/pharmacyStaff/StaffRequestScreen';

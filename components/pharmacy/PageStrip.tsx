@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { PrivateImage } from '@/components/ui/PrivateImage';
+import { Touchable } from '@/components/ui/Touchable';
+
+import { PageViewer } from './PageViewer';
+
+const PREVIEW_HEIGHT = 190;
+
+/** Previews of a prescription's pages. A tap opens them full screen. `paths` are API paths of private images. */
+export function PageStrip({ paths }: { paths: string[] }) {
+  const { t } = useTranslation();
+  const [openIndex, setOpenIndex] = useState<number>();
+  return (
+    <View className="flex-row gap-2">
+      {paths.map((path, index) => (
+        <Touchable
+          key={path}
+          flex={1}
+          aria-label={t('pharmacy.viewer.open', { number: index + 1 })}
+          className="overflow-hidden rounded-thumbnail border border-border bg-background"
+          onPress={() => setOpenIndex(index)}
+        >
+          <PrivateImage alt="" path={path} contentFit="contain" style={{ height: PREVIEW_HEIGHT }} />
+          <View className="absolute bottom-2 end-2 rounded-full bg-ink p-2">
+            <Icon name="expand" size={16} color="surface" />
+          </View>
+        </Touchable>
+      ))}
+      {openIndex !== undefined && (
+        <PageViewer paths={paths} index={openIndex} onChange={setOpenIndex} onClose={() => setOpenIndex(undefined)} />
+      )}
+    </View>
+  );
+}

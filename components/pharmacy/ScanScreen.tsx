@@ -1,0 +1,70 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarcodeScanner } from '@/components/camera/BarcodeScanner';
+import { CartBar } from '@/components/cart/CartBar';
+import { Header } from '@/components/ui/Header';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen, ScrollScreen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useProductActions } from '@/components/vendors/useProductActions';
+import { getErrorCode, getErrorResponse, translateError } from '@/lib/api/errors';
+import { getProductByBarcode, type ProductOut } from '@/lib/api/generated';
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { openRequestForm, shortenBarcode } from '@/lib/pharmacy/requests';
+import { useVendorQuery } from '@/lib/vendors/queries';
+
+import { ScannedProduct } from './ScannedProduct';
+
+const VIEWFINDER_HEIGHT = 280;
+
+export function ScanScreen() {
+  const { t } = useTranslation();
+  const { vendorId } = useLocalSearchParams<{ vendorId: string }>();
+  const vendorQuery = useVendorQuery(vendorId);
+  const isFocused = useIsFocused();
+  const { actions, sheets } = useProductActions();
+  const [product, setProduct] = useState<ProductOut>();
+  const [error, setError] = useState<string>();
+  const lookup = useApiMutation({
+    mutationFn: (barcode: string) => getProductByBarcode({ path: { vendor_id: vendorId }, query: { barcode } }),
+    onMutate: () => setError(undefined),
+    onSuccess({ data }) {
+      setProduct(data);
+      if (data.in_stock && vendorQuery.data) actions.addProduct(vendorQuery.data, data);
+    },
+    onError(failure) {
+      const gtin = getErrorResponse(failure)?.details.barcode;
+      if (typeof gtin === 'string') openRequestForm({ vendorId, kind: 'text', barcode: shortenBarcode(gtin) });
+      else if (getErrorCode(failure) === 'invalid_input') setError(t('fieldErrors.invalid_barcode'));
+      else setError(translateError(failure));
+    },
+  });
+  const skeleton = <Skeleton height={VIEWFINDER_HEIGHT} />;
+
+  return (
+    <Screen>
+      <ScrollScreen header={<Header title={t('pharmacy.scan.title')} />}>
+        {product && <ScannedProduct product={product} />}
+        <QueryContent query={vendorQuery} skeleton={skeleton}>
+          {() =>
+            // The camera must not keep scanning behind another screen.
+            isFocused ? (
+              <BarcodeScanner
+                viewfinderHeight={VIEWFINDER_HEIGHT}
+                isLoading={lookup.isPending}
+                error={error}
+                onScan={(text) => lookup.mutate(text)}
+              />
+            ) : (
+              skeleton
+            )
+          }
+        </QueryContent>
+      </ScrollScreen>
+      <CartBar vendorId={vendorId} />
+      {sheets}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Picture } from '@/components/ui/Illustration';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { TextField } from '@/components/ui/TextField';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useCurrentVendor } from '@/lib/account/staffVendor';
+import type { PrescriptionSubject, ProductOut } from '@/lib/api/generated';
+import { getProductByBarcodeOptions, listProductsOptions } from '@/lib/api/queries';
+import { useFormatter } from '@/lib/i18n/format';
+import { createOfferLine, type OfferLineValues } from '@/lib/pharmacy/offerForm';
+import { splitMedicineNames } from '@/lib/pharmacy/requests';
+import { getIllustration } from '@/lib/vendors/illustrations';
+import { SEARCH_CACHE_OPTIONS } from '@/lib/vendors/queries';
+
+const SUGGESTION_COUNT = 4;
+const MAX_NAME_LENGTH = 120;
+
+type LineSearchProps = { subject: PrescriptionSubject; onAdd(line: OfferLineValues): void };
+
+/** Adds a line from the pharmacy's catalog, or by a typed name. What the customer named is one tap away. */
+export function LineSearch({ subject, onAdd }: LineSearchProps) {
+  const { t } = useTranslation();
+  const { formatMoney, pickName } = useFormatter();
+  const path = { vendor_id: useCurrentVendor().id };
+  const [text, setText] = useState('');
+  const name = text.trim();
+  const q = useDebouncedValue(name);
+  const search = useQuery({
+    ...listProductsOptions({ path, query: { q, limit: SUGGESTION_COUNT } }),
+    ...SEARCH_CACHE_OPTIONS,
+    enabled: q !== '',
+  });
+  const { data: barcodeProduct } = useQuery({
+    ...getProductByBarcodeOptions({ path, query: { barcode: subject.barcode ?? '' } }),
+    enabled: subject.barcode !== null,
+  });
+  const requestedNames = splitMedicineNames(subject.medicine_names);
+
+  function addLine(product?: ProductOut): void {
+    onAdd(createOfferLine(product ? pickName(product) : name, product));
+    setText('');
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('pharmacy.staff.addLine')}
+        placeholder={t('pharmacy.staff.searchPlaceholder')}
+        prefix={<Icon name="search" color="muted" />}
+        value={text}
+        maxLength={MAX_NAME_LENGTH}
+        autoCorrect={false}
+        onChangeText={setText}
+      />
+      {name === '' && (barcodeProduct !== undefined || requestedNames.length > 0) && (
+        <ChipRow>
+          {barcodeProduct && (
+            <Chip icon="barcode-outline" label={pickName(barcodeProduct)} onPress={() => addLine(barcodeProduct)} />
+          )}
+          {requestedNames.map((requestedName) => (
+            <Chip
+              key={requestedName}
+              icon="search"
+              label={requestedName}
+              onPress={() => setText(requestedName.slice(0, MAX_NAME_LENGTH))}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {name !== '' && (
+        <RowGroup>
+          {search.data?.items.map((product) => (
+            <Row
+              key={product.id}
+              leading={<Picture illustration={getIllustration(product, 'pharmacy')} size={40} />}
+              title={pickName(product)}
+              subtitle={product.in_stock ? formatMoney(product.price_egp) : t('vendors.product.outOfStock')}
+              trailing={<Icon name="add" />}
+              onPress={() => addLine(product)}
+            />
+          ))}
+          <Row
+            icon="create-outline"
+            title={t('pharmacy.staff.addTyped', { name })}
+            trailing={<Icon name="add" />}
+            onPress={() => addLine()}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useController, useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { FormField } from '@/components/ui/TextField';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { showFormError } from '@/lib/api/formErrors';
+import type { StaffPrescriptionRequest } from '@/lib/api/generated';
+import { sendPrescriptionOfferMutation } from '@/lib/api/queries';
+import { useApiMutation } from '@/lib/api/useApiMutation';
+import { useFormatter } from '@/lib/i18n/format';
+import {
+  buildOfferInput,
+  buildOfferValues,
+  estimateOfferTotal,
+  type OfferValues,
+  VALIDITY_CHOICES_MINUTES,
+} from '@/lib/pharmacy/offerForm';
+
+import { LineCard } from './LineCard';
+import { LineSearch } from './LineSearch';
+import { RefusalButton } from './RefusalButton';
+import { RequestOverview } from './RequestOverview';
+
+export function OfferComposer({ request, onClose }: { request: StaffPrescriptionRequest; onClose(): void }) {
+  const { t } = useTranslation();
+  const { formatMoney, pickName } = useFormatter();
+  const path = { vendor_id: useCurrentVendor().id, request_id: request.id };
+  const form = useForm<OfferValues>({ defaultValues: buildOfferValues(request.offer, pickName) });
+  const { control, formState } = form;
+  const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
+  const { field: validity } = useController({ control, name: 'validity_minutes' });
+  const total = estimateOfferTotal(useWatch({ control, name: 'lines' }));
+  const { discardSheet } = useDiscardGuard(formState.isDirty);
+  const sending = useApiMutation({
+    ...sendPrescriptionOfferMutation(),
+    invalidates: ['prescriptions'],
+    onSuccess: onClose,
+    onError: (error) => showFormError(form, error),
+  });
+  const previousStatus = request.offer?.status;
+  const linesError = formState.errors.lines?.message;
+
+  const sendButton = (
+    <Button
+      title={t(fields.length > 0 ? 'pharmacy.staff.send' : 'pharmacy.staff.addLineFirst')}
+      trailingText={total === undefined ? undefined : formatMoney(total)}
+      isDisabled={fields.length === 0}
+      isLoading={sending.isPending}
+      onPress={form.handleSubmit((values) => sending.mutate({ path, body: buildOfferInput(values) }))}
+    />
+  );
+  return (
+    <ScrollScreen header={<Header title={t('pharmacy.list.request')} />} footer={sendButton}>
+      <RequestOverview request={request} />
+      <SectionTitle title={t('pharmacy.staff.yourOffer')} />
+      {previousStatus && previousStatus !== 'accepted' && (
+        <Notice message={t(`pharmacy.staff.previousOffer.${previousStatus}`)} />
+      )}
+      {fields.map((field, index) => (
+        <LineCard key={field.id} control={control} index={index} onRemove={() => remove(index)} />
+      ))}
+      {linesError !== undefined && <Notice tone="danger" icon="warning" message={linesError} />}
+      <LineSearch subject={request.subject} onAdd={(line) => append(line, { shouldFocus: false })} />
+      <FieldFrame label={t('pharmacy.staff.validity')}>
+        <View className="flex-row gap-2">
+          {VALIDITY_CHOICES_MINUTES.map((minutes) => (
+            <Chip
+              key={minutes}
+              flex={1}
+              label={t('units.minutesShort', { count: minutes })}
+              isSelected={validity.value === minutes}
+              onPress={() => validity.onChange(minutes)}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+      <FormField control={control} name="note" label={t('pharmacy.staff.note')} />
+      {request.status === 'offered' ? (
+        <Button variant="text" title={t('pharmacy.staff.keepOffer')} onPress={onClose} />
+      ) : (
+        <RefusalButton action="decline" requestId={request.id} />
+      )}
+      {discardSheet}
+    </ScrollScreen>
+  );
+}
