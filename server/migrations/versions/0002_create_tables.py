@@ -463,6 +463,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_vendors")),
     )
     op.create_index(op.f("ix_vendors_owner_id"), "vendors", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_vendors_search_words",
+        "vendors",
+        [sa.literal_column("array_to_tsvector(string_to_array(search_text::text, ' '::text))")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
     op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, bindparam, cast, literal_column, text
+from sqlalchemy import Boolean, ColumnElement, bindparam, cast, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
-from sqlmodel import Field, Index, SQLModel, String, and_, col, func, select
+from sqlmodel import Field, Index, SQLModel, String, and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -48,13 +48,15 @@ def build_word_index(name: str) -> Index:
 def match_query(search_text_column: Any, parameter_name: str) -> ColumnElement[bool]:
     """Return a condition that the column matches the `tsquery` in a statement parameter."""
     words = func.array_to_tsvector(func.string_to_array(search_text_column, literal_column("' '")))
-    return words.bool_op("@@")(cast(bindparam(parameter_name, type_=String), TSQUERY))
+    # A cast from a text parameter would parse the query again for each row.
+    return words.bool_op("@@")(cast(bindparam(parameter_name, type_=TSQUERY), TSQUERY))
 
 
 def match_words(search_text_column: Any) -> ColumnElement[bool]:
     """Return a condition on the parameters of `build_match_parameters`."""
-    # IS TRUE keeps the second query out of the index scan.
-    return and_(match_query(search_text_column, "index_query"), match_query(search_text_column, "word_query").is_(True))
+    # IS TRUE keeps the second query out of the index scan. It is skipped when the first one has every word.
+    has_all_words = or_(bindparam("is_fully_indexed", type_=Boolean), match_query(search_text_column, "word_query"))
+    return and_(match_query(search_text_column, "index_query"), has_all_words.is_(True))
 
 
 def split_query(query: str) -> list[str]:
@@ -72,12 +74,13 @@ def build_word_query(words: Sequence[str], corrections: dict[str, list[str]]) ->
     return " & ".join(clauses)
 
 
-def build_match_parameters(words: Sequence[str], corrections: dict[str, list[str]]) -> dict[str, str]:
+def build_match_parameters(words: Sequence[str], corrections: dict[str, list[str]]) -> dict[str, str | bool]:
     """Only the longer words go to the index: a prefix such as `mg` or `1` would read most of it."""
     selective_words = [word for word in words if len(word) >= MIN_SELECTIVE_WORD_LENGTH] or [max(words, key=len)]
     return {
         "index_query": build_word_query(selective_words, corrections),
         "word_query": build_word_query(words, corrections),
+        "is_fully_indexed": len(selective_words) == len(words),
     }
 
 

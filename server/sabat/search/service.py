@@ -32,10 +32,12 @@ MAX_CANDIDATE_COUNT = 1000
 CATALOG_CATEGORIES = (VendorCategory.FOOD, VendorCategory.GROCERY, VendorCategory.PHARMACY, VendorCategory.STORE)
 
 HAS_CATALOG = or_(*(Vendor.category == category for category in CATALOG_CATEGORIES))
+# As an array, the vendors narrow the index scan. A join would first read every matching product in the city.
+VENDOR_IDS_IN_RANGE = func.array(select(Vendor.id).where(IS_APPROVED, IS_IN_RANGE).correlate(None).scalar_subquery())
 CANDIDATES = (
     select(Product.id, Product.search_text, Product.name_en, DISTANCE_KM.label("distance_km"))
     .join(Vendor)
-    .where(match_words(Product.search_text), col(Product.in_stock), IS_APPROVED, IS_IN_RANGE)
+    .where(match_words(Product.search_text), col(Product.in_stock), col(Product.vendor_id) == any_(VENDOR_IDS_IN_RANGE))
     .limit(MAX_CANDIDATE_COUNT)
     .subquery()
 )

@@ -8,6 +8,7 @@ from sqlmodel import CheckConstraint, Field, SQLModel, String
 
 from sabat.core.database import PydanticJson
 from sabat.core.illustrations import Illustration
+from sabat.core.text_search import build_word_index
 from sabat.core.types import ApprovalStatus
 from sabat.vendors.hours import OpeningInterval
 
@@ -61,6 +62,7 @@ class Vendor(SQLModel, table=True):
     __table_args__ = (
         CheckConstraint("radius_km > 0", name="radius_positive"),
         CheckConstraint("commission_rate BETWEEN 0 AND 1", name="commission_rate_range"),
+        build_word_index("ix_vendors_search_words"),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
