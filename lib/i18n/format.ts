@@ -6,14 +6,15 @@ import { getServerTime } from '@/lib/api/serverTime';
 import { useLanguage } from './index';
 
 const TIME_ZONE = 'Africa/Cairo';
-const INTL_LOCALES = { ar: 'ar-EG-u-nu-latn', en: 'en-GB' };
+const INTL_LOCALES = { ar: 'ar-EG', en: 'en-GB' };
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 type Instant = string | number | Date;
 
 const integerFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 const piastreFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
-const isoDateFormat = new Intl.DateTimeFormat('en-CA', {
+// Hermes uses the phone's locale data, in which `en-CA` is YYYY-MM-DD only in some versions. `en-US` is stable.
+const numericDateFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: TIME_ZONE,
   year: 'numeric',
   month: '2-digit',
@@ -49,7 +50,8 @@ export function formatCountdown(totalSeconds: number): string {
 
 /** Returns the Cairo calendar date as YYYY-MM-DD. */
 export function getCairoDate(instant: Instant): string {
-  return isoDateFormat.format(new Date(instant));
+  const [month, day, year] = numericDateFormat.format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 function createFormatter(language: Locale) {
@@ -57,7 +59,8 @@ function createFormatter(language: Locale) {
 
   function createDateFormat(options: Intl.DateTimeFormatOptions): (instant: Instant) => string {
     const format = new Intl.DateTimeFormat(INTL_LOCALES[language], { timeZone: TIME_ZONE, ...options });
-    return (instant) => format.format(new Date(instant));
+    // Hermes on iOS does not support `numberingSystem`.
+    return (instant) => normalizeDigits(format.format(new Date(instant)));
   }
 
   const formatTime = createDateFormat({ hour: 'numeric', minute: '2-digit', hour12: true });

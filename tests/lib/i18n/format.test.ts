@@ -1,4 +1,4 @@
-import { formatCountdown, formatPhone, getFormatter, normalizeDigits } from '@/lib/i18n/format';
+import { formatCountdown, formatPhone, getCairoDate, getFormatter, normalizeDigits } from '@/lib/i18n/format';
 
 test.each([
   ['ar', '229.00', '229 ج.م'],
@@ -10,6 +10,11 @@ test.each([
 
 test('times are Cairo time in ASCII digits', () => {
   expect(getFormatter('ar').formatTime('2027-07-15T16:02:00Z')).toBe('7:02 م');
+});
+
+test('the Cairo date changes at midnight in Cairo', () => {
+  expect(getCairoDate('2027-02-03T21:59:00Z')).toBe('2027-02-03');
+  expect(getCairoDate('2027-02-03T22:00:00Z')).toBe('2027-02-04');
 });
 
 test('a phone number is isolated left-to-right', () => {
