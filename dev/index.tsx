@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { LogBox } from 'react-native';
 
 import { Root } from '@/components/shell/Root';
 import { setLanguage } from '@/lib/i18n';
@@ -13,6 +14,9 @@ declare global {
   var sabatSetLanguage: typeof setLanguage;
 }
 globalThis.sabatSetLanguage = setLanguage;
+
+// The bottom sheet and the keyboard controller pass dependency arrays to Reanimated's hooks, which is harmless.
+LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 
 const services = createDevServices();
 void startApp(services);

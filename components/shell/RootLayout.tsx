@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Cairo_400Regular } from '@expo-google-fonts/cairo/400Regular';
 import { Cairo_700Bold } from '@expo-google-fonts/cairo/700Bold';
 import { Cairo_900Black } from '@expo-google-fonts/cairo/900Black';
@@ -21,7 +22,7 @@ import { useStackOptions } from './useStackOptions';
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
-  const [areFontsLoaded, fontError] = useFonts({ Cairo_400Regular, Cairo_700Bold, Cairo_900Black });
+  const [areFontsLoaded, fontError] = useFonts({ Cairo_400Regular, Cairo_700Bold, Cairo_900Black, ...Ionicons.font });
   const isRestored = useSessionStore((state) => state.isRestored);
   const isSignedIn = useSessionStore((state) => state.tokens !== null);
   const stackOptions = useStackOptions();

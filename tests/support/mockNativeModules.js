@@ -19,4 +19,8 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove() {} }),
 }));
 
+// The bottom sheet passes dependency arrays to Reanimated's hooks, which log a warning for each.
+const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
 globalThis.WebSocket = require('./FakeWebSocket').FakeWebSocket;

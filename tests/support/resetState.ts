@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { cleanup } from '@testing-library/react-native';
+import { act } from 'react';
 
 import { localNotifications } from '@/dev/standIns/localNotifications';
 import { reportServerReachable } from '@/lib/api/connectivity';
@@ -18,6 +19,13 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+declare global {
+  var IS_REACT_ACT_ENVIRONMENT: boolean | undefined;
+}
+
+// A response can arrive between two steps of a test. `waitFor` turns the flag off, and `act` then warns.
+notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
 
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, retryDelay: 0 } });
