@@ -1,14 +1,13 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetFooter,
-  type BottomSheetFooterProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +15,9 @@ import { colors, radii, sizes } from '@/constants/theme';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
+
+/** Keeps the field's label in view. */
+const FOCUSED_INPUT_TOP_MARGIN = 64;
 
 export type SheetProps = {
   title: string;
@@ -46,6 +48,8 @@ function PresentedSheet({
 }: SheetProps & { onDismissed(): void }) {
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const closeOnBackPress = useEffectEvent(() => {
@@ -55,13 +59,11 @@ function PresentedSheet({
 
   const bottomPadding = Math.max(keyboardHeight, insets.bottom) + sizes.gutter;
 
-  function renderFooter(footerProps: BottomSheetFooterProps) {
-    return (
-      <BottomSheetFooter {...footerProps}>
-        <View className="bg-background px-gutter pt-2" style={{ paddingBottom: bottomPadding }}>
-          {footer}
-        </View>
-      </BottomSheetFooter>
+  /** A sheet at its full height cannot grow above the keyboard, so its content scrolls instead. */
+  function revealFocusedInput(): void {
+    if (keyboardHeight === 0 || !contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_, inputTop) =>
+      scrollRef.current?.scrollTo({ y: inputTop - FOCUSED_INPUT_TOP_MARGIN }),
     );
   }
 
@@ -88,25 +90,40 @@ function PresentedSheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      footerComponent={footer ? renderFooter : undefined}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-3 px-gutter"
-          style={{ paddingBottom: bottomPadding + (footer ? sizes.button + sizes.gutter : 0) }}
+      <View className="flex-1">
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={revealFocusedInput}
         >
-          <View className="flex-row items-center gap-2">
-            <Text role="heading" variant="title" className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <View
+            ref={contentRef}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            className="gap-3 px-gutter"
+            style={{ paddingBottom: bottomPadding + (footer ? sizes.button + sizes.gutter : 0) }}
+          >
+            <View className="flex-row items-center gap-2">
+              <Text role="heading" variant="title" className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+        {/* The library's `footerComponent` would remount this on each change, which cancels a press. */}
+        {Boolean(footer) && (
+          <View
+            className="absolute inset-x-0 bottom-0 bg-background px-gutter pt-2"
+            style={{ paddingBottom: bottomPadding }}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
     </BottomSheetModal>
   );
 }
