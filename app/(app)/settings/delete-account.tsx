@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { DeleteAccountScreen as default } from '@/components/privacy/DeleteAccountScreen';

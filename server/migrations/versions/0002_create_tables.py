@@ -206,7 +206,7 @@ def upgrade() -> None:
                 "RECORD_DEPOSIT",
                 "RECORD_PAYOUT",
                 "HIDE_CONTENT",
-                "DISMISS_REPORTS",
+                "SHOW_CONTENT",
                 name="auditaction",
             ),
             nullable=False,

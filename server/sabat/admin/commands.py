@@ -6,7 +6,7 @@ from uuid import UUID
 import typer
 from pydantic_settings import BaseSettings
 
-from sabat.admin import audit, balances, captains, images, orders, schemas, users, vendors
+from sabat.admin import audit, balances, captains, images, moderation, orders, schemas, users, vendors
 from sabat.admin.audit import AdminContext
 from sabat.admin.command_runner import parse_input, parse_key, parse_phone, print_result, run_as_admin
 from sabat.core.clock import SystemClock
@@ -203,3 +203,16 @@ def record_payout(
     """Record money that was paid to a vendor or a captain."""
     payout = parse_input(schemas.Payout, account_kind=account_kind, owner_id=owner_id, amount=amount, reason=reason)
     run_as_admin(admin, balances.record_payout, parse_key(key), payout)
+
+
+@app.command("list-content-reports")
+def list_content_reports(admin: Admin, cursor: Cursor = None) -> None:
+    """List the open reports of listings and rating comments."""
+    run_as_admin(admin, moderation.list_open_reports, parse_input(PageParams, cursor=cursor))
+
+
+@app.command("moderate-content")
+def moderate_content(target_id: UUID, action: Literal["hide", "show"], reason: Reason, admin: Admin) -> None:
+    """Hide or show a listing or a rating, and close its reports."""
+    decision = parse_input(schemas.ContentDecision, is_hidden=action == "hide", reason=reason)
+    run_as_admin(admin, moderation.moderate_content, target_id, decision)

@@ -21,7 +21,7 @@ class AuditAction(StrEnum):
     RECORD_DEPOSIT = auto()
     RECORD_PAYOUT = auto()
     HIDE_CONTENT = auto()
-    DISMISS_REPORTS = auto()
+    SHOW_CONTENT = auto()
 
 
 class AuditEntry(SQLModel, table=True):

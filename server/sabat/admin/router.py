@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Query
 from fastapi.responses import FileResponse
 
 from sabat.accounts.dependencies import CurrentAdmin, require_admin
-from sabat.admin import audit, balances, captains, images, orders, schemas, users, vendors
+from sabat.admin import audit, balances, captains, images, moderation, orders, schemas, users, vendors
 from sabat.admin.audit import AdminContext
 from sabat.admin.schemas import AuditEntryOut
 from sabat.core.events import Topic
@@ -139,3 +139,13 @@ async def record_deposit(body: schemas.Deposit, key: IdempotencyKey, context: Co
 @router.post("/payouts")
 async def record_payout(body: schemas.Payout, key: IdempotencyKey, context: Context) -> AuditEntryOut:
     return await balances.record_payout(context, key, body)
+
+
+@router.get("/content-reports")
+async def list_content_reports(params: PageQuery, context: Context) -> Page[schemas.AdminContentReport]:
+    return await moderation.list_open_reports(context, params)
+
+
+@router.post("/content/{target_id}/moderate")
+async def moderate_content(target_id: UUID, body: schemas.ContentDecision, context: Context) -> AuditEntryOut:
+    return await moderation.moderate_content(context, target_id, body)

@@ -14,6 +14,7 @@ from sabat.core.phone import Phone
 from sabat.core.types import ApprovalStatus, Note, RequiredNote, Schema
 from sabat.errands.models import ReceiptStatus
 from sabat.ledger.models import AccountKind
+from sabat.moderation.models import ReportReason, ReportTargetType
 from sabat.orders.enums import (
     ActorRole,
     DeadlineKind,
@@ -202,3 +203,26 @@ class Payout(ReasonInput):
     account_kind: Literal[AccountKind.VENDOR, AccountKind.CAPTAIN]
     owner_id: UUID
     amount: MoneyInput
+
+
+class ReportedContent(Schema):
+    author_id: UUID
+    title: str
+    text: str
+    image_ids: list[UUID]
+
+
+class AdminContentReport(Schema):
+    id: UUID
+    reporter_id: UUID
+    target_type: ReportTargetType
+    target_id: UUID
+    reason: ReportReason
+    note: str
+    # None if its author has deleted it.
+    content: ReportedContent | None
+    created_at: datetime
+
+
+class ContentDecision(ReasonInput):
+    is_hidden: bool

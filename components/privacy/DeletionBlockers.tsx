@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import { Row, RowGroup } from '@/components/ui/Row';
+import type { DeletionBlocker } from '@/lib/api/generated';
+import { switchMode } from '@/lib/session/modeNavigation';
+
+const ICONS: Record<DeletionBlocker, IconName> = {
+  active_order: 'receipt-outline',
+  active_job: 'bicycle-outline',
+  active_vendor_order: 'storefront-outline',
+  open_dispute: 'alert-circle-outline',
+  captain_balance: 'cash-outline',
+  vendor_balance: 'cash-outline',
+};
+
+function openOrders(): void {
+  switchMode({ role: 'customer' });
+  router.navigate('/orders');
+}
+
+export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }) {
+  const { t } = useTranslation();
+  if (blockers.length === 0) return null;
+  return (
+    <RowGroup>
+      {blockers.map((blocker) => (
+        <Row
+          key={blocker}
+          icon={ICONS[blocker]}
+          title={t(`privacy.blockers.${blocker}`)}
+          subtitle={t(`privacy.blockerHints.${blocker}`)}
+          onPress={blocker === 'active_order' ? openOrders : undefined}
+        />
+      ))}
+    </RowGroup>
+  );
+}
