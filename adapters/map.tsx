@@ -11,7 +11,13 @@ import NativeMapView, {
 
 import { colors } from '@/constants/theme';
 import { calculateRegion, isSamePoint, type Region } from '@/lib/map/region';
-import type { Coordinates, MapMarker, MapService, MapViewProps } from '@/lib/services/map';
+import {
+  type Coordinates,
+  type MapMarker,
+  type MapService,
+  type MapViewProps,
+  RedrawMarkerContext,
+} from '@/lib/services/map';
 
 const CAMERA_DURATION_MS = 400;
 // Apple Maps rounds a marker animation down to whole seconds.
@@ -40,7 +46,7 @@ function AnimatedMarker({ position: { lat, lng }, label, content }: MapMarker) {
 
   return (
     <Marker ref={markerRef} coordinate={toLatLng(settledPosition)} anchor={CENTER_ANCHOR} accessibilityLabel={label}>
-      {content}
+      <RedrawMarkerContext value={() => markerRef.current?.redraw()}>{content}</RedrawMarkerContext>
     </Marker>
   );
 }

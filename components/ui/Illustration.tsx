@@ -5,8 +5,18 @@ import { type IllustrationName, illustrations } from '@/constants/illustrations'
 import { type ColorName, colors, ILLUSTRATION_FILLS, radii } from '@/constants/theme';
 import { buildPublicImageUrl } from '@/lib/media/images';
 
-export function Illustration({ name, size }: { name: IllustrationName; size: number }) {
-  return <Image aria-hidden alt="" source={illustrations[name]} style={{ width: size, height: size }} />;
+type IllustrationProps = { name: IllustrationName; size: number; onDisplay?(): void };
+
+export function Illustration({ name, size, onDisplay }: IllustrationProps) {
+  return (
+    <Image
+      aria-hidden
+      alt=""
+      source={illustrations[name]}
+      style={{ width: size, height: size }}
+      onDisplay={onDisplay}
+    />
+  );
 }
 
 /** Returns the same fill for an illustration wherever it appears. */

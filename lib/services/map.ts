@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, createContext, type ReactNode } from 'react';
 
 export type Coordinates = { lat: number; lng: number };
 
@@ -9,6 +9,9 @@ export type MapMarker = {
   /** Drawn centred on `position`. A change of `position` is animated. */
   content: ReactNode;
 };
+
+/** Android draws a marker's content into a bitmap at layout. Content that appears later calls this to be drawn again. */
+export const RedrawMarkerContext = createContext<(() => void) | undefined>(undefined);
 
 export type MapViewProps = {
   /** The camera fits these points, and moves again when their values change. One point is shown at street level. */

@@ -1,9 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { map } from '@/adapters/map';
+import { MapPin } from '@/components/map/MapPin';
 
 const mockAnimateToRegion = jest.fn();
 const mockAnimateMarker = jest.fn();
+const mockRedrawMarker = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
@@ -12,6 +14,7 @@ jest.mock('react-native-maps', () => {
       useImperativeHandle(ref, () => ({
         animateToRegion: mockAnimateToRegion,
         animateMarkerToCoordinate: mockAnimateMarker,
+        redraw: mockRedrawMarker,
       }));
       return createElement('View', { testID, ...props });
     };
@@ -86,4 +89,14 @@ test('a marker is animated to its new position', async () => {
   await screen.rerender(<MapView focus={[START]} markers={[{ ...marker, position: END }]} />);
 
   expect(mockAnimateMarker).toHaveBeenCalledWith(END_REGION, 1000);
+});
+
+test('a marker is redrawn when its illustration appears', async () => {
+  const marker = { id: 'captain', label: 'Captain', position: START, content: <MapPin illustration="scooter" /> };
+  await render(<MapView focus={[START]} markers={[marker]} />);
+  const [image] = screen.container.queryAll(({ type }) => type.includes('ExpoImage'));
+
+  await fireEvent(image!, 'display');
+
+  expect(mockRedrawMarker).toHaveBeenCalledTimes(1);
 });
