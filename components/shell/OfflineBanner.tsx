@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { BannerInsetContext } from '@/components/ui/screenHooks';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/lib/api/connectivity';
 
@@ -28,7 +29,9 @@ export function OfflineBanner({ children }: { children: ReactNode }) {
           </Text>
         </View>
       )}
-      <SafeAreaInsetsContext value={isOnline ? insets : { ...insets, top: 0 }}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={isOnline ? insets : { ...insets, top: 0 }}>
+        <BannerInsetContext value={isOnline ? 0 : insets.top}>{children}</BannerInsetContext>
+      </SafeAreaInsetsContext>
     </View>
   );
 }

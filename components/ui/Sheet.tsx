@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes } from '@/constants/theme';
 
 import { IconButton } from './Button';
+import { useWindowTopInset } from './screenHooks';
 import { Text } from './Text';
 
 /** Keeps the field's label in view. */
@@ -51,6 +52,7 @@ function PresentedSheet({
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
   const insets = useSafeAreaInsets();
+  const topInset = useWindowTopInset();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const closeOnBackPress = useEffectEvent(() => {
     onClose();
@@ -82,7 +84,7 @@ function PresentedSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + sizes.gutter}
+      topInset={topInset + sizes.gutter}
       onDismiss={() => {
         if (isOpen) onClose();
         onDismissed();

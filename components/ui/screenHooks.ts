@@ -7,6 +7,14 @@ import { sizes } from '@/constants/theme';
 /** The height that the floating tab bar covers; zero outside the tabs. */
 export const TabBarSpaceContext = createContext(0);
 
+/** The top inset that the offline banner has taken from the screens; zero while online. */
+export const BannerInsetContext = createContext(0);
+
+/** The top inset for a sheet or a modal, which covers the offline banner too. */
+export function useWindowTopInset(): number {
+  return useSafeAreaInsets().top + use(BannerInsetContext);
+}
+
 export function useContentBottomPadding(): number {
   return useSafeAreaInsets().bottom + use(TabBarSpaceContext) + sizes.gutter;
 }
