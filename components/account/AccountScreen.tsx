@@ -25,7 +25,7 @@ export function AccountScreen() {
     <ScrollScreen hero={<ProfileHero profile={profile} />} onRefresh={refetch}>
       {role !== 'customer' && <NotificationPermissionPrompt message={t('notifications.workPermissionReason')} />}
       <ModeSwitch profile={profile} />
-      {role === 'customer' && <CustomerRows profile={profile} />}
+      {role === 'customer' && <CustomerRows />}
       {role === 'vendor' && <VendorRows />}
       <SettingsRows />
       {role === 'customer' && <ApplicationRows profile={profile} />}

@@ -10,6 +10,7 @@ import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAddressFormatter } from '@/lib/addresses/format';
+import { useLabelTranslator } from '@/lib/addresses/labels';
 import { selectAddress } from '@/lib/addresses/selectedAddress';
 import type { AddressOut } from '@/lib/api/generated';
 import { deleteAddressMutation } from '@/lib/api/queries';
@@ -20,7 +21,9 @@ import { showToast } from '@/lib/toast';
 export function AddressCard({ address, isSelected }: { address: AddressOut; isSelected: boolean }) {
   const { t } = useTranslation();
   const { formatAddressDetails, formatAddressTitle } = useAddressFormatter();
-  const { id, label, recipient_name, recipient_phone } = address;
+  const translateLabel = useLabelTranslator();
+  const { id, recipient_name, recipient_phone } = address;
+  const label = translateLabel(address.label);
   const recipient = [recipient_name, recipient_phone && formatPhone(recipient_phone)].filter(Boolean).join(' · ');
   return (
     <Card className={`gap-2 border-2 ${isSelected ? 'border-brand' : 'border-surface'}`}>
@@ -51,13 +54,13 @@ export function AddressCard({ address, isSelected }: { address: AddressOut; isSe
           label={t('addresses.editNamed', { label })}
           onPress={() => router.push({ pathname: '/addresses/edit', params: { addressId: id } })}
         />
-        <DeleteAddressButton address={address} />
+        <DeleteAddressButton id={id} label={label} />
       </View>
     </Card>
   );
 }
 
-function DeleteAddressButton({ address: { id, label } }: { address: AddressOut }) {
+function DeleteAddressButton({ id, label }: Pick<AddressOut, 'id' | 'label'>) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const addressDeletion = useApiMutation({

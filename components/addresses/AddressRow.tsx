@@ -4,6 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAddressFormatter } from '@/lib/addresses/format';
+import { useLabelTranslator } from '@/lib/addresses/labels';
 import { selectAddress } from '@/lib/addresses/selectedAddress';
 import type { AddressOut } from '@/lib/api/generated';
 
@@ -21,12 +22,13 @@ type AddressRowProps = {
 export function AddressRow({ address, onSelect = ({ id }) => selectAddress(id), title }: AddressRowProps) {
   const { t } = useTranslation();
   const { formatAddressDetails } = useAddressFormatter();
+  const translateLabel = useLabelTranslator();
   const sheet = useDisclosure();
   return (
     <>
       <Row
         icon="location"
-        title={address?.label ?? title ?? t('addresses.choose')}
+        title={address ? translateLabel(address.label) : (title ?? t('addresses.choose'))}
         subtitle={address && formatAddressDetails(address)}
         trailing={address && <Badge tone="brand" label={t('common.change')} />}
         onPress={sheet.open}

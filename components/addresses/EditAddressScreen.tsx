@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { useLabelTranslator } from '@/lib/addresses/labels';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import type { PickedLocation } from '@/lib/addresses/useLocationPicker';
 import { goBack } from '@/lib/navigation';
@@ -24,8 +25,9 @@ export function EditAddressScreen() {
 function NewAddressEditor() {
   const [location, setLocation] = useState<PickedLocation>();
   const addresses = useAddressesQuery().data;
+  const translateLabel = useLabelTranslator();
   const unusedSuggestion = useLabelSuggestions().find(
-    ({ label }) => !addresses?.some((address) => address.label === label),
+    ({ label }) => !addresses?.some((address) => translateLabel(address.label) === label),
   );
   if (!location) return <LocationPickerView shouldLocateOnOpen onConfirm={setLocation} onClose={goBack} />;
   return <AddressForm draft={{ ...location, text: location.label, label: unusedSuggestion?.label ?? '' }} />;
@@ -34,8 +36,9 @@ function NewAddressEditor() {
 function SavedAddressEditor({ addressId }: { addressId: string }) {
   const { t } = useTranslation();
   const addressesQuery = useAddressesQuery();
+  const translateLabel = useLabelTranslator();
   const address = addressesQuery.data?.find(({ id }) => id === addressId);
-  if (address) return <AddressForm draft={address} />;
+  if (address) return <AddressForm draft={{ ...address, label: translateLabel(address.label) }} />;
   return (
     <ScrollScreen header={<Header title={t('addresses.editTitle')} />}>
       <QueryContent query={addressesQuery}>

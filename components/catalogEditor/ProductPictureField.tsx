@@ -38,12 +38,12 @@ export function ProductPictureField({ control, photo }: { control: Control<Produ
       )}
       <Sheet title={t('catalogEditor.chooseIllustration')} isOpen={sheet.isOpen} onClose={sheet.close}>
         <View role="radiogroup" className="flex-row flex-wrap">
-          {ILLUSTRATION_CHOICES[category]?.map((illustration, index) => (
+          {ILLUSTRATION_CHOICES[category]?.map((illustration) => (
             <View key={illustration} className="w-1/4 p-0.5">
               <Touchable
                 role="radio"
                 aria-checked={illustration === selected}
-                aria-label={t('catalogEditor.illustrationLabel', { number: index + 1 })}
+                aria-label={t(`catalogEditor.illustrationNames.${illustration}`)}
                 onPress={() => {
                   field.onChange(illustration);
                   sheet.close();

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { VendorOrderOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
-import { getStage } from '@/lib/incoming/stages';
+import { getStage, isAwaitingStaff } from '@/lib/incoming/stages';
 import { useOrderText } from '@/lib/incoming/useOrderText';
 
 import { NextStepButton } from './NextStepButton';
@@ -19,7 +19,7 @@ export function AcceptedOrderCard({ order, showsLines }: { order: VendorOrderOut
   const { title, itemCountText, captainText } = useOrderText(order);
   const isPreparing = getStage(order) === 'preparing';
   return (
-    <Card role="group" aria-label={title} className="gap-3">
+    <Card role="group" aria-label={title} className={`gap-3 ${isAwaitingStaff(order) ? 'border-2 border-brand' : ''}`}>
       <View className="flex-row items-center gap-3">
         <Touchable flex={1} onPress={() => router.push(`/staff/orders/${order.id}`)}>
           <Text weight="black">{`${title} · ${itemCountText}`}</Text>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useServerTime } from '@/hooks/useServerTime';
 import { useOpenOrdersQuery } from '@/lib/incoming/queries';
-import { filterByStage } from '@/lib/incoming/stages';
+import { isAwaitingStaff } from '@/lib/incoming/stages';
 import { useServices } from '@/lib/services';
 
 /** Keeps the screen awake, and sounds while an order awaits an answer. Mount it once, above the staff screens. */
@@ -11,7 +11,7 @@ export function NewOrderAlert() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { sound } = useServices();
   const now = useServerTime();
-  const newOrders = filterByStage(useOpenOrdersQuery().data ?? [], 'new');
+  const newOrders = (useOpenOrdersQuery().data ?? []).filter(isAwaitingStaff);
   // The deadline check silences a cached order that expired while the phone was offline.
   const isAnswerDue = newOrders.some((order) => Date.parse(order.answer_deadline_at) > now);
 

@@ -24,18 +24,19 @@ type ReviewListProps<Review> = {
 export function ReviewList<Review extends VendorReview>({ vendorId, query, renderReview }: ReviewListProps<Review>) {
   const { t } = useTranslation();
   const { data: vendor, refetch } = useQuery(getVendorOptions({ path: { vendor_id: vendorId } }));
+  const hasAverage = vendor !== undefined && vendor.rating_count > 0;
   return (
     <Screen header={<Header title={t('rating.reviews.title')} />}>
       <PagedList
         query={query}
         onRefresh={refetch}
-        header={vendor && vendor.rating_count > 0 && <AverageCard vendor={vendor} />}
+        header={hasAverage && <AverageCard vendor={vendor} />}
         renderItem={renderReview}
         empty={
           <EmptyState
             illustration="chat"
-            title={t('rating.reviews.emptyTitle')}
-            message={t('rating.reviews.emptyMessage')}
+            title={t(hasAverage ? 'rating.reviews.unlistedTitle' : 'rating.reviews.emptyTitle')}
+            message={t(hasAverage ? 'rating.reviews.unlistedMessage' : 'rating.reviews.emptyMessage')}
           />
         }
       />

@@ -1,7 +1,8 @@
 import * as Haptics from 'expo-haptics';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
@@ -13,6 +14,7 @@ import { useDirection } from '@/lib/i18n';
 
 const BOTTOM_GAP = 10;
 const PADDING = 4;
+const FADE_COLORS = [`${colors.background}00`, colors.background, colors.background] as const;
 
 type OutlinedIconName = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];
 
@@ -53,7 +55,12 @@ function TabBar({ state, navigateToTab, insets, tabs, accessory }: BottomTabBarP
 
   if (isKeyboardVisible) return null;
   return (
-    <View className="absolute inset-x-3 flex-row gap-2" style={{ bottom: insets.bottom + BOTTOM_GAP }}>
+    <View
+      className="absolute inset-x-0 bottom-0 flex-row gap-2 px-3"
+      style={{ paddingBottom: insets.bottom + BOTTOM_GAP }}
+    >
+      {/* Hides the content that scrolls beside and below the pill. */}
+      <LinearGradient colors={FADE_COLORS} style={StyleSheet.absoluteFill} />
       <View
         role="tablist"
         className="h-tabBar flex-1 flex-row rounded-full bg-surface"

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { AddressOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 
+import { useLabelTranslator } from './labels';
+
 /** The parts that a saved address and an order's snapshot share. */
 export type AddressDetails = { text: string; building?: string; floor?: string; apt?: string };
 
 export function useAddressFormatter() {
   const { t } = useTranslation();
   const { pickText } = useFormatter();
+  const translateLabel = useLabelTranslator();
 
   /** Returns one line, such as "Brazil Street, Building 12, Floor 4, Apt 8". */
   function formatAddressDetails({ text, building, floor, apt }: AddressDetails): string {
@@ -23,7 +26,8 @@ export function useAddressFormatter() {
 
   /** Returns the label and the district, such as "Home · Zamalek". */
   function formatAddressTitle(address: Pick<AddressOut, 'label' | 'district_ar' | 'district_en'>): string {
-    return [address.label, pickText(address.district_ar, address.district_en)].filter(Boolean).join(' · ');
+    const district = pickText(address.district_ar, address.district_en);
+    return [translateLabel(address.label), district].filter(Boolean).join(' · ');
   }
 
   return { formatAddressDetails, formatAddressTitle };

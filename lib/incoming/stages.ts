@@ -21,6 +21,11 @@ export function getStage(order: Pick<VendorOrderOut, 'status'>): Stage {
   return STAGES_BY_STATUS[order.status];
 }
 
+/** A prescription order arrives already accepted, so it counts as unseen until its preparation starts. */
+export function isAwaitingStaff({ type, status }: Pick<VendorOrderOut, 'type' | 'status'>): boolean {
+  return status === 'placed' || (type === 'prescription' && status === 'accepted');
+}
+
 export function filterByStage(orders: VendorOrderOut[], stage: Stage): VendorOrderOut[] {
   return orders.filter((order) => getStage(order) === stage);
 }

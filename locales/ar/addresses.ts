@@ -9,11 +9,11 @@ export const addresses = {
   selected: 'بنوصّل هنا',
   deliverHere: 'وصّل هنا',
   editNamed: 'عدّل {{label}}',
-  deleteNamed: 'امسح {{label}}',
-  deleteTitle: 'تمسح «{{label}}»؟',
+  deleteNamed: 'احذف {{label}}',
+  deleteTitle: 'تحذف «{{label}}»؟',
   deleteMessage: 'الطلبات اللي طلبتها خلاص هتوصل على العنوان ده عادي.',
-  deleteConfirm: 'امسح العنوان',
-  deleted: 'العنوان اتمسح',
+  deleteConfirm: 'احذف العنوان',
+  deleted: 'العنوان اتحذف',
 
   separator: '، ',
   buildingPart: 'عمارة\u00a0{{building}}',
@@ -22,7 +22,7 @@ export const addresses = {
 
   newTitle: 'تفاصيل العنوان',
   editTitle: 'تعديل العنوان',
-  missingMessage: 'العنوان ده ممكن يكون اتمسح.',
+  missingMessage: 'العنوان ده ممكن يكون اتحذف.',
   movePin: 'غيّر المكان',
   text: 'الشارع والمنطقة',
   building: 'العمارة',
@@ -37,7 +37,7 @@ export const addresses = {
   recipientName: 'اسم المستلم',
   recipientPhone: 'موبايل المستلم',
   save: 'احفظ العنوان',
-  saveOffline: 'محتاج إنترنت عشان تحفظ',
+  saveOffline: 'محتاج نت عشان تحفظ',
   saved: 'العنوان اتحفظ',
 
   picker: {
@@ -57,5 +57,5 @@ export const addresses = {
 
 export const addressesErrors = {
   address_outside_egypt: 'المكان ده برّه مصر. حرّك الدبوس لمكان بنوصّل له.',
-  too_many_addresses: 'آخرك {{limit}} عنوان. امسح واحد الأول.',
+  too_many_addresses: 'آخرك {{limit}} عنوان. احذف واحد الأول.',
 };

@@ -45,9 +45,9 @@ export const bookings = {
     fromPrice: 'من {{price}}',
     noSlots: 'مفيش مواعيد',
     emptyTitle: 'ملقيناش مراكز',
-    emptyMessage: 'جرّب كلمة تانية أو قلّل الفلاتر.',
+    emptyMessage: 'جرّب كلمة تانية أو تصفية أقل.',
     noCentersMessage: 'لسه مفيش مراكز بتستقبل حجوزات. ارجع لنا قريب.',
-    clearFilters: 'امسح الفلاتر',
+    clearFilters: 'امسح التصفية',
   },
   center: {
     book: 'احجز',
@@ -166,7 +166,7 @@ export const bookingsErrors = {
   symptoms_required: 'اكتب للدكتور الأعراض اللي عندك.',
   booking_transition_not_allowed: 'حالة الحجز اتغيرت. بص عليه تاني.',
   day_has_bookings: 'اليوم ده فيه حجوزات جديدة. راجعها وجرّب تاني.',
-  overlapping_slot_hours: 'في فترتين داخلين في بعض. عدّل واحدة منهم.',
+  overlapping_slot_hours: 'فيه فترتين داخلين في بعض. عدّل واحدة منهم.',
   medical_service_limit: 'أقصى عدد للخدمات {{limit}}.',
   not_medical_vendor: 'ده للمراكز الطبية بس.',
 };

@@ -1,3 +1,5 @@
+import { illustrationNames } from './illustrationNames';
+
 export const catalogEditor = {
   search: 'ابحث بالاسم أو الباركود',
   scan: 'امسح الباركود',
@@ -29,7 +31,7 @@ export const catalogEditor = {
   deleted: 'المنتج اتحذف',
   details: 'تفاصيل أكتر (اختياري)',
   chooseIllustration: 'اختار رسمة',
-  illustrationLabel: 'رسمة {{number}}',
+  illustrationNames,
   fields: {
     photo: 'الصورة',
     illustration: 'أو رسمة',

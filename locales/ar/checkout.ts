@@ -16,7 +16,7 @@ export const checkout = {
   to: 'إلى',
   quantity: '{{quantity}} ×',
   reducedFrom: 'كان المطلوب {{quantity}}',
-  unavailable: 'غير متوفر',
+  unavailable: 'مش متوفر',
   timeTitle: 'تحب يوصل إمتى؟',
   asSoonAsPossible: 'في أقرب وقت',
   arrivesIn: 'يوصل خلال {{duration}}',

@@ -6,9 +6,9 @@ export const incoming = {
   orderCount_few: '{{count}} طلبات',
   orderCount_many: '{{count}} طلب',
   orderCount_other: '{{count}} طلب',
-  takingOrders: 'نستقبل الطلبات',
+  takingOrders: 'بنستقبل طلبات',
   paused: 'متوقف',
-  notificationReason: 'فعّل الإشعارات عشان مفيش طلب يفوتك.',
+  notificationReason: 'شغّل الإشعارات عشان مفيش طلب يفوتك.',
   stages: { new: 'جديد', preparing: 'جاري التحضير', ready: 'جاهز', past: 'السابقة' },
   statuses: {
     placed: 'جديد',

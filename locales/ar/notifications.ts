@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'الإشعارات',
-  markAllRead: 'علّم الكل كمقروء',
+  markAllRead: 'قريت الكل',
   unread: 'جديد',
   emptyTitle: 'مفيش جديد لسه',
   emptyMessage: 'أخبار طلباتك وعروضك وحجوزاتك هتظهر هنا.',
@@ -9,7 +9,7 @@ export const notifications = {
   allow: 'شغّل الإشعارات',
   denied: 'الإشعارات مقفولة على الموبايل ده. الجرس جوّه التطبيق هيفضل يعرّفك بالجديد.',
   accessEnded: 'الصفحة دي مبقتش متاحة لحسابك.',
-  channels: { updates: 'التحديثات والتذكيرات', work: 'الطلبات والمشاوير الجديدة' },
+  channels: { updates: 'التحديثات والتذكيرات', work: 'الطلبات الجديدة' },
 };
 
 export const notificationsErrors = {};

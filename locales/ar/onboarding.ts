@@ -26,14 +26,14 @@ export const onboarding = {
   },
   captain: {
     title: 'اشتغل كابتن',
-    hint: 'اشتغل في الوقت اللي يناسبك واكسب من كل مشوار.',
+    hint: 'اشتغل في الوقت اللي يناسبك واكسب من كل طلب.',
     name: 'حساب الكابتن',
     vehicle: 'هتوصّل بإيه؟',
     vehicles: { motorcycle: 'موتوسيكل', bicycle: 'عجلة', car: 'عربية' },
     plate: 'رقم اللوحة',
     idPhoto: 'البطاقة الشخصية',
     idPhotoMissing: 'ضيف صورة البطاقة.',
-    nextStep: 'خليك متصل وخد أول مشوار',
+    nextStep: 'خليك متصل وخد أول طلب',
     start: 'ابدأ الشغل',
   },
   status: {

@@ -6,8 +6,8 @@ export const orders = {
   emptyMessage: 'أي حاجة تطلبها هتلاقيها هنا.',
   startOrdering: 'ابدأ طلب',
   stages: {
-    awaiting_payment: 'في انتظار الدفع',
-    scheduled: 'طلب مجدول',
+    awaiting_payment: 'مستنيين الدفع',
+    scheduled: 'طلب بميعاد محدد',
     awaiting_vendor: 'مستنيين تأكيد الطلب',
     preparing: 'طلبك بيتحضّر',
     awaiting_captain: 'بندوّر على كابتن',
@@ -28,7 +28,7 @@ export const orders = {
     delivered: 'تم التوصيل',
     cancelled: 'اتلغى',
   },
-  captainSteps: { accepted: 'الكابتن قبل الطلب', preparing: 'جاري الشراء', ready: 'تم الشراء' },
+  captainSteps: { accepted: 'الكابتن قبل الطلب', preparing: 'الكابتن بيشتري', ready: 'الكابتن اشترى' },
   cancellationReasons: {
     customer_cancelled: 'إنت لغيت الطلب ده.',
     vendor_rejected: 'المحل مقدرش يقبل الطلب.',
@@ -128,7 +128,7 @@ export const orders = {
     title: 'اطلب تاني',
     action: 'كرّر الطلب',
     nothingAvailable: 'الأصناف دي مش متوفرة دلوقتي.',
-    partialTitle: 'في أصناف مش متوفرة',
+    partialTitle: 'فيه أصناف مش متوفرة',
     partialMessage: 'هنحط الباقي في السلة بأسعار النهارده، من غير دول:',
     partialConfirm: 'ضيف الباقي',
   },

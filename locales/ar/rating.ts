@@ -26,8 +26,10 @@ export const rating = {
     total_many: '{{total}} تقييم',
     total_other: '{{total}} تقييم',
     anonymous: 'عميل سَبَت',
-    emptyTitle: 'لسه مفيش آراء',
-    emptyMessage: 'الآراء بتظهر هنا لما العملاء يقيّموا طلباتهم بعد التوصيل.',
+    unlistedTitle: 'مفيش آراء مكتوبة لسه',
+    unlistedMessage: 'المتوسط اللي فوق من تقييمات سابقة. أي تقييم جديد هيظهر هنا.',
+    emptyTitle: 'لسه مفيش تقييمات',
+    emptyMessage: 'التقييمات بتظهر هنا لما العملاء يقيّموا طلباتهم بعد التوصيل.',
   },
 };
 

@@ -2,7 +2,7 @@ export const vendorSettings = {
   title: 'إعدادات النشاط',
   ownerOnly: 'بيانات النشاط والفريق بيديرهم صاحب النشاط.',
   submit: {
-    offline: 'اتصل بالإنترنت الأول',
+    offline: 'محتاج نت عشان تحفظ',
     uploading: 'بنرفع الصورة…',
     uploadFailed: 'ارفع الصورة تاني أو شيلها',
   },

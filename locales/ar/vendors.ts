@@ -69,7 +69,7 @@ export const vendors = {
     filter: 'تصفية',
     sortBy: 'رتّب حسب',
     kind: 'النوع',
-    openNow: 'مفتوح الآن',
+    openNow: 'مفتوح دلوقتي',
     minRating: 'تقييم {{rating}}+',
     showResults: 'اعرض النتايج',
     clearFilters: 'امسح التصفية',
@@ -129,7 +129,7 @@ export const vendors = {
   pharmacy: {
     scan: 'امسح الباركود',
     upload: 'ارفع روشتة',
-    request: 'اطلب دواءك',
+    request: 'اطلب دواك',
     medicines: 'أدويتي',
   },
 };

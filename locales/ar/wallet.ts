@@ -13,7 +13,7 @@ export const wallet = {
     payment: 'دفع طلب',
     refund: 'استرداد',
     adjust: 'تعديل من الدعم',
-    errand_settle: 'باقي ميزانية مشوار',
+    errand_settle: 'باقي ميزانية المشتريات',
     settlement: 'طلب اتوصّل',
     deposit: 'توريد كاش',
     payout: 'صرف مستحقات',

@@ -7,7 +7,7 @@ export const cart = {
   delivery: 'Delivery ({{distance}})',
   feesHint: 'You’ll see the service fee and your total at checkout.',
   emptyTitle: 'Your cart is empty',
-  emptyMessage: 'Pick a restaurant or a shop and fill it up.',
+  emptyMessage: 'Pick a restaurant or a store and fill it up.',
   browse: 'Start shopping',
   clear: 'Empty cart',
   clearTitle: 'Empty your cart?',

@@ -1,3 +1,5 @@
+import { illustrationNames } from './illustrationNames';
+
 export const catalogEditor = {
   search: 'Search name or barcode',
   scan: 'Scan barcode',
@@ -25,7 +27,7 @@ export const catalogEditor = {
   deleted: 'Product deleted',
   details: 'More details (optional)',
   chooseIllustration: 'Choose an illustration',
-  illustrationLabel: 'Illustration {{number}}',
+  illustrationNames,
   fields: {
     photo: 'Photo',
     illustration: 'Or an illustration',

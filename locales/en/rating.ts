@@ -22,8 +22,10 @@ export const rating = {
     total_one: '1 rating',
     total_other: '{{total}} ratings',
     anonymous: 'Sabat customer',
-    emptyTitle: 'No reviews yet',
-    emptyMessage: 'Reviews appear here after customers rate their delivered orders.',
+    unlistedTitle: 'No written reviews yet',
+    unlistedMessage: 'The average above comes from earlier ratings. New ones appear here.',
+    emptyTitle: 'No ratings yet',
+    emptyMessage: 'Ratings appear here after customers rate their delivered orders.',
   },
 };
 

@@ -72,7 +72,7 @@ export const vendors = {
     noMatchTitle: 'Nothing matches',
     noMatchMessage: 'Try another name or fewer filters.',
     emptyTitle: 'Nobody delivers here yet',
-    emptyMessage: 'A captain can still buy what you need from any shop.',
+    emptyMessage: 'A captain can still buy what you need from any store.',
     askCaptain: 'Ask a captain to buy it',
   },
   address: {

@@ -4,7 +4,7 @@ from uuid import UUID
 from sabat.captains.models import Vehicle
 from sabat.core.money import Money
 from sabat.core.types import Schema
-from sabat.orders.enums import OrderStatus, PaymentMethod, TransitionReason
+from sabat.orders.enums import OrderStatus, OrderType, PaymentMethod, TransitionReason
 from sabat.orders.snapshots import OrderLine
 
 
@@ -22,6 +22,7 @@ class VendorOrderOut(Schema):
 
     id: UUID
     number: int
+    type: OrderType
     status: OrderStatus
     items: list[OrderLine]
     note: str

@@ -13,6 +13,7 @@ function createNewOrder(ageMinutes: number): VendorOrderOut {
   return {
     id: 'order-1',
     number: 1001,
+    type: 'vendor',
     status: 'placed',
     items: [],
     note: '',
@@ -46,7 +47,7 @@ async function renderIncoming(order: VendorOrderOut) {
       [`POST ${ORDERS_PATH}/order-1/accept`]: {},
     },
   });
-  await screen.findByText('Order 1001');
+  await screen.findByRole('button', { name: /Order 1001/ });
   return { requests, startChime };
 }
 
@@ -55,6 +56,16 @@ test.each([
   [6, 0],
 ])('an unanswered order that is %d minutes old starts %d chimes', async (ageMinutes, expectedCount) => {
   const { startChime } = await renderIncoming(createNewOrder(ageMinutes));
+
+  expect(startChime).toHaveBeenCalledTimes(expectedCount);
+});
+
+test.each([
+  ['prescription', 'accepted', 1],
+  ['prescription', 'preparing', 0],
+  ['vendor', 'accepted', 0],
+] as const)('a %s order that is %s starts %d chimes', async (type, status, expectedCount) => {
+  const { startChime } = await renderIncoming({ ...createNewOrder(1), type, status });
 
   expect(startChime).toHaveBeenCalledTimes(expectedCount);
 });
