@@ -27,6 +27,7 @@ export function SettingsRows() {
           title={t('settings.notifications')}
           onPress={() => router.push('/settings/notifications')}
         />
+        <Row icon="ban-outline" title={t('moderation.blockedPeople')} onPress={() => router.push('/settings/blocked')} />
       </RowGroup>
       <LanguageSheet isOpen={languageSheet.isOpen} onClose={languageSheet.close} />
     </>

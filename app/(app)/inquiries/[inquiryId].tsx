@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { InquiryScreen as default } from '@/components/inquiries/InquiryScreen';

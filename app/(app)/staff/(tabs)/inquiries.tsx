@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { VendorInboxScreen as default } from '@/components/inquiries/VendorInboxScreen';

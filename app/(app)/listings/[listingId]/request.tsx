@@ -1,0 +1,1 @@
+export { RentalRequestScreen as default } from '@/components/listings/RentalRequestScreen';
