@@ -52,7 +52,10 @@ export function MessageComposer({ inquiry }: { inquiry: InquiryDetail }) {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft}
           onChangeText={setDraft}
-          style={[getInputStyle(direction), { minHeight: sizes.control, maxHeight: MAX_INPUT_HEIGHT, paddingVertical: 8 }]}
+          style={[
+            getInputStyle(direction),
+            { minHeight: sizes.control, maxHeight: MAX_INPUT_HEIGHT, paddingVertical: 8 },
+          ]}
         />
         <IconButton
           variant="primary"

@@ -1,9 +1,11 @@
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
+import { sizes } from '@/constants/theme';
 import type { InquiryDetail, InquiryMessageOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { useInquiryMessages } from '@/lib/listings/useInquiryMessages';
@@ -23,12 +25,13 @@ export function MessageList({ inquiry }: { inquiry: InquiryDetail }) {
   }
 
   return (
-    <FlatList
+    <FlashList
       inverted
       data={messages}
       keyExtractor={({ number }) => String(number)}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-2 px-gutter py-1"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
       renderItem={({ item }) => <Message message={item} isOwn={item.side === inquiry.side} />}
       ListHeaderComponent={
         <View className="gap-2">
@@ -60,7 +63,7 @@ function Message({ message, isOwn }: { message: InquiryMessageOut; isOwn: boolea
   const time = useFormatter().formatDayAndTime(message.created_at);
   if (message.request_status) {
     return (
-      <View className="self-center rounded-full bg-border px-3 py-0.5">
+      <View className="mb-2 self-center rounded-full bg-border px-3 py-0.5">
         <Text variant="caption" color="ink-soft" align="center">
           {`${t(`listings.request.events.${message.request_status}`)} · ${time}`}
         </Text>
@@ -68,7 +71,9 @@ function Message({ message, isOwn }: { message: InquiryMessageOut; isOwn: boolea
     );
   }
   return (
-    <View className={`max-w-[82%] rounded-row px-3 py-1.5 ${isOwn ? 'self-end bg-brand-soft' : 'self-start bg-surface'}`}>
+    <View
+      className={`mb-2 max-w-[82%] rounded-row px-3 py-1.5 ${isOwn ? 'self-end bg-brand-soft' : 'self-start bg-surface'}`}
+    >
       <Text selectable>{message.text}</Text>
       <Text variant="caption" color="ink-soft" align="end">
         {time}

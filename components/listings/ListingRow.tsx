@@ -15,7 +15,9 @@ export function ListingRow({ listing, onPress }: { listing: ListingSummary; onPr
       leading={<ListingCover listing={listing} size={48} />}
       title={listing.title}
       subtitle={formatMoney(listing.price_egp) + unit}
-      trailing={listing.status === 'active' && !listing.is_hidden ? undefined : <ListingStatusBadge listing={listing} />}
+      trailing={
+        listing.status === 'active' && !listing.is_hidden ? undefined : <ListingStatusBadge listing={listing} />
+      }
       onPress={onPress}
     />
   );

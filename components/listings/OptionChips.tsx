@@ -7,8 +7,8 @@ type OptionChipsProps<Option> = {
   label: string;
   options: readonly Option[];
   value: string | null;
-  getLabel(option: Option): string;
-  onChange(option: Option): void;
+  getLabel(option: NoInfer<Option>): string;
+  onChange(option: NoInfer<Option>): void;
 };
 
 export function OptionChips<Option extends string>(props: OptionChipsProps<Option>) {

@@ -27,7 +27,11 @@ export function SettingsRows() {
           title={t('settings.notifications')}
           onPress={() => router.push('/settings/notifications')}
         />
-        <Row icon="ban-outline" title={t('moderation.blockedPeople')} onPress={() => router.push('/settings/blocked')} />
+        <Row
+          icon="ban-outline"
+          title={t('moderation.blockedPeople')}
+          onPress={() => router.push('/settings/blocked')}
+        />
       </RowGroup>
       <LanguageSheet isOpen={languageSheet.isOpen} onClose={languageSheet.close} />
     </>

@@ -16,7 +16,9 @@ export function useCreateRequest(listingId: string, onCreated: (inquiryId: strin
   const path = { listing_id: listingId };
   return useApiMutation({
     mutationFn: (body: ListingRequestInput) =>
-      sendIdempotently('createListingRequest', [path, body], (headers) => createListingRequest({ path, body, headers })),
+      sendIdempotently('createListingRequest', [path, body], (headers) =>
+        createListingRequest({ path, body, headers }),
+      ),
     invalidates: ['listings'],
     onSuccess: ({ data }) => onCreated(data.inquiry_id),
   });

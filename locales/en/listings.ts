@@ -53,7 +53,8 @@ export const listings = {
     reservation: 'Reservation',
     statuses: {
       pending: 'Awaiting answer',
-      accepted: 'Accepted' },
+      accepted: 'Accepted',
+    },
     events: {
       pending: 'Request sent',
       accepted: 'Request accepted',
@@ -70,7 +71,11 @@ export const listings = {
   },
   owner: {
     manage: 'Availability',
-    statusHints: { active: 'Takes requests again. A used item’s reservation is cancelled.', reserved: 'Stays visible, but takes no new requests.', closed: 'Removes it from search and declines waiting requests.' },
+    statusHints: {
+      active: 'Takes requests again. A used item’s reservation is cancelled.',
+      reserved: 'Stays visible, but takes no new requests.',
+      closed: 'Removes it from search and declines waiting requests.',
+    },
     emptyTitle: 'No listings yet',
     emptyMessage: 'Add a few photos and a price, and people can find it right away.',
   },

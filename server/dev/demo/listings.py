@@ -13,7 +13,6 @@ from dev.demo.records import RatingSummary, Record, VendorRecord, load_data_file
 from dev.demo.users import build_demo_user
 from dev.demo.vendors import SIMULATED_OWNER_PHONE_PREFIX, create_demo_vendor
 from sabat.core.coordinates import Point
-from sabat.core.illustrations import Illustration
 from sabat.listings.editing import create_listing
 from sabat.listings.models import ListingKind, ListingPeriod
 from sabat.listings.schemas import ListingInput
@@ -28,7 +27,8 @@ PHOTO_SIZE = (560, 476)
 
 
 class PhotoRecord(Record):
-    illustration: Illustration
+    # The name of a file in assets/illustrations.
+    illustration: str
     # A key of `colors` in the app's design tokens.
     fill: str
 
@@ -73,7 +73,9 @@ async def create_demo_listing(
     session: AsyncSession, runtime: Runtime, owner_id: UUID, vendor: Vendor | None, record: ListingRecord, now: datetime
 ) -> None:
     directory = runtime.settings.media_directory
-    images = [await store_image(directory, draw_photo(photo), owner_id, ImagePurpose.LISTING, now) for photo in record.photos]
+    images = [
+        await store_image(directory, draw_photo(photo), owner_id, ImagePurpose.LISTING, now) for photo in record.photos
+    ]
     session.add_all(images)
     request = ListingInput(**record.model_dump(), photo_ids=[image.id for image in images])
     key = str(build_demo_id("listings", record.title))

@@ -10,7 +10,7 @@ from sabat.core.idempotency import claim_idempotency_key
 from sabat.core.rate_limits import RateLimit, consume_rate_limit
 from sabat.core.search_text import build_search_text
 from sabat.geo.service import find_district
-from sabat.listings import requests
+from sabat.listings import requests, threads
 from sabat.listings.browsing import fetch_photo_ids
 from sabat.listings.errors import InvalidListingKindError, NotRentalVendorError
 from sabat.listings.models import Listing, ListingKind, ListingPeriod, ListingPhoto, ListingRequestStatus, ListingStatus
@@ -97,6 +97,7 @@ async def update_listing(session: AsyncSession, listing: Listing, request: Listi
 async def change_status(session: AsyncSession, listing: Listing, status: ListingStatus, now: datetime) -> None:
     """Closing declines the pending requests. Making a used item available again cancels its reservation."""
     listing.status = status
+    await threads.publish_listing_change(session, listing)
     if status is ListingStatus.CLOSED:
         await requests.end_requests(session, listing, ListingRequestStatus.DECLINED, now, IS_PENDING)
     elif status is ListingStatus.ACTIVE and listing.kind is ListingKind.USED:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.models import User
@@ -20,6 +20,8 @@ from sabat.notifications.service import NotificationMessage, notify_users
 from sabat.vendors.models import Vendor
 from sabat.vendors.service import list_staff_user_ids
 
+# A NOTIFY payload holds 8,000 bytes.
+MAX_EVENT_USER_COUNT = 100
 INQUIRY_LIMIT = RateLimit("inquiry", 60, timedelta(days=1))
 MESSAGE_LIMIT = RateLimit("inquiry_message", 20, timedelta(minutes=1))
 
@@ -105,6 +107,13 @@ async def list_member_ids(session: AsyncSession, thread: Thread) -> Sequence[UUI
     if thread.is_owner and thread.listing.vendor_id:
         return await list_staff_user_ids(session, thread.listing.vendor_id)
     return [thread.party_id]
+
+
+async def publish_listing_change(session: AsyncSession, listing: Listing) -> None:
+    """Refresh the screens of the customers who wrote about the listing most recently; the others poll."""
+    statement = select(Inquiry.customer_id).where(Inquiry.listing_id == listing.id)
+    customer_ids = await session.exec(statement.order_by(col(Inquiry.updated_at).desc()).limit(MAX_EVENT_USER_COUNT))
+    await publish_event(session, customer_ids, Topic.LISTINGS, record_id=listing.id)
 
 
 async def publish_change(session: AsyncSession, thread: Thread) -> None:

@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+
+import { getProfile } from '@/lib/api/generated';
+
+import { expect, test } from './support/fixtures';
+import { addPhoto, clickButton } from './support/forms';
+import { captureScreen } from './support/screenshots';
+import { DEMO_PHONES } from './support/testServer';
+
+const CAR_TITLE = 'سيدان أوتوماتيك 2024';
+const BICYCLE_TITLE = 'عجلة مقاس 26';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name });
+}
+
+async function sendMessage(page: Page, text: string) {
+  await page.getByLabel('Write a message').fill(text);
+  await clickButton(page, 'Send');
+  await expect(page.getByLabel('Write a message')).toHaveValue('');
+}
+
+test('a car rental request is accepted by its owner', async ({ openApp, server }) => {
+  const page = await openApp('/listings?group=rentals', { user: await server.signIn(DEMO_PHONES.customer) });
+  await expect(getButton(page, CAR_TITLE)).toBeVisible();
+  await captureScreen(page, 'rentals');
+  await page.getByRole('checkbox', { name: 'Filter' }).click();
+  await page.getByLabel('Price to').fill('١٥٠٠');
+  await captureScreen(page, 'listing-filters');
+  await clickButton(page, 'Show results');
+  await expect(getButton(page, 'شقة مفروشة')).toBeHidden();
+  await getButton(page, CAR_TITLE).click();
+  await expect(page.getByText('Corniche Rentals')).toBeVisible();
+  await captureScreen(page, 'listing');
+
+  await clickButton(page, 'Request dates');
+  await clickButton(page, 'Next month');
+  await page.getByRole('radio', { name: /^10 / }).click();
+  await clickButton(page, 'Increase Duration');
+  await clickButton(page, 'Increase Duration');
+  await expect(getButton(page, /Send request.*3,600/)).toBeEnabled();
+  await captureScreen(page, 'rental-request');
+  await getButton(page, 'Send request').click();
+  await sendMessage(page, 'Can I pick it up at nine?');
+  await expect(getButton(page, 'Call')).toBeHidden();
+
+  const owner = await server.signIn(DEMO_PHONES.rentals);
+  const vendorId = (await getProfile({ client: owner.client })).data.vendors[0]!.id;
+  const ownerPage = await openApp('/staff', { user: owner, mode: { role: 'vendor', vendorId } });
+  await expect(getButton(ownerPage, CAR_TITLE)).toBeVisible();
+  await captureScreen(ownerPage, 'owner-listings');
+  await ownerPage.getByRole('tab', { name: 'Inbox' }).click();
+  await expect(getButton(ownerPage, 'Awaiting answer')).toBeVisible();
+  await captureScreen(ownerPage, 'owner-inbox');
+  await getButton(ownerPage, 'Awaiting answer').click();
+  await sendMessage(ownerPage, 'Yes, nine is fine.');
+  await captureScreen(ownerPage, 'inquiry-owner');
+  await clickButton(ownerPage, 'Accept');
+
+  await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+  await expect(page.getByText('Yes, nine is fine.')).toBeVisible();
+  await expect(getButton(page, 'Call')).toBeVisible();
+});
+
+test('a used item goes from creation to closed', async ({ openApp, server }) => {
+  const page = await openApp('/listings?group=used', { user: await server.signIn(DEMO_PHONES.customer) });
+  await expect(getButton(page, BICYCLE_TITLE)).toBeVisible();
+  await captureScreen(page, 'used');
+  await clickButton(page, 'Sell');
+  await addPhoto(page, 'Photos');
+  await page.getByLabel('Title').fill('Study desk');
+  await page.getByLabel('Price', { exact: true }).fill('٩٠٠');
+  await captureScreen(page, 'listing-editor');
+  await clickButton(page, 'Publish');
+  await clickButton(page, 'Edit');
+  await page.getByLabel('Price', { exact: true }).fill('850');
+  await clickButton(page, 'Save');
+  await expect(getButton(page, 'Availability')).toBeVisible();
+
+  const buyerPage = await openApp('/listings?group=used', { user: await server.signIn(DEMO_PHONES.admin) });
+  await getButton(buyerPage, /Study desk.*850/).click();
+  await clickButton(buyerPage, 'Reserve it');
+  await clickButton(buyerPage, 'Send request');
+  await expect(buyerPage.getByText('Awaiting answer')).toBeVisible();
+
+  await page.goto('/orders?tab=listings');
+  await expect(getButton(page, 'Awaiting answer')).toBeVisible();
+  await captureScreen(page, 'listings-tab');
+  await getButton(page, 'Awaiting answer').click();
+  await clickButton(page, 'Accept');
+  await getButton(page, /Study desk.*Reserved/).click();
+  await clickButton(page, 'Availability');
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await captureScreen(page, 'listing-status');
+  await clickButton(page, 'Save');
+
+  await expect(getButton(buyerPage, /Study desk.*Closed/)).toBeVisible();
+});
+
+test('a seller is reported, blocked and unblocked', async ({ openApp, server }) => {
+  const page = await openApp('/listings?group=used', { user: await server.signIn(DEMO_PHONES.customer) });
+  await getButton(page, BICYCLE_TITLE).click();
+  await clickButton(page, 'Report or block');
+  await getButton(page, 'The Sabat team reviews it').click();
+  await page.getByRole('radio', { name: 'Scam or fraud' }).click();
+  await captureScreen(page, 'report');
+  await clickButton(page, 'Send report');
+  await expect(page.getByText('We’ll review your report')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await clickButton(page, 'Report or block');
+  await clickButton(page, 'Block Demo');
+  await expect(page.getByText('You won’t see their listings')).toBeVisible();
+  await clickButton(page, 'Block Demo');
+  await expect(page.getByText('No listings found')).toBeVisible();
+
+  await page.goto('/account');
+  await clickButton(page, 'Blocked people');
+  await expect(getButton(page, 'Unblock')).toBeVisible();
+  await captureScreen(page, 'blocked-people');
+  await clickButton(page, 'Unblock');
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+});
