@@ -7,8 +7,17 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ListingDetail } from '@/lib/api/generated';
 import { getServerTime } from '@/lib/api/serverTime';
+import { useLanguage } from '@/lib/i18n';
 import { getCairoDate, useFormatter } from '@/lib/i18n/format';
-import { addMonths, buildMonthWeeks, getMonth, isBooked, REFERENCE_WEEK } from '@/lib/listings/calendar';
+import {
+  addMonths,
+  buildMonthWeeks,
+  formatMonth,
+  formatWeekdayInitial,
+  getMonth,
+  isBooked,
+  REFERENCE_WEEK,
+} from '@/lib/listings/calendar';
 
 type RentalCalendarProps = {
   listing: ListingDetail;
@@ -20,7 +29,8 @@ type RentalCalendarProps = {
 /** A month grid for choosing a rental's first day. Booked days are struck through. */
 export function RentalCalendar({ listing, startsOn, endsOn, onSelect }: RentalCalendarProps) {
   const { t } = useTranslation();
-  const { formatDate, formatMonth, formatWeekdayInitial } = useFormatter();
+  const { formatDate } = useFormatter();
+  const language = useLanguage();
   const [today] = useState(() => getCairoDate(getServerTime()));
   const [month, setMonth] = useState(getMonth(today));
 
@@ -65,7 +75,7 @@ export function RentalCalendar({ listing, startsOn, endsOn, onSelect }: RentalCa
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <Text aria-live="polite" variant="section" align="center" className="flex-1">
-          {formatMonth(`${month}-01`)}
+          {formatMonth(month, language)}
         </Text>
         <IconButton
           variant="text"
@@ -78,7 +88,7 @@ export function RentalCalendar({ listing, startsOn, endsOn, onSelect }: RentalCa
       <View aria-hidden className="flex-row gap-0.5">
         {REFERENCE_WEEK.map((day) => (
           <Text key={day} variant="caption" color="muted" align="center" className="flex-1">
-            {formatWeekdayInitial(day)}
+            {formatWeekdayInitial(day, language)}
           </Text>
         ))}
       </View>

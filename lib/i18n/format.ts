@@ -97,8 +97,6 @@ function createFormatter(language: Locale) {
     formatTime,
     formatDate,
     formatWeekday,
-    formatWeekdayInitial: createDateFormat({ weekday: 'narrow' }),
-    formatMonth: createDateFormat({ month: 'long', year: 'numeric' }),
     formatDay,
     formatDayAndTime: (instant: Instant) => `${formatDay(instant)} · ${formatTime(instant)}`,
     formatDistance: (distanceKm: number | string) => t('units.distance', { distance: formatNumber(distanceKm) }),

@@ -1,5 +1,5 @@
 // Days are YYYY-MM-DD and months are YYYY-MM, so both compare as strings.
-import type { BookedRange } from '@/lib/api/generated';
+import type { BookedRange, Locale } from '@/lib/api/generated';
 
 const DAYS_PER_WEEK = 7;
 
@@ -27,6 +27,15 @@ export function buildMonthWeeks(month: string): (string | null)[][] {
       return number >= 1 && number <= dayCount ? `${month}-${String(number).padStart(2, '0')}` : null;
     }),
   );
+}
+
+export function formatMonth(month: string, language: Locale): string {
+  const name = new Date(`${month}-01`).toLocaleDateString(language, { month: 'long', timeZone: 'UTC' });
+  return `${name} ${month.slice(0, 4)}`;
+}
+
+export function formatWeekdayInitial(day: string, language: Locale): string {
+  return new Date(day).toLocaleDateString(language, { weekday: 'narrow', timeZone: 'UTC' });
 }
 
 export function isBooked(day: string, ranges: BookedRange[]): boolean {
