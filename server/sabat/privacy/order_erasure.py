@@ -59,7 +59,8 @@ async def erase_orders(session: AsyncSession, user_id: UUID) -> None:
     await session.exec(update(Errand).where(col(Errand.order_id).in_(order_ids)).values(request_text="", store_text=""))
     await erase_disputes(session, user_id)
 
-    await session.exec(update(Rating).where(col(Rating.author_id) == user_id).values(comment=""))
+    is_by_or_about_user = or_(Rating.author_id == user_id, Rating.target_id == user_id)
+    await session.exec(update(Rating).where(is_by_or_about_user).values(comment=""))
     # A product rating names its medicine. The product's stored average keeps the stars.
     is_pharmacy_rating = col(Rating.order_id).in_([order.id for order in orders if is_pharmacy_order(order)])
     await session.exec(delete(Rating).where(is_pharmacy_rating, col(Rating.target_type) == RatingTargetType.PRODUCT))

@@ -6,10 +6,12 @@ from typer.testing import CliRunner
 
 from sabat.admin.commands import app as admin_commands
 from tests.admin.support import fetch_items, report_as_captain
+from tests.listings.support import create_used_item
 
 
 @pytest.fixture
-def run_command(settings, admin):
+def run_command(settings, admin, clock, monkeypatch):
+    monkeypatch.setattr("sabat.admin.command_runner.SystemClock", lambda: clock)
     environment = {
         "DATABASE_URL": settings.database_url,
         "MEDIA_DIRECTORY": str(settings.media_directory),
@@ -84,3 +86,29 @@ async def test_document_is_saved_to_a_file(run_command, marketplace, tmp_path):
     await run_command(f"save-image {image_id} {tmp_path / 'id.jpg'}")
 
     assert (tmp_path / "id.jpg").read_bytes().startswith(b"\xff\xd8")
+
+
+@pytest.mark.parametrize(
+    ("command", "expected_action"),
+    [
+        ("grant-admin 01001234567", "grant_admin"),
+        ("set-commission {vendor_id} 10", "set_commission"),
+        ("review-captain {captain_id} suspended --reason Expired", "review_captain"),
+        ("reassign-order {order_id} --reason Late", "reassign_order"),
+        ("cancel-order {order_id} --reason Late", "cancel_order"),
+        ("record-deposit {captain_id} --amount 204 --reason Cash --key receipt-1001", "record_deposit"),
+        ("record-payout vendor {vendor_id} --amount 200 --reason Transfer --key transfer-1001", "record_payout"),
+        ("moderate-content {listing_id} hide --reason Scam", "hide_content"),
+    ],
+)
+async def test_change_prints_its_committed_audit_entry(run_command, marketplace, admin, command, expected_action):
+    await marketplace.deliver_order(await marketplace.place_order())
+    order_id = await marketplace.place_order(marketplace.build_parcel())
+    await marketplace.assign_captain(order_id)
+    listing = await create_used_item(marketplace.factory, marketplace.customer)
+    ids = {"vendor_id": marketplace.vendor.id, "captain_id": marketplace.captain.id, "listing_id": listing["id"]}
+
+    result = await run_command(command.format(order_id=order_id, **ids))
+
+    [entry] = await fetch_items(admin, "audit-entries")
+    assert (json.loads(result.stdout), entry["action"]) == (entry, expected_action)

@@ -187,3 +187,16 @@ async def test_customers_orders_lose_a_deleted_vendors_phone_and_address(factory
     await marketplace.staff.client.delete("/me")
 
     assert find_tables_with_personal_data(database_url) == set()
+
+
+async def test_comment_about_a_deleted_captain_is_erased(marketplace, factory, database_url):
+    order_id = await marketplace.place_order()
+    await marketplace.deliver_order(order_id)
+    ratings = [{"target_type": "captain", "stars": 5, "comment": SECRET}]
+    await post(marketplace.customer, f"/orders/{order_id}/ratings", ratings=ratings)
+    admin = await factory.create_user(is_admin=True)
+    await admin_support.post_movement(admin, "deposits", captain_id=marketplace.captain.id, amount=204)
+
+    await marketplace.captain.client.delete("/me")
+
+    assert find_tables_with_personal_data(database_url) == set()
