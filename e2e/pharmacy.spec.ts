@@ -145,6 +145,26 @@ test('acceptance check 6: a request without an accepted offer expires after two 
   await expect(page.getByLabel('Medicines you need')).toHaveValue('Paracetamol\nCough syrup');
 });
 
+test('the Prescriptions tab follows a request from its offer to its cancellation', async ({ openApp, server }) => {
+  const { customer, request } = await createRequest(server);
+  await sendOffer(server, PHARMACY, request.id);
+  const page = await openApp('/orders', { user: customer });
+  await page.getByText('Prescriptions', { exact: true }).click();
+  await expect(page.getByText('1 offer')).toBeVisible();
+  await captureScreen(page, 'prescriptions');
+
+  await clickButton(page, /Paracetamol · Cough syrup/);
+  await clickButton(page, 'Decline offer');
+  await clickButton(page.getByRole('dialog'), 'Decline offer');
+  await expect(page.getByRole('group', { name: PHARMACY.name })).toContainText('Declined');
+  await clickButton(page, 'Cancel request');
+  await clickButton(page.getByRole('dialog'), 'Cancel request');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /Paracetamol.*Cancelled/ })).toBeVisible();
+});
+
 test('a pharmacy withdraws its offer and then declines the request', async ({ openApp, server }) => {
   const { request } = await createRequest(server);
   await sendOffer(server, PHARMACY, request.id);

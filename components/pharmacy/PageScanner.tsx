@@ -21,7 +21,8 @@ import { showToast } from '@/lib/toast';
 
 import { EarlierPhotos } from './EarlierPhotos';
 
-const PREVIEW_ASPECT_RATIO = 0.78;
+const MAX_PREVIEW_ASPECT_RATIO = 0.78;
+const PREVIEW_HEIGHT_FRACTION = 0.66;
 
 /** Photographs one page, crops it to the frame, and lets the user check it before it joins `uploads`. */
 export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone(): void }) {
@@ -30,8 +31,12 @@ export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [page, setPage] = useState<LocalPhoto>();
-  const width = useWindowDimensions().width - 2 * sizes.gutter;
-  const preview = { width, height: width / PREVIEW_ASPECT_RATIO };
+  const windowSize = useWindowDimensions();
+  const width = windowSize.width - 2 * sizes.gutter;
+  const preview = {
+    width,
+    height: Math.max(width / MAX_PREVIEW_ASPECT_RATIO, windowSize.height * PREVIEW_HEIGHT_FRACTION),
+  };
   const capture = useApiMutation({
     async mutationFn() {
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
@@ -63,7 +68,13 @@ export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone
     return (
       <ScrollScreen header={<Header title={title} />} footer={reviewButtons}>
         <View className="overflow-hidden rounded-sheet bg-ink p-3">
-          <Image alt={title} source={page.uri} contentFit="contain" style={{ height: preview.height - 24 }} />
+          <Image
+            accessible
+            accessibilityLabel={title}
+            source={page.uri}
+            contentFit="contain"
+            style={{ height: preview.height - 24 }}
+          />
         </View>
         <Text weight="bold" align="center">
           {t('pharmacy.capture.review')}

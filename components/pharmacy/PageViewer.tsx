@@ -95,7 +95,14 @@ function ZoomableImage({ path, label }: { path: string; label: string }) {
     <View className="flex-1 overflow-hidden">
       <GestureDetector gesture={gesture}>
         <Animated.View style={[{ flex: 1 }, animatedStyle]}>
-          <PrivateImage alt={label} path={path} contentFit="contain" allowDownscaling={false} style={{ flex: 1 }} />
+          <PrivateImage
+            accessible
+            accessibilityLabel={label}
+            path={path}
+            contentFit="contain"
+            allowDownscaling={false}
+            style={{ flex: 1 }}
+          />
         </Animated.View>
       </GestureDetector>
       <View className="absolute end-4" style={{ bottom: insets.bottom + sizes.gutter }}>

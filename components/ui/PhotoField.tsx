@@ -108,7 +108,7 @@ export function PhotoThumbnail({ item, uploads, canMoveToFront }: PhotoThumbnail
         </View>
       )}
       <View className="absolute end-1 top-1">
-        <IconButton icon="close" label={t('photos.remove')} onPress={() => uploads.removeItem(item)} />
+        <IconButton variant="dark" icon="close" label={t('photos.remove')} onPress={() => uploads.removeItem(item)} />
       </View>
       {canMoveToFront && Boolean(item.imageId) && (
         <View className="absolute bottom-1 start-1">

@@ -67,7 +67,7 @@ export const pharmacy = {
   },
   offers: {
     title: 'عروض الصيدليات',
-    received_zero: 'مفيش عروض مفتوحة',
+    received_zero: 'طلبك مفتوح',
     received_one: 'وصلك عرض واحد',
     received_two: 'وصلك عرضين',
     received_few: 'وصلك {{count}} عروض',

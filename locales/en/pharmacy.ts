@@ -67,7 +67,7 @@ export const pharmacy = {
   },
   offers: {
     title: 'Pharmacy offers',
-    received_zero: 'No open offers',
+    received_zero: 'Your request is open',
     received_one: '{{count}} offer',
     received_other: '{{count}} offers',
     invited_one: 'Sent to {{count}} pharmacy',
@@ -86,7 +86,7 @@ export const pharmacy = {
     permissionReason: 'Get notified when an offer arrives.',
     waiting: {
       title: 'Waiting for offers',
-      message: 'Each offer appears here as soon as a pharmacy sends it.',
+      message: 'Offers appear here as they arrive.',
     },
     declined: {
       title: 'No pharmacy can fill it',

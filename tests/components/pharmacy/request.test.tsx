@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createErrorResponse } from '@/tests/support/mockApi';
+import { renderApp } from '@/tests/support/renderApp';
+
+afterEach(() => {
+  globalThis.sabatDeniedPermissions = undefined;
+});
+
+test('a denied camera offers the settings and the gallery', async () => {
+  globalThis.sabatDeniedPermissions = ['camera'];
+
+  await renderApp('/pharmacy/request?kind=photo');
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Gallery' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+});
+
+test('with no pharmacy nearby, the form says so and keeps the text', async () => {
+  await renderApp('/pharmacy/request?kind=text&text=Concor', {
+    routes: { 'POST /prescription-requests': createErrorResponse(409, 'no_pharmacy_available') },
+  });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send to pharmacies' }));
+
+  expect(await screen.findAllByText(/No pharmacy near this address/)).not.toHaveLength(0);
+  expect(screen.getByLabelText('Medicines you need')).toHaveDisplayValue('Concor');
+});
