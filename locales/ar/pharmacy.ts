@@ -46,7 +46,7 @@ export const pharmacy = {
   },
   request: {
     photoTitle: 'ابعت الروشتة',
-    textTitle: 'اطلب دواك',
+    textTitle: 'اطلب دواءك',
     introTitle: 'هنسأل الصيدليات القريبة بدالك',
     introMessage: 'قارن العروض واختار اللي يناسبك.',
     pages: 'صفحات الروشتة',

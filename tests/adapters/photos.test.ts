@@ -4,11 +4,13 @@ import { photos } from '@/adapters/photos';
 
 const mockSave = jest.fn(async () => ({ uri: 'file:///encoded.jpg' }));
 const mockResize = jest.fn();
+const mockRender = async () => ({ saveAsync: mockSave });
+const mockCrop = jest.fn(() => ({ renderAsync: mockRender }));
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: { manipulate: () => ({ resize: mockResize, renderAsync: async () => ({ saveAsync: mockSave }) }) },
+  ImageManipulator: { manipulate: () => ({ resize: mockResize, crop: mockCrop, renderAsync: mockRender }) },
 }));
 
 const PHOTO = { uri: 'file:///photo.heic', width: 800, height: 600 };
@@ -45,4 +47,13 @@ test('maxCount holds when the system picker ignores the limit', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [PHOTO, PHOTO, PHOTO] });
 
   expect(await photos.choosePhotos(2)).toHaveLength(2);
+});
+
+test('a crop is saved at full quality, because the upload compresses it', async () => {
+  const region = { originX: 10, originY: 20, width: 300, height: 400 };
+
+  await photos.cropPhoto(PHOTO, region);
+
+  expect(mockCrop).toHaveBeenCalledWith(region);
+  expect(mockSave).toHaveBeenCalledWith({ format: 'jpeg', compress: 1 });
 });

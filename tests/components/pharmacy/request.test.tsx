@@ -14,7 +14,7 @@ test('a denied camera offers the settings and the gallery', async () => {
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Gallery' })).toBeEnabled();
-  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /Take photo/ })).toBeDisabled();
 });
 
 test('with no pharmacy nearby, the form says so and keeps the text', async () => {
