@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
 import { PrivateImage } from '@/components/ui/PrivateImage';
+import { useWindowTopInset } from '@/components/ui/screenHooks';
 import { Text } from '@/components/ui/Text';
 import { colors, sizes } from '@/constants/theme';
 import { useDirection } from '@/lib/i18n';
@@ -25,13 +26,13 @@ type PageViewerProps = { paths: string[]; index: number; onChange(index: number)
 export function PageViewer({ paths, index, onChange, onClose }: PageViewerProps) {
   const { t } = useTranslation();
   const direction = useDirection();
-  const insets = useSafeAreaInsets();
+  const topInset = useWindowTopInset();
   const title = t('pharmacy.capture.title', { number: index + 1, max: paths.length });
   return (
     <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={{ flex: 1, direction, backgroundColor: colors.ink }}>
-        <View className="flex-row items-center gap-2 px-gutter pb-3" style={{ paddingTop: insets.top + 12 }}>
+        <View className="flex-row items-center gap-2 px-gutter pb-3" style={{ paddingTop: topInset + 12 }}>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           <Text role="heading" variant="section" color="surface" className="flex-1">
             {title}

@@ -6,12 +6,13 @@ import structlog
 
 from dev.simulator.bookings import confirm_bookings
 from dev.simulator.captains import operate_captains
+from dev.simulator.listings import answer_inquiries
 from dev.simulator.pharmacy import send_pharmacy_offers
 from dev.simulator.vendors import advance_vendor_orders
 from sabat.runtime import Runtime
 
 STEP_INTERVAL_SECONDS = 2
-STEPS = (advance_vendor_orders, operate_captains, confirm_bookings, send_pharmacy_offers)
+STEPS = (advance_vendor_orders, operate_captains, confirm_bookings, send_pharmacy_offers, answer_inquiries)
 
 logger = structlog.get_logger()
 
