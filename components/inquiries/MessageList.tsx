@@ -9,6 +9,7 @@ import { sizes } from '@/constants/theme';
 import type { InquiryDetail, InquiryMessageOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { useInquiryMessages } from '@/lib/listings/useInquiryMessages';
+import { isolateLines } from '@/lib/listings/userText';
 
 import { RequestCard } from './RequestCard';
 
@@ -74,7 +75,7 @@ function Message({ message, isOwn }: { message: InquiryMessageOut; isOwn: boolea
     <View
       className={`mb-2 max-w-[82%] rounded-row px-3 py-1.5 ${isOwn ? 'self-end bg-brand-soft' : 'self-start bg-surface'}`}
     >
-      <Text selectable>{message.text}</Text>
+      <Text selectable>{isolateLines(message.text)}</Text>
       <Text variant="caption" color="ink-soft" align="end">
         {time}
       </Text>

@@ -14,6 +14,7 @@ import { radii } from '@/constants/theme';
 import { blockListingOwner, reportListing } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { useRouteListingQuery } from '@/lib/listings/queries';
+import { isolateLines } from '@/lib/listings/userText';
 import { goBack } from '@/lib/navigation';
 
 import { CustomerActions } from './CustomerActions';
@@ -75,7 +76,7 @@ export function ListingScreen() {
       {listing.description !== '' && (
         <Card>
           <Text weight="black">{t('listings.detail.description')}</Text>
-          <Text color="ink-soft">{listing.description}</Text>
+          <Text color="ink-soft">{isolateLines(listing.description)}</Text>
         </Card>
       )}
       {!listing.can_manage && <Notice message={t('listings.detail.safety')} />}

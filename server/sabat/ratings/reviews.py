@@ -8,14 +8,24 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from sabat.accounts.models import User
+from sabat.core.errors import NotFoundError
 from sabat.core.pagination import Page, PageParams, fetch_newest_first
+from sabat.moderation.service import build_not_blocked_condition
 from sabat.orders.models import Order
 from sabat.ratings.models import Rating, RatingTargetType
 from sabat.ratings.schemas import ReceivedRating, VendorReview
 
 
-def select_visible_ratings(vendor_id: UUID) -> SelectOfScalar[Rating]:
-    return select(Rating).where(Rating.vendor_id == vendor_id, ~col(Rating.is_hidden))
+def select_visible_ratings(vendor_id: UUID, viewer_id: UUID) -> SelectOfScalar[Rating]:
+    is_not_blocked = build_not_blocked_condition(viewer_id, Rating.author_id)
+    return select(Rating).where(Rating.vendor_id == vendor_id, ~col(Rating.is_hidden), is_not_blocked)
+
+
+async def get_listed_rating(session: AsyncSession, rating_id: UUID) -> Rating:
+    rating = await session.get(Rating, rating_id)
+    if rating is None or rating.vendor_id is None or rating.is_hidden:
+        raise NotFoundError(f"Rating {rating_id} not found")
+    return rating
 
 
 async def fetch_author_names(session: AsyncSession, ratings: Sequence[Rating]) -> dict[UUID, str]:
@@ -23,16 +33,22 @@ async def fetch_author_names(session: AsyncSession, ratings: Sequence[Rating]) -
     return {user.id: user.first_name for user in await session.exec(statement)}
 
 
-async def list_vendor_reviews(session: AsyncSession, vendor_id: UUID, params: PageParams) -> Page[VendorReview]:
-    statement = select_visible_ratings(vendor_id).where(Rating.target_type == RatingTargetType.VENDOR)
+async def list_vendor_reviews(
+    session: AsyncSession, vendor_id: UUID, viewer_id: UUID, params: PageParams
+) -> Page[VendorReview]:
+    statement = select_visible_ratings(vendor_id, viewer_id).where(Rating.target_type == RatingTargetType.VENDOR)
     ratings, next_cursor = await fetch_newest_first(session, Rating, statement, params)
     names = await fetch_author_names(session, ratings)
     items = [VendorReview(author_name=names[rating.author_id], **dict(rating)) for rating in ratings]
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def list_received_ratings(session: AsyncSession, vendor_id: UUID, params: PageParams) -> Page[ReceivedRating]:
-    ratings, next_cursor = await fetch_newest_first(session, Rating, select_visible_ratings(vendor_id), params)
+async def list_received_ratings(
+    session: AsyncSession, vendor_id: UUID, viewer_id: UUID, params: PageParams
+) -> Page[ReceivedRating]:
+    ratings, next_cursor = await fetch_newest_first(
+        session, Rating, select_visible_ratings(vendor_id, viewer_id), params
+    )
     names = await fetch_author_names(session, ratings)
     statement = select(Order).where(col(Order.id).in_({rating.order_id for rating in ratings}))
     orders = {order.id: order for order in await session.exec(statement)}
