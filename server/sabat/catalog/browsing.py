@@ -1,6 +1,6 @@
 """Catalog reads for customers. Only approved vendors' products are visible."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -27,6 +27,8 @@ CATALOG_ORDER = (*SECTION_ORDER, col(Product.sort_index), col(Product.id))
 # The values of CATALOG_ORDER in a cursor.
 CATALOG_KEY_ADAPTER = TypeAdapter(tuple[SortIndex, UUID, SortIndex, UUID])
 
+PRODUCT_FIELD_NAMES = tuple(ProductOut.model_fields)
+PRODUCT_LIST_ADAPTER = TypeAdapter(list[ProductOut])
 PRODUCT_STATEMENT = select_fields(Product, ProductOut).join(Vendor).where(IS_APPROVED)
 SECTION_STATEMENT = (
     select_fields(Section, SectionOut).where(exists().where(col(Product.section_id) == Section.id))
@@ -50,8 +52,13 @@ async def get_vendor_detail(
     )
 
 
+def build_products(rows: Iterable[Sequence[object]]) -> list[ProductOut]:
+    """Each row starts with the fields of `ProductOut`. Dictionaries validate twice as fast as rows."""
+    return PRODUCT_LIST_ADAPTER.validate_python([dict(zip(PRODUCT_FIELD_NAMES, row, strict=False)) for row in rows])
+
+
 async def fetch_products(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[ProductOut]:
-    return [ProductOut.model_validate(row) for row in await session.exec(PRODUCT_STATEMENT.where(*conditions))]
+    return build_products(await session.exec(PRODUCT_STATEMENT.where(*conditions)))
 
 
 async def list_products_by_ids(session: AsyncSession, product_ids: Sequence[UUID]) -> list[ProductOut]:

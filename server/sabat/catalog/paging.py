@@ -8,7 +8,7 @@ from sqlmodel import case, col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from sabat.catalog.browsing import CATALOG_KEY_ADAPTER, MIN_SORT_INDEX, SECTION_ORDER
+from sabat.catalog.browsing import CATALOG_KEY_ADAPTER, MIN_SORT_INDEX, SECTION_ORDER, build_products
 from sabat.catalog.models import Product, Section
 from sabat.catalog.schemas import CatalogParams, ProductOut
 from sabat.core.database import select_fields
@@ -73,4 +73,4 @@ async def list_products(session: AsyncSession, vendor_id: UUID, params: CatalogP
     rows, next_cursor = split_page(
         rows, params.limit, lambda row: (row.section_index, row.section_id, row.sort_index, row.id)
     )
-    return Page[ProductOut](items=[ProductOut.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page[ProductOut](items=build_products(rows), next_cursor=next_cursor)

@@ -9,6 +9,7 @@ from sqlmodel import String, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
+from sabat.catalog.browsing import build_products
 from sabat.catalog.models import Product
 from sabat.catalog.schemas import ProductOut
 from sabat.core.database import select_fields
@@ -90,7 +91,7 @@ RESULT_VENDOR_STATEMENT = (
 async def fetch_results(
     session: AsyncSession, product_statement: Select[*tuple[Any, ...]], parameters: dict[str, Any]
 ) -> tuple[list[ProductOut], Sequence[VendorRow]]:
-    products = [ProductOut.model_validate(row) for row in await session.exec(product_statement, params=parameters)]
+    products = build_products(await session.exec(product_statement, params=parameters))
     vendor_ids = list({product.vendor_id for product in products})
     return products, (await session.exec(RESULT_VENDOR_STATEMENT, params=parameters | {"vendor_ids": vendor_ids})).all()
 
