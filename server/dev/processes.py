@@ -28,8 +28,8 @@ def find_free_port() -> int:
         return port
 
 
-async def wait_until(condition: Callable[[], Awaitable[object]]) -> None:
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+async def wait_until(condition: Callable[[], Awaitable[object]], timeout_seconds: float = WAIT_TIMEOUT_SECONDS) -> None:
+    async with asyncio.timeout(timeout_seconds):
         while not await condition():  # noqa: ASYNC110
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
