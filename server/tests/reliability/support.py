@@ -17,9 +17,9 @@ class SmsInbox:
         return "250 OK"
 
 
-async def create_access_token(factory, user):
+async def create_tokens(factory, user):
     [login] = await factory.fetch_all(Login, Login.user_id == user.id)
-    return create_token_pair(factory.runtime.settings, login, factory.now).access_token
+    return create_token_pair(factory.runtime.settings, login, factory.now)
 
 
 async def execute_sql(runtime, statement):

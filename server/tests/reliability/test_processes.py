@@ -14,7 +14,7 @@ from dev.processes import HOST, WAIT_TIMEOUT_SECONDS, ApiProcess, WorkerProcess,
 from sabat.notifications.models import QueuedSms
 from sabat.orders.enums import OrderStatus
 from sabat.orders.models import Order
-from tests.reliability.support import create_access_token, execute_sql
+from tests.reliability.support import create_tokens, execute_sql
 from tests.support.clock import FrozenClock
 
 ORDER_COUNT = 20
@@ -50,7 +50,7 @@ async def http_client():
 async def test_event_from_one_api_process_reaches_a_socket_on_the_other(start_processes, marketplace, http_client):
     first_api, second_api = await start_processes(ApiProcess, 2)
     order_id = await marketplace.place_order(marketplace.build_parcel())
-    token = await create_access_token(marketplace.factory, marketplace.customer)
+    token = (await create_tokens(marketplace.factory, marketplace.customer)).access_token
 
     async with asyncio.timeout(WAIT_TIMEOUT_SECONDS), connect(f"ws://{HOST}:{first_api.port}/events", proxy=None) as ws:
         await ws.send(token)
