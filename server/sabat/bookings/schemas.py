@@ -3,14 +3,14 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
 from sabat.bookings.models import BookingCancellationCause, BookingKind, BookingStatus, Specialty, VisitAddress
 from sabat.core.illustrations import Illustration
 from sabat.core.money import Money, MoneyInput
 from sabat.core.pagination import PageParams
-from sabat.core.types import Latitude, Longitude, LongText, Name, Note, RequiredNote, Schema, ShortText
+from sabat.core.types import Instant, Latitude, Longitude, LongText, Name, Note, RequiredNote, Schema, ShortText
 from sabat.vendors.hours import OpeningInterval
 
 SPECIALTY_KINDS = (BookingKind.CLINIC, BookingKind.CONSULTATION)
@@ -110,7 +110,7 @@ class BookingAvailability(Schema):
 class BookingInput(Schema):
     service_id: UUID
     expected_price_egp: MoneyInput
-    slot_at: AwareDatetime
+    slot_at: Instant
     address_id: UUID | None = Field(default=None, description="Set for a home visit")
     notes: Note = ""
     symptoms: LongText = ""

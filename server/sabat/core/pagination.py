@@ -2,7 +2,9 @@
 
 import base64
 from collections.abc import Callable, Sequence
-from datetime import datetime
+from contextlib import suppress
+from datetime import MAXYEAR, MINYEAR, datetime
+from decimal import Decimal
 from typing import Annotated, Any, Protocol
 from uuid import UUID
 
@@ -16,6 +18,8 @@ from sqlmodel.sql.expression import SelectOfScalar
 from sabat.core.errors import InvalidInputError
 from sabat.core.types import Schema
 
+MAX_INTEGER = 2**31 - 1
+MAX_DECIMAL_EXPONENT = 100
 CREATION_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
@@ -43,11 +47,27 @@ def encode_cursor(sort_key: tuple[Any, ...]) -> str:
     return base64.urlsafe_b64encode(to_json(sort_key)).decode()
 
 
-def decode_cursor[SortKey](cursor: str, adapter: TypeAdapter[SortKey]) -> SortKey:
-    try:
-        return adapter.validate_json(base64.urlsafe_b64decode(cursor))
-    except ValueError as error:
-        raise InvalidInputError("cursor is not a value of next_cursor from this endpoint") from error
+def is_storable(value: object) -> bool:
+    """Return whether PostgreSQL can compare `value` with a column of its type."""
+    match value:
+        case datetime():
+            return MINYEAR < value.year < MAXYEAR
+        case int():
+            return abs(value) <= MAX_INTEGER
+        case Decimal():
+            return abs(value.adjusted()) <= MAX_DECIMAL_EXPONENT
+        case str():
+            return "\x00" not in value
+        case _:
+            return True
+
+
+def decode_cursor[SortKey: tuple[Any, ...]](cursor: str, adapter: TypeAdapter[SortKey]) -> SortKey:
+    with suppress(ValueError):
+        sort_key = adapter.validate_json(base64.urlsafe_b64decode(cursor))
+        if all(is_storable(value) for value in sort_key):
+            return sort_key
+    raise InvalidInputError("cursor is not a value of next_cursor from this endpoint")
 
 
 def split_page[Row](

@@ -28,6 +28,8 @@ async def find_failures(api_surface, name, cases):
     failures = []
     for case in cases:
         response = await api_surface.send_request(name, case)
+        # The checks read the request's body, which is a stream for an upload.
+        await response.request.aread()
         example = api_surface.operations[name].Case(path_parameters=case.path_values)
         try:
             example.validate_response(response, checks=CHECKS)
