@@ -35,11 +35,17 @@ app = typer.Typer(cls=LazyGroup, help="Operate a Sabat server.", no_args_is_help
 @app.command("migrate")
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL up to date."""
+    from sqlalchemy.exc import OperationalError
+
+    from sabat.core.command_line import describe_database_failure, require_valid_settings
     from sabat.core.provisioning import UnsuitableDatabaseError, migrate_database
     from sabat.core.settings import DatabaseSettings
 
+    require_valid_settings(DatabaseSettings)
     try:
         migrate_database(DatabaseSettings().database_url)
+    except OperationalError as error:
+        raise SystemExit(describe_database_failure(error)) from error
     except UnsuitableDatabaseError as error:
         raise SystemExit(str(error)) from error
 

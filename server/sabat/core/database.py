@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from pydantic import BaseModel, TypeAdapter
+from pydantic_core import from_json
 from sqlalchemy import URL, Dialect, TypeDecorator, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import create_async_engine
@@ -49,6 +50,8 @@ class Database:
             max_overflow=0,
             pool_timeout=settings.database_pool_timeout_seconds,
             hide_parameters=True,
+            json_deserializer=from_json,
+            skip_autocommit_rollback=True,
             connect_args=build_connect_arguments(settings),
         )
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")

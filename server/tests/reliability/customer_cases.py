@@ -29,6 +29,8 @@ def build_account_cases(records):
         "revoke_login": as_visitor({"refresh_token": records.refresh_token}),
         "get_profile": as_user(),
         "update_profile": as_user({"name": "Customer"}),
+        "check_account_deletion": as_user(),
+        "delete_account": create_case(Access.USER, records.newcomer),
         "list_addresses": as_user(),
         "create_address": as_user(ADDRESS),
         "list_suggested_districts": as_user(),
