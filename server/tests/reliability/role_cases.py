@@ -141,6 +141,8 @@ def build_admin_cases(records):
         "cancel_order_as_admin": as_admin(REASON, order_id=records.new_order_id),
         "list_open_disputes": as_admin(),
         "resolve_dispute": as_admin(REASON | {"outcome": "completed"}, order_id=records.delivered_order_id),
+        "list_content_reports": as_admin(),
+        "moderate_content": as_admin(REASON | {"is_hidden": True}, target_id=records.rating.id),
         "list_balances": as_admin(query={"account_kind": "vendor"}),
         "adjust_balance": as_admin(movement),
         "record_deposit": as_admin(REASON | {"captain_id": captain_id, "amount": "10"}),

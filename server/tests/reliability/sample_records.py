@@ -125,6 +125,7 @@ async def add_listings(records, factory):
     records.item_body = await listings.build_listing_body(factory, records.seller)
     records.car_body = await listings.build_listing_body(factory, records.agency.owner, kind="car", period="day")
     records.listing_request = await listings.create_request(customer, records.car)
+    await send_request(records.seller, "POST", f"/listings/{records.car['id']}/report", {"reason": "scam"})
     blocked_item = await listings.create_used_item(factory, await factory.create_user())
     await send_request(customer, "POST", f"/listings/{blocked_item['id']}/block-owner")
     [records.block] = await factory.fetch_all(Block)
