@@ -4,6 +4,8 @@ export default defineConfig({
   input: './server/openapi.json',
   output: './lib/api/generated',
   logs: { file: false, level: 'warn' },
+  // The app has no admin screens. `orphans` keeps the schemas that no operation names, such as the WebSocket's event.
+  parser: { filters: { operations: { exclude: ['/^[A-Z]+ /admin//'] }, orphans: true } },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
     '@hey-api/typescript',
