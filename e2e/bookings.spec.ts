@@ -68,8 +68,10 @@ test('a home lab booking goes from request to done', async ({ openApp, server })
   await captureScreen(staffPage, 'agenda');
   await getButton(staffPage, 'Vitamin D').click();
   await expect(staffPage.getByText('Ring the bell twice')).toBeVisible();
-  await expect(staffPage.getByRole('img', { name: 'Doctor’s request' })).not.toHaveJSProperty('naturalWidth', 0);
   await captureScreen(staffPage, 'staff-booking');
+  await getButton(staffPage, 'Doctor’s request').click();
+  await expect(staffPage.getByRole('img', { name: 'Doctor’s request' })).not.toHaveJSProperty('naturalWidth', 0);
+  await getButton(staffPage, 'Close').click();
   await getButton(staffPage, 'Confirm').click();
   await expect(page.getByText('The centre will come to your address')).toBeVisible();
   await captureScreen(page, 'booking');

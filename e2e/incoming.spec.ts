@@ -134,6 +134,6 @@ test('a pharmacist checks the prescription of a new order', async ({ openApp, se
 
   await clickButton(page, 'Check the prescription');
 
-  await expect(page.getByRole('img', { name: 'Prescription page 1' })).toHaveJSProperty('naturalWidth', image.width);
+  await expect(page.getByRole('img', { name: 'Page 1 of 1' })).toHaveJSProperty('naturalWidth', image.width);
   await captureScreen(page, 'incoming-prescription');
 });

@@ -39,6 +39,8 @@ test('a customer sends a parcel and follows it to delivery', async ({ openApp, s
 
   const captain = await startCaptainShift(server, HOME_ADDRESS);
   await acceptNextOffer(captain, HOME_ADDRESS);
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await captureScreen(page, 'tracking-parcel');
   const captainPage = await openApp('/captain', { user: captain, mode: { role: 'captain' } });
   await clickButton(captainPage, 'I’ve picked it up');
   await clickButton(captainPage, 'I have the cash');

@@ -1,4 +1,4 @@
-import { advanceJob, sendCaptainLocation, submitReceipt, uploadImage } from '@/lib/api/generated';
+import { advanceJob, reportJobProblem, sendCaptainLocation, submitReceipt, uploadImage } from '@/lib/api/generated';
 
 import { acceptNextOffer, startCaptainShift } from './support/captain';
 import { createDeliveredOrder, createPickedUpOrder } from './support/delivery';
@@ -9,6 +9,7 @@ import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES } from './support/testServer';
 
 const MIDWAY_POINT = { lat: 30.0555, lng: 31.2305 };
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('acceptance check 7: the marker follows the captain, and "location delayed" appears after 70 s', async ({
   openApp,
@@ -101,6 +102,38 @@ test('a reported problem shows as under review', async ({ openApp, server }) => 
   await expect(page.getByText('We’re looking into a problem')).toBeVisible();
   await page.getByRole('heading', { name: 'Delivered' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'tracking-dispute');
+});
+
+test('a problem that the captain reports pauses the delivery', async ({ openApp, server }) => {
+  const { customer, captain, orderId } = await createPickedUpOrder(server);
+  await reportJobProblem({ client: captain.client, path: { order_id: orderId }, body: { reason: 'nobody_at_door' } });
+
+  const page = await openApp(`/orders/${orderId}`, { user: customer });
+
+  await expect(page.getByRole('heading', { name: 'Under review' })).toBeVisible();
+  await captureScreen(page, 'tracking-under-review');
+});
+
+test('a scheduled order shows its delivery time', async ({ openApp, server }) => {
+  const customer = await server.signIn(DEMO_PHONES.customer);
+  const { id } = await createOrder(customer, { scheduled_at: new Date(Date.now() + DAY_MS).toISOString() });
+
+  const page = await openApp(`/orders/${id}`, { user: customer });
+
+  await expect(page.getByRole('heading', { name: 'Scheduled' })).toBeVisible();
+  await expect(page.getByText(/^Tomorrow/).first()).toBeVisible();
+  await captureScreen(page, 'tracking-scheduled');
+});
+
+test('reordering from Home fills the cart', async ({ openApp, server }) => {
+  const { customer } = await createDeliveredOrder(server);
+  const page = await openApp('/', { user: customer });
+  await page.getByRole('button', { name: 'Reorder' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-order-again');
+
+  await page.getByRole('button', { name: 'Reorder' }).click();
+
+  await expect(page.getByRole('button', { name: 'Go to checkout EGP 80' })).toBeEnabled();
 });
 
 test('reordering from the Orders tab fills the cart', async ({ openApp, server }) => {

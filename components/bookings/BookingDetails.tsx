@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PageStrip } from '@/components/pharmacy/PageStrip';
 import { Card, Divider } from '@/components/ui/Card';
-import { PrivateImage } from '@/components/ui/PrivateImage';
 import { Text } from '@/components/ui/Text';
-import { radii } from '@/constants/theme';
 import { useAddressFormatter } from '@/lib/addresses/format';
 import type { Booking } from '@/lib/bookings/kinds';
 import { useFormatter } from '@/lib/i18n/format';
@@ -40,14 +39,7 @@ export function BookingDetails({ booking }: { booking: Booking }) {
           <Text variant="caption" color="muted">
             {t('bookings.requestPhoto')}
           </Text>
-          <PrivateImage
-            accessible
-            accessibilityLabel={t('bookings.requestPhoto')}
-            path={`/bookings/${booking.id}/image`}
-            contentFit="contain"
-            contentPosition="top"
-            style={{ width: '100%', aspectRatio: 3 / 4, borderRadius: radii.thumbnail }}
-          />
+          <PageStrip title={t('bookings.requestPhoto')} paths={[`/bookings/${booking.id}/image`]} />
         </>
       )}
     </Card>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PageStrip } from '@/components/pharmacy/PageStrip';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { PrivateImage } from '@/components/ui/PrivateImage';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { JobDispute, PastJob } from '@/lib/api/generated';
@@ -12,7 +12,6 @@ import { useFormatter } from '@/lib/i18n/format';
 
 import { TripCard } from './TripCard';
 
-const RECEIPT_STYLE = { width: '100%', height: 240 } as const;
 const OUTCOME_TONES = { open: 'brand', completed: 'success', cancelled: 'danger' } as const;
 
 export function PastJobSheet({ job, isOpen, onClose }: { job: PastJob; isOpen: boolean; onClose(): void }) {
@@ -36,12 +35,7 @@ export function PastJobSheet({ job, isOpen, onClose }: { job: PastJob; isOpen: b
       {job.receipt_amount !== null && (
         <Card className="gap-2">
           <AmountLine label={t('captain.receipt')} amount={job.receipt_amount} />
-          <PrivateImage
-            alt={t('captain.receiptPhoto')}
-            path={`/captain/jobs/${job.id}/receipt`}
-            contentFit="contain"
-            style={RECEIPT_STYLE}
-          />
+          <PageStrip title={t('captain.receiptPhoto')} paths={[`/captain/jobs/${job.id}/receipt`]} />
         </Card>
       )}
     </Sheet>

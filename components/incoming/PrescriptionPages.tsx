@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { PageViewer } from '@/components/pharmacy/PageViewer';
 import { Button } from '@/components/ui/Button';
-import { PrivateImage } from '@/components/ui/PrivateImage';
-import { Sheet } from '@/components/ui/Sheet';
-import { colors, radii } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { VendorOrderOut } from '@/lib/api/generated';
 import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
@@ -11,8 +9,9 @@ import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 export function PrescriptionPages({ order }: { order: VendorOrderOut }) {
   const { t } = useTranslation();
   const { vendor_id } = useVendorPath();
-  const sheet = useDisclosure();
-  if (order.prescription_image_ids.length === 0) return null;
+  const viewer = useDisclosure();
+  const paths = order.prescription_image_ids.map((id) => `/staff/vendors/${vendor_id}/orders/${order.id}/images/${id}`);
+  if (paths.length === 0) return null;
   return (
     <>
       <Button
@@ -20,20 +19,9 @@ export function PrescriptionPages({ order }: { order: VendorOrderOut }) {
         variant="subtle"
         icon="document-text"
         title={t('incoming.viewPrescription')}
-        onPress={sheet.open}
+        onPress={viewer.open}
       />
-      <Sheet title={t('checkout.prescription')} isOpen={sheet.isOpen} onClose={sheet.close}>
-        {order.prescription_image_ids.map((imageId, index) => (
-          <PrivateImage
-            key={imageId}
-            accessible
-            accessibilityLabel={t('incoming.prescriptionPage', { number: index + 1 })}
-            path={`/staff/vendors/${vendor_id}/orders/${order.id}/images/${imageId}`}
-            contentFit="contain"
-            style={{ width: '100%', aspectRatio: 3 / 4, borderRadius: radii.row, backgroundColor: colors.surface }}
-          />
-        ))}
-      </Sheet>
+      {viewer.isOpen && <PageViewer paths={paths} onClose={viewer.close} />}
     </>
   );
 }

@@ -10,8 +10,15 @@ import { PageViewer } from './PageViewer';
 
 const PREVIEW_HEIGHT = 190;
 
-/** Previews of a prescription's pages. A tap opens them full screen. `paths` are API paths of private images. */
-export function PageStrip({ paths }: { paths: string[] }) {
+type PageStripProps = {
+  /** API paths of private images. */
+  paths: string[];
+  /** Names a document of one page, such as a receipt. */
+  title?: string;
+};
+
+/** Previews of a document's pages. A tap opens them full screen. */
+export function PageStrip({ paths, title }: PageStripProps) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number>();
   return (
@@ -20,7 +27,7 @@ export function PageStrip({ paths }: { paths: string[] }) {
         <Touchable
           key={path}
           flex={1}
-          aria-label={t('pharmacy.viewer.open', { number: index + 1 })}
+          aria-label={title ?? t('pharmacy.viewer.open', { number: index + 1 })}
           className="overflow-hidden rounded-thumbnail border border-border bg-background"
           onPress={() => setOpenIndex(index)}
         >
@@ -31,7 +38,7 @@ export function PageStrip({ paths }: { paths: string[] }) {
         </Touchable>
       ))}
       {openIndex !== undefined && (
-        <PageViewer paths={paths} index={openIndex} onChange={setOpenIndex} onClose={() => setOpenIndex(undefined)} />
+        <PageViewer paths={paths} title={title} initialIndex={openIndex} onClose={() => setOpenIndex(undefined)} />
       )}
     </View>
   );

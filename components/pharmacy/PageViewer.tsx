@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import {
@@ -21,13 +22,21 @@ import { useDirection } from '@/lib/i18n';
 const MAX_SCALE = 6;
 const BUTTON_SCALE = 2.5;
 
-type PageViewerProps = { paths: string[]; index: number; onChange(index: number): void; onClose(): void };
+type PageViewerProps = {
+  /** API paths of private images. */
+  paths: string[];
+  initialIndex?: number;
+  /** Replaces the page number. */
+  title?: string;
+  onClose(): void;
+};
 
-export function PageViewer({ paths, index, onChange, onClose }: PageViewerProps) {
+export function PageViewer({ paths, initialIndex = 0, title: customTitle, onClose }: PageViewerProps) {
   const { t } = useTranslation();
   const direction = useDirection();
   const topInset = useWindowTopInset();
-  const title = t('pharmacy.capture.title', { number: index + 1, max: paths.length });
+  const [index, setIndex] = useState(initialIndex);
+  const title = customTitle ?? t('pharmacy.capture.title', { number: index + 1, max: paths.length });
   return (
     <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <StatusBar style="light" />
@@ -43,13 +52,13 @@ export function PageViewer({ paths, index, onChange, onClose }: PageViewerProps)
                 icon="chevron-back"
                 label={t('pharmacy.viewer.previous')}
                 isDisabled={index === 0}
-                onPress={() => onChange(index - 1)}
+                onPress={() => setIndex(index - 1)}
               />
               <IconButton
                 icon="chevron-forward"
                 label={t('pharmacy.viewer.next')}
                 isDisabled={index === paths.length - 1}
-                onPress={() => onChange(index + 1)}
+                onPress={() => setIndex(index + 1)}
               />
             </>
           )}

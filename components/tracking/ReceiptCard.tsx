@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { PageViewer } from '@/components/pharmacy/PageViewer';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { CountdownRing } from '@/components/ui/CountdownRing';
 import { Notice } from '@/components/ui/Notice';
 import { PrivateImage } from '@/components/ui/PrivateImage';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii } from '@/constants/theme';
@@ -19,7 +19,6 @@ import { useFormatter } from '@/lib/i18n/format';
 
 const APPROVAL_TIMEOUT_SECONDS = 900;
 const THUMBNAIL_STYLE = { width: 64, height: 76, borderRadius: radii.thumbnail, backgroundColor: colors.border };
-const PHOTO_HEIGHT_FRACTION = 0.7;
 
 /** Renders nothing until the captain has sent a receipt. */
 export function ReceiptCard({ order, errand }: { order: CustomerOrder; errand: ErrandOut }) {
@@ -59,16 +58,13 @@ export function ReceiptCard({ order, errand }: { order: CustomerOrder; errand: E
 
 function ReceiptPhoto({ path }: { path: string }) {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
-  const height = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
+  const viewer = useDisclosure();
   return (
     <View>
-      <Touchable aria-label={t('orders.receipt.view')} onPress={sheet.open}>
+      <Touchable aria-label={t('orders.receipt.view')} onPress={viewer.open}>
         <PrivateImage alt="" path={`${path}?size=thumbnail`} style={THUMBNAIL_STYLE} />
       </Touchable>
-      <Sheet title={t('orders.receipt.title')} isOpen={sheet.isOpen} onClose={sheet.close}>
-        <PrivateImage alt={t('orders.receipt.title')} path={path} contentFit="contain" style={{ height }} />
-      </Sheet>
+      {viewer.isOpen && <PageViewer title={t('orders.receipt.title')} paths={[path]} onClose={viewer.close} />}
     </View>
   );
 }

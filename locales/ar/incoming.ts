@@ -33,7 +33,6 @@ export const incoming = {
   receivedAt: 'وصلك',
   earning: 'كسبت',
   viewPrescription: 'راجع الروشتة',
-  prescriptionPage: 'صفحة {{number}} من الروشتة',
   preparationTime: 'وقت التحضير',
   accept: 'اقبل الطلب',
   reject: 'ارفض',

@@ -29,7 +29,6 @@ export const incoming = {
   receivedAt: 'Received',
   earning: 'You earned',
   viewPrescription: 'Check the prescription',
-  prescriptionPage: 'Prescription page {{number}}',
   preparationTime: 'Preparation time',
   accept: 'Accept order',
   reject: 'Reject',
