@@ -5,7 +5,7 @@ import { DEMO_PHONES } from './support/testServer';
 
 test('one misspelled search shows which pharmacies have a medicine', async ({ openApp, server }) => {
   const page = await openApp('/', { user: await server.signIn(DEMO_PHONES.customer) });
-  await page.getByRole('button', { name: 'A dish, a medicine or a shop' }).click();
+  await page.getByRole('button', { name: 'A dish, a medicine or a store' }).click();
 
   await page.getByRole('searchbox').fill('paracetmol 500');
 

@@ -9,7 +9,7 @@ export const account = {
   owner: 'صاحب النشاط',
   staff: 'من فريق العمل',
   addresses: 'عناويني',
-  medicines: 'أدويتي المزمنة',
+  medicines: 'أدويتي',
   medicinesHint: 'نفكّرك قبل ما الدوا يخلص',
   businessTitle: 'نشاطك',
   businessSettings: 'إعدادات النشاط',

@@ -1,6 +1,6 @@
 export const account = {
   editName: 'Edit name',
-  nameHint: 'Shops and captains see this name on your orders.',
+  nameHint: 'Stores and captains see this name on your orders.',
   modeTitle: 'Use Sabat as',
   customerMode: 'Customer',
   customerModeHint: 'Order, book and send',
@@ -9,7 +9,7 @@ export const account = {
   owner: 'Owner',
   staff: 'Team member',
   addresses: 'My addresses',
-  medicines: 'My regular medicines',
+  medicines: 'My medicines',
   medicinesHint: 'A reminder before you run out',
   businessTitle: 'Your business',
   businessSettings: 'Business settings',

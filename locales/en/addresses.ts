@@ -1,5 +1,5 @@
 export const addresses = {
-  title: 'Saved addresses',
+  title: 'My addresses',
   chooseTitle: 'Where should we deliver?',
   choose: 'Choose an address',
   add: 'Add a new address',

@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  placeholder: 'A dish, a medicine or a shop',
+  placeholder: 'A dish, a medicine or a store',
   recent: 'Recent searches',
   clearRecent: 'Clear all',
   ideasTitle: 'Need an idea?',
