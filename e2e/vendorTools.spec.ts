@@ -136,7 +136,7 @@ test('the owner pauses orders and sets two periods, one past midnight', async ({
   await page.getByRole('checkbox', { name: '2', exact: true }).click();
   await captureScreen(page, 'vendor-hours-sheet');
   await clickButton(page, 'Use for every day');
-  await captureScreen(page, 'vendor-hours');
+  await captureScreen(page, 'vendor-hours-editor');
   await clickButton(page, 'Save');
 
   await expect(page.getByText('Saved')).toBeVisible();

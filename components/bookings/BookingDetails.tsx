@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PageStrip } from '@/components/pharmacy/PageStrip';
 import { Card, Divider } from '@/components/ui/Card';
+import { PhotoStrip } from '@/components/ui/PhotoStrip';
 import { Text } from '@/components/ui/Text';
 import { useAddressFormatter } from '@/lib/addresses/format';
 import type { Booking } from '@/lib/bookings/kinds';
@@ -39,7 +39,7 @@ export function BookingDetails({ booking }: { booking: Booking }) {
           <Text variant="caption" color="muted">
             {t('bookings.requestPhoto')}
           </Text>
-          <PageStrip title={t('bookings.requestPhoto')} paths={[`/bookings/${booking.id}/image`]} />
+          <PhotoStrip title={t('bookings.requestPhoto')} paths={[`/bookings/${booking.id}/image`]} />
         </>
       )}
     </Card>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PageStrip } from '@/components/pharmacy/PageStrip';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { PhotoStrip } from '@/components/ui/PhotoStrip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { JobDispute, PastJob } from '@/lib/api/generated';
@@ -35,7 +35,7 @@ export function PastJobSheet({ job, isOpen, onClose }: { job: PastJob; isOpen: b
       {job.receipt_amount !== null && (
         <Card className="gap-2">
           <AmountLine label={t('captain.receipt')} amount={job.receipt_amount} />
-          <PageStrip title={t('captain.receiptPhoto')} paths={[`/captain/jobs/${job.id}/receipt`]} />
+          <PhotoStrip title={t('captain.receiptPhoto')} paths={[`/captain/jobs/${job.id}/receipt`]} />
         </Card>
       )}
     </Sheet>

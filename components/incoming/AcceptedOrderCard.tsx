@@ -30,7 +30,7 @@ export function AcceptedOrderCard({ order, showsLines }: { order: VendorOrderOut
         </Touchable>
         {isPreparing ? <NextStepButton isCompact order={order} /> : <StatusBadge status={order.status} />}
       </View>
-      {showsLines && (
+      {(showsLines || isAwaitingStaff(order)) && (
         <>
           <Divider />
           <OrderLines lines={order.items} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PageViewer } from '@/components/pharmacy/PageViewer';
 import { Button } from '@/components/ui/Button';
+import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { VendorOrderOut } from '@/lib/api/generated';
 import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
@@ -21,7 +21,7 @@ export function PrescriptionPages({ order }: { order: VendorOrderOut }) {
         title={t('incoming.viewPrescription')}
         onPress={viewer.open}
       />
-      {viewer.isOpen && <PageViewer paths={paths} onClose={viewer.close} />}
+      {viewer.isOpen && <PhotoViewer paths={paths} onClose={viewer.close} />}
     </>
   );
 }

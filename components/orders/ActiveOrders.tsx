@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,10 +13,32 @@ import { isOrderOpen, useOrderTracking, useRecentOrders } from '@/lib/orders/que
 
 import { OrderProgress } from './OrderProgress';
 
+/** More cards would push the service tiles off the screen. */
+const MAX_CARD_COUNT = 2;
+
 export function ActiveOrders() {
-  return useRecentOrders()
-    .filter(isOrderOpen)
-    .map((order) => <ActiveOrderCard key={order.id} order={order} />);
+  const { t } = useTranslation();
+  const openOrders = useRecentOrders().filter(isOrderOpen);
+  // An order in progress is more urgent than a scheduled one.
+  const orders = [
+    ...openOrders.filter(({ stage }) => stage !== 'scheduled'),
+    ...openOrders.filter(({ stage }) => stage === 'scheduled'),
+  ];
+  return (
+    <>
+      {orders.slice(0, MAX_CARD_COUNT).map((order) => (
+        <ActiveOrderCard key={order.id} order={order} />
+      ))}
+      {orders.length > MAX_CARD_COUNT && (
+        <Button
+          isCompact
+          variant="secondary"
+          title={t('home.allActiveOrders', { total: orders.length })}
+          onPress={() => router.navigate('/orders?tab=orders')}
+        />
+      )}
+    </>
+  );
 }
 
 function ActiveOrderCard({ order }: { order: CustomerOrderSummary }) {

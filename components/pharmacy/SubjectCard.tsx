@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { PhotoStrip } from '@/components/ui/PhotoStrip';
 import { Text } from '@/components/ui/Text';
 import type { PrescriptionSubject } from '@/lib/api/generated';
 import { isolateLeftToRight } from '@/lib/i18n/format';
 import { shortenBarcode } from '@/lib/pharmacy/requests';
-
-import { PageStrip } from './PageStrip';
 
 type SubjectCardProps = { subject: PrescriptionSubject; buildImagePath(imageId: string): string };
 
@@ -22,7 +21,7 @@ export function SubjectCard({ subject, buildImagePath }: SubjectCardProps) {
   if (facts.length === 0 && subject.image_ids.length === 0) return null;
   return (
     <Card className="gap-2">
-      {subject.image_ids.length > 0 && <PageStrip paths={subject.image_ids.map(buildImagePath)} />}
+      {subject.image_ids.length > 0 && <PhotoStrip paths={subject.image_ids.map(buildImagePath)} />}
       {facts.map(({ label, value }) => (
         <View key={label}>
           <Text variant="caption" color="muted">

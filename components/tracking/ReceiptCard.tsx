@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PageViewer } from '@/components/pharmacy/PageViewer';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { CountdownRing } from '@/components/ui/CountdownRing';
 import { Notice } from '@/components/ui/Notice';
+import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { PrivateImage } from '@/components/ui/PrivateImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -64,7 +64,7 @@ function ReceiptPhoto({ path }: { path: string }) {
       <Touchable aria-label={t('orders.receipt.view')} onPress={viewer.open}>
         <PrivateImage alt="" path={`${path}?size=thumbnail`} style={THUMBNAIL_STYLE} />
       </Touchable>
-      {viewer.isOpen && <PageViewer title={t('orders.receipt.title')} paths={[path]} onClose={viewer.close} />}
+      {viewer.isOpen && <PhotoViewer title={t('orders.receipt.title')} paths={[path]} onClose={viewer.close} />}
     </View>
   );
 }

@@ -98,8 +98,8 @@ function CategoryHero({ category, vendorCount, children }: CategoryHeroProps) {
           <Text role="heading" variant="headline" numberOfLines={1}>
             {t(`vendors.categories.${category}`)}
           </Text>
-          <Text variant="caption" weight="bold" numberOfLines={1} className="-mt-1.5 min-h-6">
-            {vendorCount ? t('vendors.list.count', { count: vendorCount }) : ''}
+          <Text variant="caption" weight="bold" numberOfLines={1} className="-mt-1.5">
+            {vendorCount ? t('vendors.list.count', { count: vendorCount }) : t('vendors.list.subtitle')}
           </Text>
         </View>
         <Illustration name={getCategoryIllustration(category)} size={60} />

@@ -22,7 +22,7 @@ export const common = {
   decrease: 'قلّل {{name}}',
   openSettings: 'افتح الإعدادات',
   cannotOpenApp: 'مفيش تطبيق على موبايلك يفتح ده.',
-  errorTitle: 'معرفناش نحمّل',
+  errorTitle: 'معرفناش نحمّل البيانات',
   timeout: 'الرد اتأخر. جرّب تاني.',
   noConnection: 'مش عارفين نتصل. اتأكد من النت وجرّب تاني.',
   offlineBanner: 'مفيش نت. بنعرضلك آخر بيانات محفوظة.',
@@ -93,6 +93,13 @@ export const photos = {
   uploading: 'بنرفع الصورة',
   moveToFront: 'خليها أول صورة',
   cameraDenied: 'سَبَت محتاج الكاميرا عشان تصوّر. اسمح بيها من الإعدادات، أو اختار من الصور.',
+  viewer: {
+    title: 'صفحة {{number}} من {{max}}',
+    open: 'كبّر صفحة {{number}}',
+    previous: 'الصفحة اللي قبلها',
+    next: 'الصفحة اللي بعدها',
+    zoom: 'كبّر أو صغّر',
+  },
 };
 
 export const fieldErrors = {

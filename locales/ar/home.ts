@@ -2,6 +2,7 @@ export const home = {
   headline: 'تحب نجيبلك إيه؟',
   wallet: 'المحفظة',
   points: 'نقاطك',
+  allActiveOrders: 'كل طلباتك الشغّالة ({{total}})',
   services: {
     food: 'مطاعم',
     grocery: 'سوبر ماركت',

@@ -5,7 +5,7 @@ export const medicines = {
   editNamed: 'عدّل {{name}}',
   emptyTitle: 'دواك مش هيخلص فجأة',
   emptyMessage: 'احفظ الأدوية اللي بتاخدها على طول، وهنفكّرك قبل ما تخلص.',
-  permissionReason: 'فعّل الإشعارات عشان نفكّرك قبل ما الدوا يخلص.',
+  permissionReason: 'شغّل الإشعارات عشان نفكّرك قبل ما الدوا يخلص.',
   days_zero: '0 يوم',
   days_one: 'يوم',
   days_two: 'يومين',
@@ -27,7 +27,7 @@ export const medicines = {
   refillDue: 'جه وقت تطلبه',
   remindOn: 'هنفكّرك يوم {{date}}',
   reorder: 'اطلبه تاني',
-  deleteTitle: 'تمسح الدوا ده؟',
+  deleteTitle: 'تحذف الدوا ده؟',
   deleteMessage: 'مش هنفكّرك بيه تاني.',
   form: {
     name: 'الدوا',
@@ -43,5 +43,5 @@ export const medicines = {
 };
 
 export const medicinesErrors = {
-  medicine_limit_reached: 'تقدر تحفظ لحد {{limit}} دوا. امسح واحد الأول.',
+  medicine_limit_reached: 'تقدر تحفظ لحد {{limit}} دوا. احذف واحد الأول.',
 };

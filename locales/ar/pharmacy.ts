@@ -6,7 +6,7 @@ export const pharmacy = {
   endsIn: 'ينتهي خلال {{duration}}',
   openOrder: 'شوف الطلب',
   availability: {
-    unavailable: 'غير متوفر',
+    unavailable: 'مش متوفر',
   },
   requestStatuses: {
     open: 'مستني عروض',
@@ -38,12 +38,6 @@ export const pharmacy = {
     earlier: 'أو استخدم روشتة بعتّها قبل كده',
     useEarlier: 'استخدم الروشتة السابقة {{number}}',
   },
-  viewer: {
-    open: 'كبّر صفحة {{number}}',
-    previous: 'الصفحة اللي قبلها',
-    next: 'الصفحة اللي بعدها',
-    zoom: 'كبّر أو صغّر',
-  },
   request: {
     photoTitle: 'ابعت الروشتة',
     textTitle: 'اطلب دواءك',
@@ -55,11 +49,11 @@ export const pharmacy = {
     names: 'الأدوية اللي محتاجها',
     namesPlaceholder: 'كل دوا في سطر، بالتركيز والكمية',
     note: 'ملاحظة للصيدلية (اختياري)',
-    notePlaceholder: 'مثلاً: البديل ينفع',
+    notePlaceholder: 'مثلًا: البديل ينفع',
     privacy: 'محدش هيشوف الطلب غير الصيدليات اللي هنسألها.',
     send: 'ابعت للصيدليات',
     blockers: {
-      offline: 'محتاج إنترنت عشان تبعت',
+      offline: 'محتاج نت عشان تبعت',
       address: 'ضيف عنوان الأول',
       page: 'ضيف صفحة الأول',
       upload: 'مستنيين الصور تترفع',
@@ -140,7 +134,7 @@ export const pharmacy = {
       open: {
         label: 'المفتوحة',
         emptyTitle: 'مفيش طلبات مفتوحة',
-        emptyMessage: 'طلبات العملاء القريبين بتظهر هنا وانت فاتح.',
+        emptyMessage: 'طلبات العملاء القريبين بتظهر هنا وإنت فاتح.',
       },
       past: {
         label: 'السابقة',

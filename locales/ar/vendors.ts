@@ -60,6 +60,7 @@ export const vendors = {
     top_rated: 'الأعلى تقييمًا',
   },
   list: {
+    subtitle: 'لحد باب البيت',
     count_zero: 'مفيش أماكن بتوصّلك',
     count_one: 'مكان واحد بيوصّلك',
     count_two: 'مكانين بيوصّلولك',

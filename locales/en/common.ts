@@ -81,6 +81,13 @@ export const photos = {
   uploading: 'Uploading photo',
   moveToFront: 'Make this the first photo',
   cameraDenied: 'Sabat needs the camera to take a photo. Allow it in settings, or choose from your gallery.',
+  viewer: {
+    title: 'Page {{number}} of {{max}}',
+    open: 'Enlarge page {{number}}',
+    previous: 'Previous page',
+    next: 'Next page',
+    zoom: 'Zoom in or out',
+  },
 };
 
 /** Keyed by the `rule` of a field failure. */

@@ -2,6 +2,7 @@ export const home = {
   headline: 'What can we get you?',
   wallet: 'Wallet',
   points: 'Your points',
+  allActiveOrders: 'All active orders ({{total}})',
   services: {
     food: 'Food',
     grocery: 'Grocery',

@@ -38,12 +38,6 @@ export const pharmacy = {
     earlier: 'Or use an earlier prescription',
     useEarlier: 'Use earlier prescription {{number}}',
   },
-  viewer: {
-    open: 'Enlarge page {{number}}',
-    previous: 'Previous page',
-    next: 'Next page',
-    zoom: 'Zoom in or out',
-  },
   request: {
     photoTitle: 'Send your prescription',
     textTitle: 'Request your medicine',

@@ -60,6 +60,7 @@ export const vendors = {
     top_rated: 'Top rated',
   },
   list: {
+    subtitle: 'Delivered to your door',
     count_one: '{{count}} place delivers to you',
     count_other: '{{count}} places deliver to you',
     filter: 'Filter',

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { PrivateImage } from '@/components/ui/PrivateImage';
-import { Touchable } from '@/components/ui/Touchable';
-
-import { PageViewer } from './PageViewer';
+import { Icon } from './Icon';
+import { PhotoViewer } from './PhotoViewer';
+import { PrivateImage } from './PrivateImage';
+import { Touchable } from './Touchable';
 
 const PREVIEW_HEIGHT = 190;
 
-type PageStripProps = {
+type PhotoStripProps = {
   /** API paths of private images. */
   paths: string[];
   /** Names a document of one page, such as a receipt. */
@@ -18,7 +17,7 @@ type PageStripProps = {
 };
 
 /** Previews of a document's pages. A tap opens them full screen. */
-export function PageStrip({ paths, title }: PageStripProps) {
+export function PhotoStrip({ paths, title }: PhotoStripProps) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number>();
   return (
@@ -27,7 +26,7 @@ export function PageStrip({ paths, title }: PageStripProps) {
         <Touchable
           key={path}
           flex={1}
-          aria-label={title ?? t('pharmacy.viewer.open', { number: index + 1 })}
+          aria-label={title ?? t('photos.viewer.open', { number: index + 1 })}
           className="overflow-hidden rounded-thumbnail border border-border bg-background"
           onPress={() => setOpenIndex(index)}
         >
@@ -38,7 +37,7 @@ export function PageStrip({ paths, title }: PageStripProps) {
         </Touchable>
       ))}
       {openIndex !== undefined && (
-        <PageViewer paths={paths} title={title} initialIndex={openIndex} onClose={() => setOpenIndex(undefined)} />
+        <PhotoViewer paths={paths} title={title} initialIndex={openIndex} onClose={() => setOpenIndex(undefined)} />
       )}
     </View>
   );

@@ -12,17 +12,18 @@ import {
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/Button';
-import { PrivateImage } from '@/components/ui/PrivateImage';
-import { useWindowTopInset } from '@/components/ui/screenHooks';
-import { Text } from '@/components/ui/Text';
 import { colors, sizes } from '@/constants/theme';
 import { useDirection } from '@/lib/i18n';
+
+import { IconButton } from './Button';
+import { PrivateImage } from './PrivateImage';
+import { useWindowTopInset } from './screenHooks';
+import { Text } from './Text';
 
 const MAX_SCALE = 6;
 const BUTTON_SCALE = 2.5;
 
-type PageViewerProps = {
+type PhotoViewerProps = {
   /** API paths of private images. */
   paths: string[];
   initialIndex?: number;
@@ -31,12 +32,12 @@ type PageViewerProps = {
   onClose(): void;
 };
 
-export function PageViewer({ paths, initialIndex = 0, title: customTitle, onClose }: PageViewerProps) {
+export function PhotoViewer({ paths, initialIndex = 0, title: customTitle, onClose }: PhotoViewerProps) {
   const { t } = useTranslation();
   const direction = useDirection();
   const topInset = useWindowTopInset();
   const [index, setIndex] = useState(initialIndex);
-  const title = customTitle ?? t('pharmacy.capture.title', { number: index + 1, max: paths.length });
+  const title = customTitle ?? t('photos.viewer.title', { number: index + 1, max: paths.length });
   return (
     <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <StatusBar style="light" />
@@ -50,13 +51,13 @@ export function PageViewer({ paths, initialIndex = 0, title: customTitle, onClos
             <>
               <IconButton
                 icon="chevron-back"
-                label={t('pharmacy.viewer.previous')}
+                label={t('photos.viewer.previous')}
                 isDisabled={index === 0}
                 onPress={() => setIndex(index - 1)}
               />
               <IconButton
                 icon="chevron-forward"
-                label={t('pharmacy.viewer.next')}
+                label={t('photos.viewer.next')}
                 isDisabled={index === paths.length - 1}
                 onPress={() => setIndex(index + 1)}
               />
@@ -119,7 +120,7 @@ function ZoomableImage({ path, label }: { path: string; label: string }) {
         <IconButton
           variant="primary"
           icon="search"
-          label={t('pharmacy.viewer.zoom')}
+          label={t('photos.viewer.zoom')}
           onPress={() => scale.set(withTiming(scale.get() > 1 ? 1 : BUTTON_SCALE))}
         />
       </View>
