@@ -4,12 +4,14 @@ from collections.abc import Iterable
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import String, bindparam
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.types import Schema
 
 EVENT_CHANNEL = "sabat_events"
+NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload", type_=String)))
 
 
 class Topic(StrEnum):
@@ -57,4 +59,4 @@ async def publish_event(
 ) -> None:
     """Send an event to the users' open WebSockets, in every API process, when the transaction commits."""
     payload = AddressedEvent(user_ids=set(user_ids), event=Event(topics=list(topics), id=record_id))
-    await session.exec(select(func.pg_notify(EVENT_CHANNEL, payload.model_dump_json())))
+    await session.exec(NOTIFY_STATEMENT, params={"payload": payload.model_dump_json()})

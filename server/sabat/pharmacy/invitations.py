@@ -10,12 +10,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.coordinates import Located, build_distance_km_expression
 from sabat.core.events import Topic, publish_event
+from sabat.notifications.models import Notification
 from sabat.notifications.service import NotificationMessage, notify_users
 from sabat.pharmacy import messages
 from sabat.pharmacy.models import PrescriptionInvitation, PrescriptionRequest
 from sabat.vendors.discovery import IS_APPROVED
 from sabat.vendors.models import Vendor, VendorCategory, VendorStaff
-from sabat.vendors.service import is_in_range, is_vendor_open, notify_staff
+from sabat.vendors.service import is_in_range, is_vendor_open
 
 MAX_INVITATION_COUNT = 10
 INVITATION_RADIUS_KM = 5
@@ -45,8 +46,12 @@ async def list_undeclined_pharmacy_ids(session: AsyncSession, request_id: UUID) 
 
 
 async def notify_pharmacies(session: AsyncSession, request: PrescriptionRequest, now: datetime) -> None:
-    for pharmacy_id in await list_undeclined_pharmacy_ids(session, request.id):
-        await notify_staff(session, pharmacy_id, messages.REQUEST_RECEIVED, now, target_id=request.id)
+    pharmacy_ids = await list_undeclined_pharmacy_ids(session, request.id)
+    staff = (await session.exec(select(VendorStaff).where(col(VendorStaff.vendor_id).in_(pharmacy_ids)))).all()
+    values = {"target_id": request.id, "created_at": now, **vars(messages.REQUEST_RECEIVED)}
+    session.add_all(Notification(user_id=member.user_id, vendor_id=member.vendor_id, **values) for member in staff)
+    for user_ids in batched({member.user_id for member in staff}, EVENT_BATCH_SIZE):
+        await publish_event(session, user_ids, Topic.NOTIFICATIONS)
 
 
 async def notify_customer(

@@ -136,3 +136,16 @@ async def test_earlier_photos_are_those_that_were_sent(marketplace, factory, req
     response = await marketplace.customer.client.get("/me/prescription-images")
 
     assert response.json() == {"image_ids": [image_id]}
+
+
+async def test_request_takes_the_same_statements_for_one_pharmacy_and_for_ten(marketplace, factory, runtime):
+    await Pharmacy.create(factory, distance_km=1)
+    with capture_statements(runtime) as statements_for_one:
+        await create_request(marketplace)
+    for _ in range(9):
+        await Pharmacy.create(factory, distance_km=1)
+
+    with capture_statements(runtime) as statements_for_ten:
+        await create_request(marketplace)
+
+    assert len(statements_for_ten) == len(statements_for_one)
