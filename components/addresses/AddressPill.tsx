@@ -1,15 +1,15 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAddressFormatter } from '@/lib/addresses/format';
 import { selectAddress, useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
-
 import { AddressSheet } from './AddressSheet';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
+
+
 
 /** The selected delivery address, for a hero. Without a saved address it leads straight to adding one. */
 export function AddressPill() {
@@ -24,7 +24,7 @@ export function AddressPill() {
       <Touchable
         accessibilityHint={t('addresses.chooseTitle')}
         className="min-h-control flex-row items-center gap-2 rounded-full bg-brand-soft px-3.5"
-        onPress={hasNoAddresses ? () => router.push('/addresses/edit') : sheet.open}
+        onPress={hasNoAddresses ? () => openNewAddressScreen() : sheet.open}
       >
         <Icon name="location" size={18} />
         <Text weight="bold" numberOfLines={1} className="shrink">

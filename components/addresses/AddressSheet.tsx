@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ChoiceRow } from '@/components/ui/Row';
@@ -8,10 +7,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useAddressFormatter } from '@/lib/addresses/format';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
-import { useAddAddress } from '@/lib/addresses/useAddAddress';
 import type { AddressOut } from '@/lib/api/generated';
-
 import { NoAddresses } from './NoAddresses';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
+
+
 
 type AddressSheetProps = {
   isOpen: boolean;
@@ -26,7 +26,7 @@ export function AddressSheet({ isOpen, onClose, selectedId, onSelect, title }: A
   const { t } = useTranslation();
   const { formatAddressDetails, formatAddressTitle } = useAddressFormatter();
   const addressesQuery = useAddressesQuery();
-  const addAddress = useAddAddress(onSelect);
+  
 
   return (
     <Sheet title={title ?? t('addresses.chooseTitle')} isOpen={isOpen} onClose={onClose}>
@@ -52,7 +52,7 @@ export function AddressSheet({ isOpen, onClose, selectedId, onSelect, title }: A
               title={t('addresses.add')}
               onPress={() => {
                 onClose();
-                addAddress();
+                openNewAddressScreen(onSelect);
               }}
             />
           </View>

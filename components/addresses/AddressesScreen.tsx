@@ -1,15 +1,15 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
-
 import { AddressCard } from './AddressCard';
 import { NoAddresses } from './NoAddresses';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
+
+
 
 export function AddressesScreen() {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function AddressesScreen() {
   return (
     <ScrollScreen
       header={<Header title={t('addresses.title')} />}
-      footer={<Button icon="add" title={t('addresses.add')} onPress={() => router.push('/addresses/edit')} />}
+      footer={<Button icon="add" title={t('addresses.add')} onPress={() => openNewAddressScreen()} />}
       onRefresh={addressesQuery.refetch}
     >
       <QueryContent query={addressesQuery} skeleton={<ListSkeleton rowCount={3} pictureSize={56} />}>

@@ -61,7 +61,7 @@ function HandoverButton({ job, title, isPickup }: { job: ActiveJob; title: strin
         confirmTitle={t(hasCash ? 'captain.confirmCash' : 'captain.confirmDelivery')}
         isOpen={confirmation.isOpen}
         onClose={confirmation.close}
-        onConfirm={() => confirmation.isOpen && completeHandover()}
+        onConfirm={completeHandover}
       >
         {hasCash && <CashNotice amount={job.cash_due} banknote={job.banknote} isFromSender={isPickup} />}
       </ConfirmSheet>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { AddressPill } from '@/components/addresses/AddressPill';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { ActiveOrders } from '@/components/orders/ActiveOrders';
@@ -17,9 +16,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import { invalidateTopics } from '@/lib/api/queryClient';
-
 import { BalanceTiles } from './BalanceTiles';
 import { ServiceTiles } from './ServiceTiles';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
+
+
 
 const COMPACT_BAR_OFFSET = 96;
 
@@ -43,7 +44,7 @@ export function HomeScreen() {
             leading={<Picture illustration="pin" size={48} fill="cream" />}
             title={t('vendors.address.title')}
             subtitle={t('vendors.address.message')}
-            onPress={() => router.push('/addresses/edit')}
+            onPress={() => openNewAddressScreen()}
           />
         )}
         <ActiveOrders />

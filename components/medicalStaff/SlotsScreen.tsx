@@ -25,6 +25,11 @@ import { PatternFields } from './PatternFields';
 const SECTIONS = ['patternTab', 'daysTab'] as const;
 
 export function SlotsScreen() {
+// The tab stays mounted when the user switches to another vendor, which must not inherit the draft.
+return <SlotsEditor key={useCurrentVendor().id} />;
+}
+
+function SlotsEditor() {
   const { t } = useTranslation();
   const path = { vendor_id: useCurrentVendor().id };
   const query = useQuery(getSlotScheduleOptions({ path }));

@@ -25,7 +25,8 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
         variant={isDestructive ? 'danger' : 'primary'}
         title={confirmTitle}
         isLoading={isLoading}
-        onPress={onConfirm}
+        // A second tap while the sheet slides away must not confirm again.
+onPress={() => sheetProps.isOpen && onConfirm()}
       />
       <Button variant="secondary" title={t('common.goBack')} onPress={sheetProps.onClose} />
     </Sheet>

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useContentBottomPadding } from '@/components/ui/screenHooks';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
+
 
 /** The body of a screen that needs a delivery address, while there is none. */
 export function AddressPrompt() {
@@ -18,7 +18,7 @@ export function AddressPrompt() {
       <QueryContent query={addressesQuery}>
         {() => (
           <EmptyState illustration="pin" title={t('vendors.address.title')} message={t('vendors.address.message')}>
-            <Button icon="add" title={t('vendors.address.add')} onPress={() => router.push('/addresses/edit')} />
+            <Button icon="add" title={t('vendors.address.add')} onPress={() => openNewAddressScreen()} />
           </EmptyState>
         )}
       </QueryContent>

@@ -1,11 +1,14 @@
 import { create } from 'zustand';
-
 import type { CodeRequestResult } from '@/lib/api/generated';
 import { getServerTime } from '@/lib/api/serverTime';
+import { onSignOut } from '@/lib/session/sessionStore';
+
 
 export type PendingCode = { phone: string; resendAt: number };
 
 export const usePendingCodeStore = create<{ pendingCode: PendingCode | null }>(() => ({ pendingCode: null }));
+
+onSignOut(() => usePendingCodeStore.setState({ pendingCode: null }));
 
 export function recordCodeRequest({ phone, resend_after_seconds }: CodeRequestResult): void {
   usePendingCodeStore.setState({ pendingCode: { phone, resendAt: getServerTime() + resend_after_seconds * 1000 } });

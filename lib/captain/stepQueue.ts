@@ -11,6 +11,8 @@ import { updateCaptainState } from './captainState';
 
 type QueuedStep = JobStep & { orderId: string };
 
+/** Request timeout and rate limit: the same step can succeed later. */
+const TRANSIENT_STATUSES = [408, 429];
 const EMPTY_QUEUE = { steps: [] as QueuedStep[], isDelayed: false };
 
 /** Status changes that the server has not confirmed. It accepts a repeated one, so resending is safe. */
@@ -64,6 +66,6 @@ function completeStep(step: QueuedStep): void {
 }
 
 function isRefusal(error: unknown): boolean {
-  const status = (isAxiosError(error) && error.status) || 0;
-  return status >= 400 && status < 500;
+const status = (isAxiosError(error) && error.status) || 0;
+return status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
 }

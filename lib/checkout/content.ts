@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
-
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import type { OrderRequest } from '@/lib/api/generated';
 import { clearCart, useCartStore } from '@/lib/cart/cartStore';
 import { buildOrderLines } from '@/lib/cart/lines';
-import { useSessionStore } from '@/lib/session/sessionStore';
+import { onSignOut } from '@/lib/session/sessionStore';
+
 
 export type OrderContent = OrderRequest['content'];
 
@@ -13,9 +13,7 @@ type Handover = { content: OrderContent; onPlaced?(): void };
 
 const useHandoverStore = create<{ handover: Handover | null }>(() => ({ handover: null }));
 
-useSessionStore.subscribe(({ tokens }) => {
-  if (!tokens) useHandoverStore.setState({ handover: null });
-});
+onSignOut(() => useHandoverStore.setState({ handover: null }));
 
 /** Opens Checkout for anything other than the cart. `onPlaced` runs before Checkout closes every screen above the tabs. */
 export function startCheckout(content: OrderContent, onPlaced?: () => void): void {

@@ -20,3 +20,10 @@ export function waitForSessionRestore(): Promise<void> {
     });
   });
 }
+
+/** For state that is held in memory only. `createAccountStore` resets persisted state by itself. */
+export function onSignOut(listener: () => void): void {
+  useSessionStore.subscribe(({ tokens }, previous) => {
+    if (previous.tokens && !tokens) listener();
+  });
+}
