@@ -1,12 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { type AddressDraft, toAddressInput, toFormValues } from '@/lib/addresses/addressForm';
+import { reportNewAddress } from '@/lib/addresses/newAddress';
 import { selectAddress } from '@/lib/addresses/selectedAddress';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { showFormError } from '@/lib/api/formErrors';
@@ -14,12 +16,10 @@ import { type AddressInput, createAddress, updateAddress } from '@/lib/api/gener
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+
 import { LabelField } from './LabelField';
 import { PinField } from './PinField';
 import { RecipientFields } from './RecipientFields';
-import { reportNewAddress } from '@/lib/addresses/newAddress';
-
-
 
 /** Updates `draft` if it has an id, and otherwise creates an address and selects it. */
 export function AddressForm({ draft }: { draft: AddressDraft }) {
@@ -34,7 +34,10 @@ export function AddressForm({ draft }: { draft: AddressDraft }) {
     invalidates: ['addresses'],
     onError: (error) => showFormError(form, error),
     onSuccess({ data }) {
-      if (!draft.id) { selectAddress(data.id); reportNewAddress(data); }
+      if (!draft.id) {
+        selectAddress(data.id);
+        reportNewAddress(data);
+      }
       showToast(t('addresses.saved'));
       allowLeaving();
       goBack();

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAddressFormatter } from '@/lib/addresses/format';
-import { selectAddress, useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
-import { AddressSheet } from './AddressSheet';
 import { openNewAddressScreen } from '@/lib/addresses/newAddress';
+import { selectAddress, useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
 
-
+import { AddressSheet } from './AddressSheet';
 
 /** The selected delivery address, for a hero. Without a saved address it leads straight to adding one. */
 export function AddressPill() {

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ChoiceRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useAddressFormatter } from '@/lib/addresses/format';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import type { AddressOut } from '@/lib/api/generated';
+
 import { NoAddresses } from './NoAddresses';
-import { openNewAddressScreen } from '@/lib/addresses/newAddress';
-
-
 
 type AddressSheetProps = {
   isOpen: boolean;
@@ -26,7 +26,6 @@ export function AddressSheet({ isOpen, onClose, selectedId, onSelect, title }: A
   const { t } = useTranslation();
   const { formatAddressDetails, formatAddressTitle } = useAddressFormatter();
   const addressesQuery = useAddressesQuery();
-  
 
   return (
     <Sheet title={title ?? t('addresses.chooseTitle')} isOpen={isOpen} onClose={onClose}>

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
 import { useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
+
 import { AddressCard } from './AddressCard';
 import { NoAddresses } from './NoAddresses';
-import { openNewAddressScreen } from '@/lib/addresses/newAddress';
-
-
 
 export function AddressesScreen() {
   const { t } = useTranslation();

@@ -9,8 +9,6 @@ import type { PickedLocation } from '@/lib/addresses/useLocationPicker';
 
 import { LocationPicker } from './LocationPicker';
 
-export type { PickedLocation };
-
 type LocationFieldProps = FieldFrameProps & {
   value: PickedLocation | null | undefined;
   onChange(location: PickedLocation): void;

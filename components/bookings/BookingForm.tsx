@@ -17,6 +17,7 @@ import type { MedicalCenterDetail, MedicalServiceOut } from '@/lib/api/generated
 import { KIND_ILLUSTRATIONS } from '@/lib/bookings/kinds';
 import { useBookingForm } from '@/lib/bookings/useBookingForm';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 import { SlotPicker } from './SlotPicker';
 import { VisitLocationField } from './VisitLocationField';
@@ -36,7 +37,7 @@ export function BookingForm({ center, service }: { center: MedicalCenterDetail; 
   const footer = (
     <>
       <Text variant="caption" color="ink-soft" align="center">
-        {[form.slotAt && formatDayAndTime(form.slotAt), t('bookings.paidAtVisit')].filter(Boolean).join(' · ')}
+        {joinParts(form.slotAt && formatDayAndTime(form.slotAt), t('bookings.paidAtVisit'))}
       </Text>
       <Button
         title={t(form.blocker ? `bookings.form.blockers.${form.blocker}` : 'bookings.form.submit')}

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import type { CustomerBooking } from '@/lib/api/generated';
 import { cancelBookingMutation, getBookingOptions } from '@/lib/api/queries';
 import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
@@ -26,12 +25,7 @@ export function BookingScreen() {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
   const path = { booking_id: bookingId };
   const query = useQuery({ ...getBookingOptions({ path }), refetchInterval: POLL_INTERVAL_MS });
-  const cancelSheet = useDisclosure();
-  const cancellation = useApiMutation({
-    ...cancelBookingMutation(),
-    invalidates: ['bookings'],
-    onSettled: cancelSheet.close,
-  });
+  const cancellation = useApiMutation({ ...cancelBookingMutation(), invalidates: ['bookings'] });
 
   return (
     <ScrollScreen header={<Header title={t('bookings.detail.title')} />} onRefresh={query.refetch}>
@@ -46,7 +40,13 @@ export function BookingScreen() {
             <CenterContactCard center={booking.vendor} hasDirections={getBookingLocation(booking) === 'center'} />
             <BookingDetails booking={booking} />
             {booking.is_upcoming ? (
-              <Button variant="dangerText" title={t('bookings.cancel')} onPress={cancelSheet.open} />
+              <ConfirmButton
+                title={t('bookings.cancel')}
+                sheetTitle={t('bookings.cancelTitle')}
+                message={t('bookings.detail.cancelMessage')}
+                isLoading={cancellation.isPending}
+                onConfirm={() => cancellation.mutate({ path })}
+              />
             ) : (
               <Button
                 title={t('bookings.detail.bookAgain')}
@@ -56,15 +56,6 @@ export function BookingScreen() {
           </>
         )}
       </QueryContent>
-      <ConfirmSheet
-        title={t('bookings.cancelTitle')}
-        message={t('bookings.detail.cancelMessage')}
-        confirmTitle={t('bookings.cancel')}
-        isOpen={cancelSheet.isOpen}
-        isLoading={cancellation.isPending}
-        onClose={cancelSheet.close}
-        onConfirm={() => cancellation.mutate({ path })}
-      />
     </ScrollScreen>
   );
 }

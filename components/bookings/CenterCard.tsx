@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { MedicalCenterOut, MedicalCenterSummary } from '@/lib/api/generated';
 import type { CenterFilters } from '@/lib/bookings/centerFilters';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 export function CenterPicture({ center, size }: { center: MedicalCenterOut; size: number }) {
   return <Picture illustration={center.illustration ?? 'hospital'} imageId={center.logo_image_id} size={size} />;
@@ -34,10 +35,10 @@ export function CenterCard({ center, filters }: { center: MedicalCenterSummary; 
             {pickName(center)}
           </Text>
           <Text variant="caption" color="muted">
-            {[...offerings, center.has_home_visit && t('bookings.homeVisit')].filter(Boolean).join(' · ')}
+            {joinParts(...offerings, center.has_home_visit && t('bookings.homeVisit'))}
           </Text>
           <Text variant="caption" color="ink-soft">
-            {[district, distance].filter(Boolean).join(' · ')}
+            {joinParts(district, distance)}
           </Text>
         </View>
       </View>

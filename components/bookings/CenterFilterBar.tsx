@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { ChoiceRow, RowGroup } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -24,16 +25,13 @@ export function CenterFilterBar({ filters, canSortByDistance, onChange }: Center
   const sortSheet = useDisclosure();
   return (
     <>
-      <ChipRow>
-        {[undefined, ...BOOKING_KINDS].map((kind) => (
-          <Chip
-            key={kind ?? 'all'}
-            label={t(kind ? `bookings.kinds.${kind}` : 'bookings.directory.all')}
-            isSelected={kind === filters.kind}
-            onPress={() => onChange(applyKindFilter(filters, kind))}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        layout="scroll"
+        options={[undefined, ...BOOKING_KINDS]}
+        value={filters.kind}
+        getLabel={(kind) => t(kind ? `bookings.kinds.${kind}` : 'bookings.directory.all')}
+        onChange={(kind) => onChange(applyKindFilter(filters, kind))}
+      />
       <ChipRow>
         <Chip icon="swap-vertical" label={t(`bookings.directory.sorts.${filters.sort}`)} onPress={sortSheet.open} />
         {(!filters.kind || hasSpecialty(filters.kind)) && (

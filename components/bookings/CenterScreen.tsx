@@ -12,6 +12,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import type { BookingKind, MedicalCenterDetail, Specialty } from '@/lib/api/generated';
 import { getMedicalCenterOptions } from '@/lib/api/queries';
+import { joinParts } from '@/lib/text';
 
 import { CenterContactCard } from './CenterContactCard';
 import { ServiceSections } from './ServiceSections';
@@ -60,11 +61,7 @@ function CenterServices({ center, kind, specialty }: { center: MedicalCenterDeta
     <>
       {canFilter && (
         <ChipRow>
-          <Chip
-            label={filterLabels.filter(Boolean).join(' · ')}
-            isSelected={!showsAll}
-            onPress={() => setShowsAll(false)}
-          />
+          <Chip label={joinParts(...filterLabels)} isSelected={!showsAll} onPress={() => setShowsAll(false)} />
           <Chip label={t('bookings.directory.all')} isSelected={showsAll} onPress={() => setShowsAll(true)} />
         </ChipRow>
       )}

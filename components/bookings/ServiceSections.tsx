@@ -7,6 +7,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { MedicalServiceOut } from '@/lib/api/generated';
 import { BOOKING_KINDS, KIND_ILLUSTRATIONS } from '@/lib/bookings/kinds';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 type ServiceSectionsProps = {
   services: MedicalServiceOut[];
@@ -22,7 +23,7 @@ export function ServiceSections({ services, trailing, isDisabled, onPress }: Ser
 
   function describeService({ price_egp, specialty, has_home_visit }: MedicalServiceOut): string {
     const details = [specialty && t(`bookings.specialties.${specialty}`), has_home_visit && t('bookings.homeVisit')];
-    return [formatMoney(price_egp), ...details].filter(Boolean).join(' · ');
+    return joinParts(formatMoney(price_egp), ...details);
   }
 
   return BOOKING_KINDS.map((kind) => {

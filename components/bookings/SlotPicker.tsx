@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { FreeSlotDay } from '@/lib/api/generated';
@@ -41,13 +41,7 @@ export function SlotPicker({ days, value, onChange }: SlotPickerProps) {
         ))}
       </ChipRow>
       <SectionTitle title={t('bookings.form.time')} />
-      <View className="-m-1 flex-row flex-wrap">
-        {shownDay.times.map((time) => (
-          <View key={time} className="w-1/3 flex-row p-1">
-            <Chip flex={1} label={formatTime(time)} isSelected={time === value} onPress={() => onChange(time)} />
-          </View>
-        ))}
-      </View>
+      <ChoiceChips layout="grid" options={shownDay.times} value={value} getLabel={formatTime} onChange={onChange} />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AddressRow } from '@/components/addresses/AddressRow';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { BookingFormState } from '@/lib/bookings/useBookingForm';
@@ -14,18 +13,13 @@ export function VisitLocationField({ form }: { form: BookingFormState }) {
   return (
     <>
       <SectionTitle title={t('bookings.form.where')} />
-      <View className="flex-row gap-2">
-        {(['center', 'home'] as const).map((location) => (
-          <Chip
-            key={location}
-            flex={1}
-            icon={LOCATION_ICONS[location]}
-            label={t(`bookings.locations.${location}`)}
-            isSelected={form.isAtHome === (location === 'home')}
-            onPress={() => form.setPrefersHome(location === 'home')}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        getIcon={(location) => LOCATION_ICONS[location]}
+        options={['center', 'home']}
+        value={form.isAtHome ? 'home' : 'center'}
+        getLabel={(location) => t(`bookings.locations.${location}`)}
+        onChange={(location) => form.setPrefersHome(location === 'home')}
+      />
       {form.isAtHome && (
         <AddressRow
           title={t('bookings.form.visitAddress')}

@@ -7,11 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ActiveJob } from '@/lib/api/generated';
-import { joinParts } from '@/lib/captain/jobLabels';
 import { getJobStage, hasLeftPickup } from '@/lib/captain/jobStage';
 import { useStepQueue } from '@/lib/captain/stepQueue';
 import type { OnlineToggle } from '@/lib/captain/useOnlineToggle';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 import { CashNotice } from './CashNotice';
 import { JobContents } from './JobContents';
@@ -34,7 +34,7 @@ export function ActiveJobPanel({ job, toggle }: { job: ActiveJob; toggle: Online
         <View className="flex-1">
           <Text color="muted" className="-mb-1">
             {joinParts(
-              t('captain.orderNumber', { number: job.number }),
+              t('orders.number', { number: job.number }),
               job.item_count > 0 && t('units.items', { count: job.item_count }),
             )}
           </Text>

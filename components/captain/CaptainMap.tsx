@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MapPin } from '@/components/map/MapPin';
 import type { CaptainState } from '@/lib/api/generated';
-import { getJobIllustration } from '@/lib/captain/jobLabels';
 import { hasLeftPickup } from '@/lib/captain/jobStage';
+import { getOrderIllustration } from '@/lib/orders/presentation';
 import { useServices } from '@/lib/services';
 import type { Coordinates, MapMarker } from '@/lib/services/map';
 
@@ -16,7 +16,7 @@ export function CaptainMap({ state }: { state: CaptainState | undefined }) {
   const markers: MapMarker[] = [];
 
   if (trip?.pickup && !(state?.job && hasLeftPickup(state.job))) {
-    const content = <MapPin illustration={getJobIllustration(trip)} />;
+    const content = <MapPin illustration={getOrderIllustration(trip)} />;
     markers.push({ id: 'pickup', position: trip.pickup, label: t('captain.pickup'), content });
   }
   if (trip) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { ActiveJob } from '@/lib/api/generated';
-import { joinParts } from '@/lib/captain/jobLabels';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 /** What a parcel holds or an errand asks for. A vendor hands over a closed bag, so its orders show nothing. */
 export function JobContents({ job: { parcel, errand, note } }: { job: ActiveJob }) {

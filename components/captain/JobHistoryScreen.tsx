@@ -5,37 +5,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { DayHeading } from '@/components/ui/DayHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { PastJob } from '@/lib/api/generated';
 import { listPastJobsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
-import { useFormatter } from '@/lib/i18n/format';
 
 import { PastJobRow } from './PastJobRow';
 import { PastJobSheet } from './PastJobSheet';
 
 export function JobHistoryScreen() {
   const { t } = useTranslation();
-  const { formatDay } = useFormatter();
   const query = useInfiniteQuery({ ...listPastJobsInfiniteOptions(), ...CURSOR_PAGINATION });
   const [selectedJob, setSelectedJob] = useState<PastJob>();
   const sheet = useDisclosure();
 
   function renderJob(job: PastJob, index: number, jobs: PastJob[]) {
-    const day = formatDay(job.created_at);
-    const previousJob = jobs[index - 1];
     return (
       <View className="gap-2">
-        {(!previousJob || formatDay(previousJob.created_at) !== day) && (
-          <Text role="heading" variant="section">
-            {day}
-          </Text>
-        )}
+        <DayHeading createdAt={job.created_at} previousCreatedAt={jobs[index - 1]?.created_at} />
         <PastJobRow
           job={job}
           onPress={() => {

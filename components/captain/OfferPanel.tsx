@@ -10,8 +10,8 @@ import type { JobOfferOut } from '@/lib/api/generated';
 import { acceptJobOfferMutation, skipJobOfferMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { updateCaptainState } from '@/lib/captain/captainState';
-import { joinParts } from '@/lib/captain/jobLabels';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 import { CashNotice } from './CashNotice';
 import { Panel } from './Panel';

@@ -6,15 +6,17 @@ import { Picture } from '@/components/ui/Illustration';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { PastJob } from '@/lib/api/generated';
-import { getJobIllustration, joinParts, useJobLabels } from '@/lib/captain/jobLabels';
+import { useJobLabels } from '@/lib/captain/jobLabels';
 import { useFormatter } from '@/lib/i18n/format';
+import { getOrderIllustration } from '@/lib/orders/presentation';
+import { joinParts } from '@/lib/text';
 
 export function PastJobRow({ job, onPress }: { job: PastJob; onPress(): void }) {
   const { formatMoney, formatTime } = useFormatter();
   const { getJobName, getDistrict } = useJobLabels();
   return (
     <Row
-      leading={<Picture illustration={getJobIllustration(job)} size={48} />}
+      leading={<Picture illustration={getOrderIllustration(job)} size={48} />}
       title={getJobName(job)}
       subtitle={joinParts(getDistrict(job.dropoff), formatTime(job.created_at))}
       trailing={

@@ -1,16 +1,13 @@
 import { Redirect } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
-import { Illustration } from '@/components/ui/Illustration';
 import { PhotoField } from '@/components/ui/PhotoField';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { showFormError } from '@/lib/api/formErrors';
@@ -29,15 +26,12 @@ export function ReceiptScreen() {
 
   if (job?.errand) return <ReceiptForm orderId={job.id} errand={job.errand} />;
   if (query.data) return <Redirect href="/captain" />;
-  return (
-    <ScrollScreen header={<Header title={t('captain.receipt')} />}>
-      <QueryPlaceholder query={query} />
-    </ScrollScreen>
-  );
+  return <PlaceholderScreen title={t('captain.receipt')} query={query} />;
 }
 
 function ReceiptForm({ orderId, errand }: { orderId: string; errand: ErrandOut }) {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
   const form = useForm({ defaultValues: { amount: '' } });
   const { isDirty, isSubmitted } = form.formState;
   const uploads = usePhotoUploads('receipt', 1);
@@ -68,7 +62,12 @@ function ReceiptForm({ orderId, errand }: { orderId: string; errand: ErrandOut }
         />
       }
     >
-      <SpendingLimitCard errand={errand} />
+      <FigureCard
+        label={t('captain.spendingLimit')}
+        figure={formatMoney(errand.spending_limit)}
+        detail={t('captain.customerBudget', { budget: formatMoney(errand.budget_egp) })}
+        illustration="receipt"
+      />
       <PhotoField
         label={t('captain.receiptPhoto')}
         hint={t('captain.receiptPhotoHint')}
@@ -86,22 +85,5 @@ function ReceiptForm({ orderId, errand }: { orderId: string; errand: ErrandOut }
       />
       {discardSheet}
     </ScrollScreen>
-  );
-}
-
-function SpendingLimitCard({ errand }: { errand: ErrandOut }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
-  return (
-    <Card isDark className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text color="muted-on-dark">{t('captain.spendingLimit')}</Text>
-        <Text variant="figure" color="brand">
-          {formatMoney(errand.spending_limit)}
-        </Text>
-        <Text color="surface">{t('captain.customerBudget', { budget: formatMoney(errand.budget_egp) })}</Text>
-      </View>
-      <Illustration name="receipt" size={72} />
-    </Card>
   );
 }

@@ -8,8 +8,10 @@ import { Text } from '@/components/ui/Text';
 import type { IllustrationName } from '@/constants/illustrations';
 import { useAddressFormatter } from '@/lib/addresses/format';
 import type { ActiveJob, OrderStop } from '@/lib/api/generated';
-import { getJobIllustration, joinParts, useJobLabels } from '@/lib/captain/jobLabels';
+import { useJobLabels } from '@/lib/captain/jobLabels';
 import { callPhone, openDirections } from '@/lib/externalApps';
+import { getOrderIllustration } from '@/lib/orders/presentation';
+import { joinParts } from '@/lib/text';
 
 export function PickupCard({ job }: { job: ActiveJob }) {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function PickupCard({ job }: { job: ActiveJob }) {
       isCurrent
       label={t('captain.pickup')}
       name={name || getJobName(job)}
-      illustration={getJobIllustration(job)}
+      illustration={getOrderIllustration(job)}
       stop={job.pickup}
     />
   );

@@ -5,8 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { JobOfferOut, PastJob } from '@/lib/api/generated';
-import { joinParts, useJobLabels } from '@/lib/captain/jobLabels';
+import { useJobLabels } from '@/lib/captain/jobLabels';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 /** The two ends of a job by district, for when the captain may not see the addresses. */
 export function TripCard({ trip, approachKm }: { trip: JobOfferOut | PastJob; approachKm?: number }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountLine } from '@/components/checkout/TotalsCard';
+import { AmountLine } from '@/components/ui/AmountLine';
 import { Card, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { DeliveryEstimate } from '@/lib/api/generated';

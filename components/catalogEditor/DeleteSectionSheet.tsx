@@ -5,12 +5,12 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Disclosure } from '@/hooks/useDisclosure';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { StaffSection } from '@/lib/api/generated';
 import { deleteSectionMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useSections } from '@/lib/catalogEditor/useSections';
 import { useFormatter } from '@/lib/i18n/format';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 import { SectionChoices } from './SectionChoices';
 

@@ -2,14 +2,15 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SwitchRow } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FormField } from '@/components/ui/TextField';
 import { useCurrentVendor } from '@/lib/account/staffVendor';
 import type { SaleUnit } from '@/lib/api/generated';
-import { formatBarcode, type ProductFormValues } from '@/lib/catalogEditor/productForm';
+import type { ProductFormValues } from '@/lib/catalogEditor/productForm';
+import { formatBarcode } from '@/lib/text';
 
 import { NameFields } from './NameFields';
 import { ScanButton } from './ScanButton';
@@ -36,16 +37,13 @@ export function ProductFields({ form }: { form: UseFormReturn<ProductFormValues>
         keyboardType="decimal-pad"
       />
       <FieldFrame label={t('catalogEditor.fields.saleUnit')}>
-        <ChipRow>
-          {SALE_UNITS.map((unit) => (
-            <Chip
-              key={unit}
-              label={t(`vendors.saleUnits.${unit}`)}
-              isSelected={unit === saleUnit.value}
-              onPress={() => saleUnit.onChange(unit)}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceChips
+          layout="scroll"
+          options={SALE_UNITS}
+          value={saleUnit.value}
+          getLabel={(unit) => t(`vendors.saleUnits.${unit}`)}
+          onChange={saleUnit.onChange}
+        />
       </FieldFrame>
       {isPharmacy && (
         <SwitchRow

@@ -11,6 +11,7 @@ import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
 import { SubmitButton } from '@/components/vendorSettings/SubmitButton';
 import { useSaveAndLeave } from '@/components/vendorSettings/useSaveAndLeave';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { createProduct, deleteProduct, type StaffProduct, updateProduct } from '@/lib/api/generated';
 import { getStaffProductOptions } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -24,7 +25,6 @@ import { useFormatter } from '@/lib/i18n/format';
 import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
 import { showToast } from '@/lib/toast';
 import { showConflictAtField } from '@/lib/vendorSettings/conflictErrors';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 import { OptionGroupsField } from './OptionGroupsField';
 import { ProductFields } from './ProductFields';

@@ -5,9 +5,9 @@ import { BarcodeScanner } from '@/components/camera/BarcodeScanner';
 import { IconButton } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { getErrorCode, translateError } from '@/lib/api/errors';
 import { matchStaffBarcode, type StaffBarcodeMatch } from '@/lib/api/generated';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 const VIEWFINDER_HEIGHT = 260;
 

@@ -7,10 +7,10 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { ProductFormValues } from '@/lib/catalogEditor/productForm';
 import { useSections } from '@/lib/catalogEditor/useSections';
 import { useFormatter } from '@/lib/i18n/format';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 import { SectionChoices } from './SectionChoices';
 import { SectionForm } from './SectionForm';

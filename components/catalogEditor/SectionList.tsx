@@ -10,11 +10,11 @@ import { usePullToRefresh } from '@/components/ui/screenHooks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes } from '@/constants/theme';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { reorderSections, type StaffSection } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useSections } from '@/lib/catalogEditor/useSections';
 import { useFormatter } from '@/lib/i18n/format';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 export function SectionList({ onEdit }: { onEdit(section: StaffSection): void }) {
   const { t } = useTranslation();

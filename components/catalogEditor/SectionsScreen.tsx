@@ -6,8 +6,8 @@ import { Header } from '@/components/ui/Header';
 import { ActionBar, Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { StaffSection } from '@/lib/api/generated';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 import { DeleteSectionSheet } from './DeleteSectionSheet';
 import { SectionForm } from './SectionForm';

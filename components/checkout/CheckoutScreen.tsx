@@ -19,6 +19,7 @@ import { useQuoteQuery } from '@/lib/checkout/queries';
 import { usePlaceOrder } from '@/lib/checkout/usePlaceOrder';
 import { useFormatter } from '@/lib/i18n/format';
 import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
+import { MAX_PAGE_COUNT } from '@/lib/pharmacy/requests';
 
 import { ContentSummary } from './ContentSummary';
 import { NoteRow } from './NoteRow';
@@ -27,8 +28,6 @@ import { PointsRow } from './PointsRow';
 import { PrescriptionField } from './PrescriptionField';
 import { QuoteSummary } from './QuoteSummary';
 import { ScheduleRow } from './ScheduleRow';
-
-const MAX_PRESCRIPTION_PAGE_COUNT = 3;
 
 export function CheckoutScreen() {
   const { t } = useTranslation();
@@ -59,7 +58,7 @@ function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { 
   const [scheduledAt, setScheduledAt] = useState<string | null>(null);
   const [points, setPoints] = useState(0);
   const [note, setNote] = useState('');
-  const prescription = usePhotoUploads('prescription', MAX_PRESCRIPTION_PAGE_COUNT);
+  const prescription = usePhotoUploads('prescription', MAX_PAGE_COUNT);
   const scheduleSheet = useDisclosure();
   const paymentSheet = useDisclosure();
   const quoteQuery = useQuoteQuery(content, points);

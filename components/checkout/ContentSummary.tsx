@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Illustration';
 import { Row, RowGroup } from '@/components/ui/Row';
 import type { OrderVendor, Quote } from '@/lib/api/generated';
+import { countItems } from '@/lib/cart/lines';
 import type { OrderContent } from '@/lib/checkout/content';
 import { useFormatter } from '@/lib/i18n/format';
 import { getIllustration } from '@/lib/vendors/illustrations';
@@ -64,7 +65,7 @@ function VendorItems({ vendor, quote: { items } }: { vendor: OrderVendor; quote:
       <Row
         leading={<View className="flex-row gap-1">{pictures}</View>}
         title={pickName(vendor)}
-        subtitle={t('units.items', { count: items.reduce((count, line) => count + line.quantity, 0) })}
+        subtitle={t('units.items', { count: countItems(items) })}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
         onPress={() => setIsExpanded(!isExpanded)}
       />

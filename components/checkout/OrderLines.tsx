@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { OrderLine } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 type OrderLinesProps = { lines: OrderLine[]; renderAction?(line: OrderLine): ReactNode };
 
@@ -14,7 +15,7 @@ export function OrderLines({ lines, renderAction }: OrderLinesProps) {
   return (
     <View className="gap-2">
       {lines.map((line) => {
-        const details = [...line.choices.map(pickName), line.note].filter(Boolean).join(' · ');
+        const details = joinParts(...line.choices.map(pickName), line.note);
         const isRemoved = line.quantity === 0;
         return (
           <View key={line.id} className="flex-row items-start gap-2">

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { ChoiceRow, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -18,6 +17,7 @@ import {
   type PaymentChoice,
 } from '@/lib/checkout/payment';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 type PaymentRowProps = {
   total: string;
@@ -51,7 +51,7 @@ export function PaymentRow({ total, sheet, value, onChange }: PaymentRowProps) {
       <Row
         icon={value.method}
         title={t(`checkout.methods.${value.method}`)}
-        subtitle={details.filter(Boolean).join(' · ') || hints[value.method]}
+        subtitle={joinParts(...details) || hints[value.method]}
         trailing={<Badge tone="brand" label={t('common.change')} />}
         onPress={sheet.open}
       />
@@ -69,31 +69,23 @@ export function PaymentRow({ total, sheet, value, onChange }: PaymentRowProps) {
         ))}
         {shortfall > 0 && (
           <FieldFrame label={t('checkout.shortfallQuestion', { amount: formatMoney(shortfall) })}>
-            <View className="flex-row gap-2">
-              {directMethods.map((method) => (
-                <Chip
-                  key={method}
-                  flex={1}
-                  label={t(`checkout.shortfallMethods.${method}`)}
-                  isSelected={value.shortfallMethod === method}
-                  onPress={() => onChange({ ...value, shortfallMethod: method })}
-                />
-              ))}
-            </View>
+            <ChoiceChips
+              options={directMethods}
+              value={value.shortfallMethod}
+              getLabel={(method) => t(`checkout.shortfallMethods.${method}`)}
+              onChange={(method) => onChange({ ...value, shortfallMethod: method })}
+            />
           </FieldFrame>
         )}
         {cashAmount > 0 && (
           <FieldFrame label={t('checkout.banknoteQuestion')}>
-            <View className="flex-row flex-wrap gap-2">
-              {[null, ...listBanknoteOptions(cashAmount)].map((option) => (
-                <Chip
-                  key={option ?? 0}
-                  label={option ? formatMoney(option) : t('checkout.exactAmount')}
-                  isSelected={option === banknote}
-                  onPress={() => onChange({ ...value, banknote: option })}
-                />
-              ))}
-            </View>
+            <ChoiceChips
+              layout="wrap"
+              options={[null, ...listBanknoteOptions(cashAmount)]}
+              value={banknote}
+              getLabel={(option) => (option ? formatMoney(option) : t('checkout.exactAmount'))}
+              onChange={(option) => onChange({ ...value, banknote: option })}
+            />
           </FieldFrame>
         )}
         <Button title={t('checkout.done')} isDisabled={shortfall > 0 && !shortfallMethod} onPress={sheet.close} />

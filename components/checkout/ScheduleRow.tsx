@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ChoiceRow, Row } from '@/components/ui/Row';
@@ -81,20 +81,13 @@ function ScheduleTimes({ content, value, onChange }: TimeProps & { content: Orde
                 />
               ))}
             </ChipRow>
-            <View className="-m-1 flex-row flex-wrap">
-              {times
-                .filter((time) => getCairoDate(time) === shownDate)
-                .map((time) => (
-                  <View key={time} className="w-1/3 flex-row p-1">
-                    <Chip
-                      flex={1}
-                      label={formatTime(time)}
-                      isSelected={time === value}
-                      onPress={() => onChange(time)}
-                    />
-                  </View>
-                ))}
-            </View>
+            <ChoiceChips
+              layout="grid"
+              options={times.filter((time) => getCairoDate(time) === shownDate)}
+              value={value}
+              getLabel={formatTime}
+              onChange={onChange}
+            />
           </>
         );
       }}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AmountLine } from '@/components/ui/AmountLine';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@/constants/theme';
 import type { Quote } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 
@@ -39,21 +39,5 @@ export function TotalsCard({ totals, distanceKm, isBudget, children }: TotalsCar
       </View>
       {children}
     </Card>
-  );
-}
-
-/** Renders nothing for an amount of zero. */
-export function AmountLine({ label, amount, color }: { label: string; amount: string | number; color?: ColorName }) {
-  const { formatMoney } = useFormatter();
-  if (Number(amount) === 0) return null;
-  return (
-    <View accessible className="flex-row items-center gap-3">
-      <Text color={color ?? 'muted'} className="flex-1">
-        {label}
-      </Text>
-      <Text weight="bold" color={color}>
-        {formatMoney(amount)}
-      </Text>
-    </View>
   );
 }

@@ -31,7 +31,7 @@ export function CaptainEarningsScreen() {
             createdAt={job.created_at}
             previousCreatedAt={jobs[index - 1]?.created_at}
             icon="bicycle"
-            title={t('wallet.orderNumber', { number: job.number })}
+            title={t('orders.number', { number: job.number })}
             detail={
               Number(job.cash_due)
                 ? t('earnings.cashCollected', { amount: formatMoney(job.cash_due) })

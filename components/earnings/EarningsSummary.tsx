@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { BalanceCard } from '@/components/wallet/BalanceCard';
 import { radii } from '@/constants/theme';
 import type { Earnings } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
@@ -24,7 +24,7 @@ export function EarningsSummary({ earnings }: { earnings: Earnings | undefined }
   const balanceKind = balance < 0 ? 'owed' : 'due';
   return (
     <>
-      <BalanceCard
+      <FigureCard
         label={t('earnings.today')}
         figure={formatMoney(earnings.today.amount)}
         detail={t('earnings.orders', { count: earnings.today.order_count })}

@@ -7,7 +7,7 @@ import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { StatementRow } from '@/components/wallet/StatementRow';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { getVendorEarningsOptions, listVendorStatementInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 
@@ -15,7 +15,7 @@ import { EarningsSummary } from './EarningsSummary';
 
 export function SalesScreen() {
   const { t } = useTranslation();
-  const path = { vendor_id: useCurrentVendor().id };
+  const path = useVendorPath();
   const earningsQuery = useQuery(getVendorEarningsOptions({ path }));
   const statementQuery = useInfiniteQuery({ ...listVendorStatementInfiniteOptions({ path }), ...CURSOR_PAGINATION });
   return (

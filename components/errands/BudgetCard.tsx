@@ -1,9 +1,8 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Notice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
 import type { ErrandFormValues } from '@/lib/errands/errandForm';
@@ -24,18 +23,13 @@ export function BudgetCard({ form }: { form: UseFormReturn<ErrandFormValues> }) 
         suffix={t('units.currency')}
         keyboardType="decimal-pad"
       />
-      <View className="flex-row gap-2">
-        {COMMON_BUDGETS.map((amount) => (
-          <Chip
-            key={amount}
-            isOnCard
-            flex={1}
-            label={amount}
-            isSelected={amount === budget}
-            onPress={() => form.setValue('budget_egp', amount, { shouldValidate: true })}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        isOnCard
+        options={COMMON_BUDGETS}
+        value={budget}
+        getLabel={String}
+        onChange={(amount) => form.setValue('budget_egp', amount, { shouldValidate: true })}
+      />
       <Notice icon="shield-checkmark" message={t('errands.allowance')} />
     </Card>
   );

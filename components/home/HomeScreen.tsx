@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { AddressPill } from '@/components/addresses/AddressPill';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { ActiveOrders } from '@/components/orders/ActiveOrders';
@@ -14,13 +15,12 @@ import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import { invalidateTopics } from '@/lib/api/queryClient';
+
 import { BalanceTiles } from './BalanceTiles';
 import { ServiceTiles } from './ServiceTiles';
-import { openNewAddressScreen } from '@/lib/addresses/newAddress';
-
-
 
 const COMPACT_BAR_OFFSET = 96;
 

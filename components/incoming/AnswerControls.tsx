@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { VendorOrderOut } from '@/lib/api/generated';
 import { acceptOrderMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { ORDER_TOPICS, useOrderPath } from '@/lib/incoming/queries';
+import { useOrderPath } from '@/lib/incoming/queries';
 import { listPreparationChoices } from '@/lib/incoming/stages';
 
 import { CancellationSheet } from './CancellationSheet';
@@ -19,22 +19,17 @@ export function AnswerControls({ order }: { order: VendorOrderOut }) {
   const path = useOrderPath(order);
   const [minutes, setMinutes] = useState(order.preparation_minutes);
   const rejectionSheet = useDisclosure();
-  const acceptance = useApiMutation({ ...acceptOrderMutation(), invalidates: ORDER_TOPICS });
+  const acceptance = useApiMutation({ ...acceptOrderMutation(), invalidates: ['orders'] });
   return (
     <View className="gap-3">
       <FieldFrame label={t('incoming.preparationTime')}>
-        <View className="flex-row gap-2">
-          {listPreparationChoices(order.preparation_minutes).map((choice) => (
-            <Chip
-              key={choice}
-              isOnCard
-              flex={1}
-              label={t('units.minutesShort', { count: choice })}
-              isSelected={choice === minutes}
-              onPress={() => setMinutes(choice)}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          isOnCard
+          options={listPreparationChoices(order.preparation_minutes)}
+          value={minutes}
+          getLabel={(count) => t('units.minutesShort', { count })}
+          onChange={setMinutes}
+        />
       </FieldFrame>
       <View className="flex-row gap-2">
         <Button

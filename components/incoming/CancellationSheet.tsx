@@ -1,8 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/TextField';
 import type { Disclosure } from '@/hooks/useDisclosure';
@@ -10,7 +9,7 @@ import { showFormError } from '@/lib/api/formErrors';
 import type { VendorOrderOut } from '@/lib/api/generated';
 import { cancelVendorOrderMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { ORDER_TOPICS, useOrderPath } from '@/lib/incoming/queries';
+import { useOrderPath } from '@/lib/incoming/queries';
 
 const COMMON_REASONS = ['unavailable', 'busy', 'closing'] as const;
 
@@ -22,7 +21,7 @@ export function CancellationSheet({ order, sheet }: { order: VendorOrderOut; she
   const reason = useWatch({ control: form.control, name: 'reason' });
   const cancellation = useApiMutation({
     ...cancelVendorOrderMutation(),
-    invalidates: ORDER_TOPICS,
+    invalidates: ['orders'],
     onSuccess: sheet.close,
     onError: (error) => showFormError(form, error),
   });
@@ -37,19 +36,13 @@ export function CancellationSheet({ order, sheet }: { order: VendorOrderOut; she
       onClose={sheet.close}
       onConfirm={form.handleSubmit((body) => cancellation.mutate({ path, body }))}
     >
-      <View className="flex-row flex-wrap gap-2">
-        {COMMON_REASONS.map((key) => {
-          const text = t(`incoming.commonReasons.${key}`);
-          return (
-            <Chip
-              key={key}
-              label={text}
-              isSelected={text === reason}
-              onPress={() => form.setValue('reason', text, { shouldValidate: true })}
-            />
-          );
-        })}
-      </View>
+      <ChoiceChips
+        layout="wrap"
+        options={COMMON_REASONS.map((key) => t(`incoming.commonReasons.${key}`))}
+        value={reason}
+        getLabel={String}
+        onChange={(text) => form.setValue('reason', text, { shouldValidate: true })}
+      />
       <FormField isRequired control={form.control} name="reason" label={t('incoming.reason')} />
     </ConfirmSheet>
   );

@@ -6,11 +6,11 @@ import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useCurrentVendor, useVendorPath } from '@/lib/account/staffVendor';
 import { getVendorEarningsOptions, setVendorPauseMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useFormatter } from '@/lib/i18n/format';
-import { useVendorPath, useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
+import { useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
 
 const TOTALS_POLL_INTERVAL_MS = 60_000;
 

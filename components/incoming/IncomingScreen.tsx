@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScrollScreen } from '@/components/ui/Screen';
@@ -31,16 +31,13 @@ export function IncomingScreen() {
   return (
     <Screen header={<IncomingHero />}>
       <View className="px-gutter pb-3">
-        <ChipRow>
-          {[...OPEN_STAGES, 'past' as const].map((chipStage) => (
-            <Chip
-              key={chipStage}
-              label={formatChipLabel(chipStage)}
-              isSelected={chipStage === stage}
-              onPress={() => setStage(chipStage)}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceChips
+          layout="scroll"
+          options={[...OPEN_STAGES, 'past']}
+          value={stage}
+          getLabel={formatChipLabel}
+          onChange={setStage}
+        />
       </View>
       {stage === 'past' ? (
         <PastOrders />

@@ -17,7 +17,7 @@ export function NewOrderCard({ order }: { order: VendorOrderOut }) {
   return (
     <Card
       role="group"
-      aria-label={t('incoming.orderNumber', { number: order.number })}
+      aria-label={t('orders.number', { number: order.number })}
       className="gap-3 border-2 border-brand"
     >
       <Touchable onPress={() => router.push(`/staff/orders/${order.id}`)}>

@@ -7,12 +7,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { VendorOrderOut } from '@/lib/api/generated';
 import { listPastVendorOrdersInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import { useFormatter } from '@/lib/i18n/format';
 import { useOrderText } from '@/lib/incoming/useOrderText';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 import { StatusBadge } from './OrderHeading';
 

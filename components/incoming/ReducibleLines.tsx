@@ -13,7 +13,7 @@ import type { OrderLine, VendorOrderOut } from '@/lib/api/generated';
 import { reduceOrderLineMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useFormatter } from '@/lib/i18n/format';
-import { ORDER_TOPICS, useOrderPath } from '@/lib/incoming/queries';
+import { useOrderPath } from '@/lib/incoming/queries';
 
 /** The order's lines, each with a button that reduces or removes it. */
 export function ReducibleLines({ order }: { order: VendorOrderOut }) {
@@ -23,7 +23,7 @@ export function ReducibleLines({ order }: { order: VendorOrderOut }) {
   const sheet = useDisclosure();
   const [line, setLine] = useState<OrderLine>();
   const [quantity, setQuantity] = useState(0);
-  const reduction = useApiMutation({ ...reduceOrderLineMutation(), invalidates: ORDER_TOPICS, onSuccess: sheet.close });
+  const reduction = useApiMutation({ ...reduceOrderLineMutation(), invalidates: ['orders'], onSuccess: sheet.close });
 
   function editLine(selectedLine: OrderLine): void {
     setLine(selectedLine);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OrderLines } from '@/components/checkout/OrderLines';
-import { AmountLine } from '@/components/checkout/TotalsCard';
+import { AmountLine } from '@/components/ui/AmountLine';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
@@ -22,6 +22,8 @@ import { useFormatter } from '@/lib/i18n/format';
 import { useOrderPath } from '@/lib/incoming/queries';
 import { getStage } from '@/lib/incoming/stages';
 import { useOrderText } from '@/lib/incoming/useOrderText';
+import { VEHICLE_ILLUSTRATIONS } from '@/lib/orders/presentation';
+import { joinParts } from '@/lib/text';
 
 import { PromisedTime } from './AcceptedOrderCard';
 import { AnswerControls } from './AnswerControls';
@@ -97,8 +99,6 @@ function CancellationNotice({ order }: { order: VendorOrderOut }) {
   return <Notice tone="danger" icon="close-circle" message={`${reason}\n${order.cancellation_note}`.trim()} />;
 }
 
-const VEHICLE_ILLUSTRATIONS = { motorcycle: 'scooter', bicycle: 'bicycle', car: 'car' } as const;
-
 function CaptainRow({ order }: { order: VendorOrderOut }) {
   const { t } = useTranslation();
   const { captainText } = useOrderText(order);
@@ -108,7 +108,7 @@ function CaptainRow({ order }: { order: VendorOrderOut }) {
     <Row
       leading={<Picture illustration={VEHICLE_ILLUSTRATIONS[captain?.vehicle ?? 'motorcycle']} size={40} />}
       title={captainText}
-      subtitle={[captain?.name, captain?.plate].filter(Boolean).join(' · ')}
+      subtitle={joinParts(captain?.name, captain?.plate)}
       trailing={
         phone ? (
           <IconButton variant="primary" icon="call" label={t('common.call')} onPress={() => callPhone(phone)} />

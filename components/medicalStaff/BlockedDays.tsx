@@ -6,7 +6,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { AgendaDay } from '@/lib/api/generated';
 import { blockDayMutation, unblockDayMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -35,7 +35,7 @@ export function BlockedDays() {
 function DaySwitch({ agendaDay: { day, booking_count, is_blocked } }: { agendaDay: AgendaDay }) {
   const { t } = useTranslation();
   const { formatWeekday, formatDate } = useFormatter();
-  const path = { vendor_id: useCurrentVendor().id, day };
+  const path = { ...useVendorPath(), day };
   const confirmSheet = useDisclosure();
   // The count that the sheet showed when it opened: the server refuses to cancel more than that.
   const [expectedCount, setExpectedCount] = useState(0);

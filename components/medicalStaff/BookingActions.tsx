@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { showFormError } from '@/lib/api/formErrors';
 import type { BookingCancellation, StaffBooking } from '@/lib/api/generated';
 import { cancelStaffBookingMutation, completeBookingMutation, confirmBookingMutation } from '@/lib/api/queries';
@@ -14,7 +14,7 @@ import { useApiMutation } from '@/lib/api/useApiMutation';
 
 export function BookingActions({ booking }: { booking: StaffBooking }) {
   const { t } = useTranslation();
-  const path = { vendor_id: useCurrentVendor().id, booking_id: booking.id };
+  const path = { ...useVendorPath(), booking_id: booking.id };
   const cancelSheet = useDisclosure();
   const form = useForm<BookingCancellation>({ defaultValues: { reason: '' } });
   const confirmation = useApiMutation({ ...confirmBookingMutation(), invalidates: ['bookings'] });

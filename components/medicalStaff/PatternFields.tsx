@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Row';
 import { Stepper } from '@/components/ui/Stepper';
@@ -23,17 +22,12 @@ export function PatternFields({ value: { hours, slot_minutes, capacity }, onChan
   return (
     <>
       <FieldFrame label={t('bookings.slots.length')}>
-        <View className="flex-row gap-1">
-          {SLOT_MINUTE_CHOICES.map((minutes) => (
-            <Chip
-              key={minutes}
-              flex={1}
-              label={t('units.minutesShort', { count: minutes })}
-              isSelected={minutes === slot_minutes}
-              onPress={() => updatePattern({ slot_minutes: minutes })}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          options={SLOT_MINUTE_CHOICES}
+          value={slot_minutes}
+          getLabel={(count) => t('units.minutesShort', { count })}
+          onChange={(minutes) => updatePattern({ slot_minutes: minutes })}
+        />
       </FieldFrame>
       <Row
         title={t('bookings.slots.capacity')}

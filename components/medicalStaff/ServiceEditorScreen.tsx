@@ -4,13 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Header } from '@/components/ui/Header';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { showFormError } from '@/lib/api/formErrors';
 import { createMedicalService, type MedicalServiceOut, updateMedicalService } from '@/lib/api/generated';
 import { deleteMedicalServiceMutation } from '@/lib/api/queries';
@@ -34,22 +33,17 @@ export function ServiceEditorScreen() {
   const { serviceId } = useLocalSearchParams<{ serviceId?: string }>();
   const query = useMedicalServicesQuery();
   if (query.data) return <ServiceEditor initialService={query.data.find(({ id }) => id === serviceId)} />;
-  return (
-    <ScrollScreen header={<Header title={t('tabs.services')} />}>
-      <QueryPlaceholder query={query} />
-    </ScrollScreen>
-  );
+  return <PlaceholderScreen title={t('tabs.services')} query={query} />;
 }
 
 function ServiceEditor({ initialService }: { initialService?: MedicalServiceOut }) {
   const { t } = useTranslation();
   // Kept in state because deletion removes the service from the list before this screen closes.
   const [service] = useState(initialService);
-  const vendorPath = { vendor_id: useCurrentVendor().id };
+  const vendorPath = useVendorPath();
   const servicePath = service && { ...vendorPath, service_id: service.id };
   const form = useForm<ServiceValues>({ defaultValues: service ?? EMPTY_VALUES });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
-  const deleteSheet = useDisclosure();
 
   function closeEditor(): void {
     allowLeaving();
@@ -79,18 +73,13 @@ function ServiceEditor({ initialService }: { initialService?: MedicalServiceOut 
     >
       <ServiceFields control={form.control} />
       {servicePath && (
-        <>
-          <Button variant="dangerText" title={t('common.delete')} onPress={deleteSheet.open} />
-          <ConfirmSheet
-            title={t('bookings.services.deleteTitle')}
-            message={t('bookings.services.deleteMessage')}
-            confirmTitle={t('common.delete')}
-            isOpen={deleteSheet.isOpen}
-            isLoading={deletion.isPending}
-            onClose={deleteSheet.close}
-            onConfirm={() => deletion.mutate({ path: servicePath })}
-          />
-        </>
+        <ConfirmButton
+          title={t('common.delete')}
+          sheetTitle={t('bookings.services.deleteTitle')}
+          message={t('bookings.services.deleteMessage')}
+          isLoading={deletion.isPending}
+          onConfirm={() => deletion.mutate({ path: servicePath })}
+        />
       )}
       {discardSheet}
     </ScrollScreen>

@@ -1,9 +1,8 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SpecialtySheet } from '@/components/bookings/SpecialtySheet';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Row, SwitchRow } from '@/components/ui/Row';
 import { FormField } from '@/components/ui/TextField';
@@ -22,16 +21,13 @@ export function ServiceFields({ control }: { control: Control<ServiceValues> }) 
   return (
     <>
       <FieldFrame label={t('bookings.services.kind')}>
-        <View className="flex-row flex-wrap gap-2">
-          {BOOKING_KINDS.map((option) => (
-            <Chip
-              key={option}
-              label={t(`bookings.kinds.${option}`)}
-              isSelected={option === kind.value}
-              onPress={() => kind.onChange(option)}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          layout="wrap"
+          options={BOOKING_KINDS}
+          value={kind.value}
+          getLabel={(option) => t(`bookings.kinds.${option}`)}
+          onChange={kind.onChange}
+        />
       </FieldFrame>
       {hasSpecialty(kind.value) && (
         <FieldFrame label={t('bookings.specialty')} error={specialtyState.error?.message}>

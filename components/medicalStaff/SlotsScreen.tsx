@@ -1,18 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
-import { Illustration } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useCurrentVendor, useVendorPath } from '@/lib/account/staffVendor';
 import type { SlotScheduleInput, SlotScheduleOut } from '@/lib/api/generated';
 import { getSlotScheduleOptions, saveSlotScheduleMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -25,13 +22,13 @@ import { PatternFields } from './PatternFields';
 const SECTIONS = ['patternTab', 'daysTab'] as const;
 
 export function SlotsScreen() {
-// The tab stays mounted when the user switches to another vendor, which must not inherit the draft.
-return <SlotsEditor key={useCurrentVendor().id} />;
+  // The tab stays mounted when the user switches to another vendor, which must not inherit the draft.
+  return <SlotsEditor key={useCurrentVendor().id} />;
 }
 
 function SlotsEditor() {
   const { t } = useTranslation();
-  const path = { vendor_id: useCurrentVendor().id };
+  const path = useVendorPath();
   const query = useQuery(getSlotScheduleOptions({ path }));
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('patternTab');
   const [draft, setDraft] = useState<SlotScheduleInput>();
@@ -57,17 +54,12 @@ function SlotsEditor() {
         {(schedule) => (
           <>
             <ScheduleSummary schedule={schedule} />
-            <View className="flex-row gap-2">
-              {SECTIONS.map((name) => (
-                <Chip
-                  key={name}
-                  flex={1}
-                  label={t(`bookings.slots.${name}`)}
-                  isSelected={name === section}
-                  onPress={() => setSection(name)}
-                />
-              ))}
-            </View>
+            <ChoiceChips
+              options={SECTIONS}
+              value={section}
+              getLabel={(name) => t(`bookings.slots.${name}`)}
+              onChange={setSection}
+            />
             {section === 'daysTab' ? <BlockedDays /> : <PatternFields value={draft ?? schedule} onChange={setDraft} />}
           </>
         )}
@@ -81,15 +73,11 @@ function ScheduleSummary({ schedule: { free_slot_count, excess_booking_count } }
   const bookings = t('bookings.bookingCount', { count: excess_booking_count });
   return (
     <>
-      <Card isDark className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text color="muted-on-dark">{t('bookings.slots.freeSlots')}</Text>
-          <Text variant="figure" color="brand">
-            {formatNumber(free_slot_count)}
-          </Text>
-        </View>
-        <Illustration name="calendar" size={64} />
-      </Card>
+      <FigureCard
+        label={t('bookings.slots.freeSlots')}
+        figure={formatNumber(free_slot_count)}
+        illustration="calendar"
+      />
       {excess_booking_count > 0 && <Notice icon="alert-circle" message={t('bookings.slots.excess', { bookings })} />}
     </>
   );

@@ -14,7 +14,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { IconTile } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { StaffBooking } from '@/lib/api/generated';
 import { getStaffBookingOptions } from '@/lib/api/queries';
 import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
@@ -25,7 +25,7 @@ import { BookingActions } from './BookingActions';
 export function StaffBookingScreen() {
   const { t } = useTranslation();
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
-  const path = { vendor_id: useCurrentVendor().id, booking_id: bookingId };
+  const path = { ...useVendorPath(), booking_id: bookingId };
   const query = useQuery({ ...getStaffBookingOptions({ path }), refetchInterval: POLL_INTERVAL_MS });
   return (
     <ScrollScreen

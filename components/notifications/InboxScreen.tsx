@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
+import { DayHeading } from '@/components/ui/DayHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { NotificationOut } from '@/lib/api/generated';
 import { listNotificationsInfiniteOptions, markAllNotificationsReadMutation } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { getCairoDate, useFormatter } from '@/lib/i18n/format';
 import { buildNotificationLink, useUnreadCount } from '@/lib/notifications/inbox';
 import { useOpenNotification } from '@/lib/notifications/useOpenNotification';
 
@@ -22,18 +21,17 @@ import { NotificationPermissionPrompt } from './NotificationPermissionPrompt';
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const { formatDay } = useFormatter();
   const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGINATION, staleTime: 0 });
   const openNotification = useOpenNotification();
 
   function renderNotification(notification: NotificationOut, index: number, notifications: NotificationOut[]) {
-    const previous = notifications[index - 1];
-    const isFirstOfDay = !previous || getCairoDate(previous.created_at) !== getCairoDate(notification.created_at);
     return (
       <View className="gap-2">
-        {isFirstOfDay && (
-          <SectionTitle title={formatDay(notification.created_at)} action={!previous && <MarkAllReadButton />} />
-        )}
+        <DayHeading
+          createdAt={notification.created_at}
+          previousCreatedAt={notifications[index - 1]?.created_at}
+          action={index === 0 && <MarkAllReadButton />}
+        />
         <NotificationCard
           notification={notification}
           onPress={() => openNotification(buildNotificationLink(notification))}

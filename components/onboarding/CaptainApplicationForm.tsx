@@ -18,14 +18,11 @@ import type { CaptainApplication } from '@/lib/api/generated';
 import { submitCaptainApplicationMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
+import { VEHICLE_ILLUSTRATIONS } from '@/lib/orders/presentation';
 
 import { ChoiceTiles } from './ChoiceTiles';
 
-const VEHICLES = [
-  { value: 'motorcycle', illustration: 'scooter' },
-  { value: 'bicycle', illustration: 'bicycle' },
-  { value: 'car', illustration: 'car' },
-] as const;
+const VEHICLES = ['motorcycle', 'bicycle', 'car'] as const;
 
 type CaptainApplicationFormProps = { rejected?: CaptainApplication; onSubmitted?(): void };
 
@@ -63,7 +60,11 @@ export function CaptainApplicationForm({ rejected, onSubmitted }: CaptainApplica
       <FieldFrame label={t('onboarding.captain.vehicle')}>
         <ChoiceTiles
           columnCount={3}
-          choices={VEHICLES.map((choice) => ({ ...choice, label: t(`onboarding.captain.vehicles.${choice.value}`) }))}
+          choices={VEHICLES.map((value) => ({
+            value,
+            illustration: VEHICLE_ILLUSTRATIONS[value],
+            label: t(`onboarding.captain.vehicles.${value}`),
+          }))}
           value={vehicle.value}
           onChange={vehicle.onChange}
         />

@@ -1,8 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
@@ -13,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { SubmitButton } from '@/components/vendorSettings/SubmitButton';
 import { AreaFields, BrandPhotoFields, HoursField, IdentityFields } from '@/components/vendorSettings/VendorFields';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import type { VendorApplication, VendorCategory } from '@/lib/api/generated';
 import { goBack } from '@/lib/navigation';
 import { type Step, STEPS, useVendorApplication } from '@/lib/onboarding/useVendorApplication';
@@ -74,18 +73,7 @@ export function VendorApplicationForm({ rejected, onSubmitted }: VendorApplicati
 function StepHero({ step, onBack }: { step: Step; onBack(): void }) {
   const { t } = useTranslation();
   const stepNumber = STEPS.indexOf(step) + 1;
-  const isFocused = useIsFocused();
-  const handleBackPress = useEffectEvent(() => {
-    onBack();
-    return true;
-  });
-
-  // Android's back button returns to the previous step. A sheet subscribes later, so it still closes first.
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isFocused]);
+  useBackHandler(onBack);
 
   return (
     <Hero>

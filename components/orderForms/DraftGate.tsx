@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Header } from '@/components/ui/Header';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
-import { ScrollScreen } from '@/components/ui/Screen';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import { type DraftStore, useIsDraftRestored } from '@/lib/orderForms/drafts';
 
@@ -13,9 +11,5 @@ export function DraftGate<Values>({ title, store, children }: DraftGateProps<Val
   const isRestored = useIsDraftRestored(store);
   const addressesQuery = useAddressesQuery();
   if (isRestored && addressesQuery.data) return children;
-  return (
-    <ScrollScreen header={<Header title={title} />}>
-      <QueryPlaceholder query={addressesQuery} />
-    </ScrollScreen>
-  );
+  return <PlaceholderScreen title={title} query={addressesQuery} />;
 }

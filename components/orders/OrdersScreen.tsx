@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { BookingsTab } from '@/components/bookings/BookingsTab';
 import { ListingsTab } from '@/components/listings/ListingsTab';
 import { PrescriptionsTab } from '@/components/pharmacy/PrescriptionsTab';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 
@@ -25,16 +25,13 @@ export function OrdersScreen() {
   return (
     <Screen header={<Header isTabRoot title={t('orders.title')} />}>
       <View className="px-gutter pb-1">
-        <ChipRow>
-          {TABS.map(({ name }) => (
-            <Chip
-              key={name}
-              label={t(`orders.tabs.${name}`)}
-              isSelected={name === selectedTab.name}
-              onPress={() => router.setParams({ tab: name })}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceChips
+          layout="scroll"
+          options={TABS.map(({ name }) => name)}
+          value={selectedTab.name}
+          getLabel={(name) => t(`orders.tabs.${name}`)}
+          onChange={(name) => router.setParams({ tab: name })}
+        />
       </View>
       <View className="flex-1 pt-2">
         <selectedTab.Content />

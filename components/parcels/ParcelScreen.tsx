@@ -1,12 +1,11 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { TotalsCard } from '@/components/checkout/TotalsCard';
 import { ContinueButton } from '@/components/orderForms/ContinueButton';
 import { DraftGate } from '@/components/orderForms/DraftGate';
 import { IntroCard } from '@/components/orderForms/IntroCard';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useProfile } from '@/lib/account/profile';
@@ -64,18 +63,13 @@ function ParcelForm() {
   return (
     <ScrollScreen header={<Header title={t('parcels.title')} />} footer={footer}>
       <IntroCard illustration="parcel" title={t('parcels.introTitle')} message={t('parcels.introMessage')} />
-      <View className="flex-row gap-2">
-        {(['sender', 'receiver'] as const).map((choice) => (
-          <Chip
-            key={choice}
-            flex={1}
-            icon={choice === 'sender' ? 'arrow-up-circle' : 'arrow-down-circle'}
-            label={t(`parcels.roles.${choice}`)}
-            isSelected={choice === role}
-            onPress={() => form.reset(changeRole(form.getValues(), choice))}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        getIcon={(choice) => (choice === 'sender' ? 'arrow-up-circle' : 'arrow-down-circle')}
+        options={['sender', 'receiver']}
+        value={role}
+        getLabel={(choice) => t(`parcels.roles.${choice}`)}
+        onChange={(choice) => form.reset(changeRole(form.getValues(), choice))}
+      />
       {(['pickup', 'dropoff'] as const).map((name) => (
         <StopCard key={`${role}-${name}`} form={form} name={name} isOwn={OWN_STOPS[role] === name} />
       ))}

@@ -12,6 +12,7 @@ import { useProductActions } from '@/components/vendors/useProductActions';
 import { VendorCard } from '@/components/vendors/VendorCard';
 import type { SearchResults } from '@/lib/api/generated';
 import { searchMarketplaceOptions } from '@/lib/api/queries';
+import { openRequestForm } from '@/lib/pharmacy/requests';
 import { saveCurrentSearch } from '@/lib/search/searchStore';
 import { type Destination, SEARCH_CACHE_OPTIONS } from '@/lib/vendors/queries';
 
@@ -83,7 +84,7 @@ function RequestButtons({ text }: { text: string }) {
         variant="secondary"
         icon="medkit-outline"
         title={t('search.askPharmacies')}
-        onPress={() => router.push({ pathname: '/pharmacy/request', params: { kind: 'text', text } })}
+        onPress={() => openRequestForm({ kind: 'text', text })}
       />
     </>
   );

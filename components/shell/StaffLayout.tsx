@@ -8,6 +8,7 @@ import { AgendaScreen } from '@/components/medicalStaff/AgendaScreen';
 import { useStaffVendor } from '@/lib/account/profile';
 import { StaffVendorContext, useCurrentVendor } from '@/lib/account/staffVendor';
 import type { VendorCategory } from '@/lib/api/generated';
+import { hasDelivery } from '@/lib/vendors/categories';
 
 import { FloatingTabs, type Tab } from './TabBar';
 import { useStackOptions } from './useStackOptions';
@@ -16,10 +17,10 @@ export function StaffLayout() {
   const vendor = useStaffVendor();
   const stackOptions = useStackOptions();
   if (!vendor) return <Redirect href="/" />;
-  const receivesOrders = vendor.category !== 'medical' && vendor.category !== 'rental';
+
   return (
     <StaffVendorContext value={vendor}>
-      {receivesOrders && <NewOrderAlert />}
+      {hasDelivery(vendor.category) && <NewOrderAlert />}
       <Stack screenOptions={stackOptions} />
     </StaffVendorContext>
   );

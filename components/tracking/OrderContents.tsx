@@ -14,6 +14,7 @@ import { callPhone } from '@/lib/externalApps';
 import { formatPhone, useFormatter } from '@/lib/i18n/format';
 import { getOrderIllustration, useOrderTitle } from '@/lib/orders/presentation';
 import { isOrderOpen } from '@/lib/orders/queries';
+import { joinParts } from '@/lib/text';
 
 /** What was ordered, and where it goes. */
 export function OrderContents({ order }: { order: CustomerOrder }) {
@@ -79,7 +80,7 @@ export function OrderContents({ order }: { order: CustomerOrder }) {
 }
 
 function describeParcelStop({ contact_name, contact_phone, text }: OrderStop): string {
-  return [contact_name, contact_phone && formatPhone(contact_phone), text].filter(Boolean).join(' · ');
+  return joinParts(contact_name, contact_phone && formatPhone(contact_phone), text);
 }
 
 function AddMedicineButton({ line }: { line: OrderLine }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountLine, TotalsCard } from '@/components/checkout/TotalsCard';
+import { TotalsCard } from '@/components/checkout/TotalsCard';
+import { AmountLine } from '@/components/ui/AmountLine';
 import { Text } from '@/components/ui/Text';
 import type { CustomerOrder } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';

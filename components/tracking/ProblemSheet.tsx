@@ -1,9 +1,8 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormField } from '@/components/ui/TextField';
 import { showFormError } from '@/lib/api/formErrors';
@@ -33,16 +32,13 @@ export function ProblemSheet({ orderId, isOpen, onClose }: ProblemSheetProps) {
   });
   return (
     <Sheet title={t('orders.problem.title')} isOpen={isOpen} onClose={onClose}>
-      <View className="flex-row flex-wrap gap-2">
-        {REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            label={t(`orders.problem.reasons.${reason}`)}
-            isSelected={reason === reasonField.value}
-            onPress={() => reasonField.onChange(reason)}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        layout="wrap"
+        options={REASONS}
+        value={reasonField.value}
+        getLabel={(reason) => t(`orders.problem.reasons.${reason}`)}
+        onChange={reasonField.onChange}
+      />
       <FormField multiline control={form.control} name="description" label={t('orders.problem.description')} />
       <Button
         title={t(reasonField.value ? 'orders.problem.submit' : 'orders.problem.chooseReason')}

@@ -7,7 +7,7 @@ import { UnpaidOrderCard } from '@/components/payments/UnpaidOrderCard';
 import { RatingPrompt } from '@/components/rating/RatingPrompt';
 import { CompactBar, useScrollThreshold } from '@/components/ui/CompactBar';
 import { BackButton, Header } from '@/components/ui/Header';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { ListSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -42,11 +42,7 @@ export function TrackingScreen() {
       <ListSkeleton rowCount={3} />
     </>
   );
-  return (
-    <ScrollScreen header={<Header title={t('orders.tracking.title')} />}>
-      <QueryPlaceholder query={query} skeleton={skeleton} />
-    </ScrollScreen>
-  );
+  return <PlaceholderScreen title={t('orders.tracking.title')} query={query} skeleton={skeleton} />;
 }
 
 function OrderView({ order }: { order: CustomerOrder }) {

@@ -26,7 +26,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
         title={confirmTitle}
         isLoading={isLoading}
         // A second tap while the sheet slides away must not confirm again.
-onPress={() => sheetProps.isOpen && onConfirm()}
+        onPress={() => sheetProps.isOpen && onConfirm()}
       />
       <Button variant="secondary" title={t('common.goBack')} onPress={sheetProps.onClose} />
     </Sheet>

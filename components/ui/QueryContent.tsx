@@ -10,7 +10,7 @@ export type QueryState<Data> = {
   refetch(): Promise<unknown>;
 };
 
-type QueryPlaceholderProps = { query: QueryState<unknown>; skeleton?: ReactNode };
+export type QueryPlaceholderProps = { query: QueryState<unknown>; skeleton?: ReactNode };
 
 /** The offline, error or loading state of a query that has no data. */
 export function QueryPlaceholder({ query, skeleton = <ListSkeleton /> }: QueryPlaceholderProps) {

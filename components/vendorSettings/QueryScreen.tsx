@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Header } from '@/components/ui/Header';
-import { QueryPlaceholder, type QueryState } from '@/components/ui/QueryContent';
-import { ScrollScreen } from '@/components/ui/Screen';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
+import type { QueryState } from '@/components/ui/QueryContent';
 
 type QueryScreenProps<Data> = {
   title: string;
@@ -14,9 +13,5 @@ type QueryScreenProps<Data> = {
 export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>) {
   const isRefreshingCache = query.isFetching && !query.isFetchedAfterMount;
   if (query.data !== undefined && !isRefreshingCache) return children(query.data);
-  return (
-    <ScrollScreen header={<Header title={title} />}>
-      <QueryPlaceholder query={query} />
-    </ScrollScreen>
-  );
+  return <PlaceholderScreen title={title} query={query} />;
 }

@@ -13,14 +13,13 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FormField } from '@/components/ui/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useCurrentVendor, useVendorPath } from '@/lib/account/staffVendor';
 import type { StaffMember, StaffMemberInput } from '@/lib/api/generated';
 import { addStaffMemberMutation, listStaffMembersOptions, removeStaffMemberMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { formatPhone } from '@/lib/i18n/format';
 import { showToast } from '@/lib/toast';
 import { showConflictAtField } from '@/lib/vendorSettings/conflictErrors';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 import { SubmitButton } from './SubmitButton';
 

@@ -11,7 +11,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { FormField } from '@/components/ui/TextField';
 import type { VendorTag } from '@/lib/api/generated';
 import { listTagsByCategoryOptions } from '@/lib/api/queries';
-import { hasDelivery, type VendorFormValues, type VendorPhotos } from '@/lib/vendorSettings/vendorForm';
+import { hasDelivery } from '@/lib/vendors/categories';
+import type { VendorFormValues, VendorPhotos } from '@/lib/vendorSettings/vendorForm';
 
 import { OpeningHoursEditor } from './OpeningHoursEditor';
 

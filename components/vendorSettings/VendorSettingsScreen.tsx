@@ -13,12 +13,14 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useProfile } from '@/lib/account/profile';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { VendorSettings } from '@/lib/api/generated';
 import { removeStaffMemberMutation, setVendorPauseMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { formatPhone, useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 import { getCategoryIllustration } from '@/lib/vendors/illustrations';
-import { useIsOwner, useVendorPath, useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
+import { useIsOwner, useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
 
 export function VendorSettingsScreen() {
   const { t } = useTranslation();
@@ -62,7 +64,7 @@ function VendorSummary({ vendor }: { vendor: VendorSettings }) {
           {pickName(vendor)}
         </Text>
         <Text variant="caption" color="muted-on-dark">
-          {facts.filter(Boolean).join(' · ')}
+          {joinParts(...facts)}
         </Text>
         <Text variant="caption" weight="bold" color="brand">
           {formatPhone(vendor.phone)}

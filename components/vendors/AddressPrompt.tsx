@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useContentBottomPadding } from '@/components/ui/screenHooks';
-import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import { openNewAddressScreen } from '@/lib/addresses/newAddress';
-
+import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 
 /** The body of a screen that needs a delivery address, while there is none. */
 export function AddressPrompt() {

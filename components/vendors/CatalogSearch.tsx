@@ -1,13 +1,14 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { VendorDetail } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
@@ -26,15 +27,7 @@ export function CatalogSearch({ vendor, actions, onClose }: CatalogSearchProps) 
   const [text, setText] = useState('');
   const query = useCatalogQuery(vendor.id, undefined, useDebouncedValue(text.trim()));
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackHandler(onClose);
 
   function searchEverywhere(): void {
     setSearchText(text);

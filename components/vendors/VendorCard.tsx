@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/theme';
 import type { VendorOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 import { getIllustration } from '@/lib/vendors/illustrations';
 
 import { OpenBadge } from './OpenBadge';
@@ -50,7 +51,7 @@ export function VendorCard({ vendor, onOpen }: { vendor: VendorOut; onOpen?(): v
           <OpenBadge vendor={vendor} />
         </View>
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {details.filter(Boolean).join(' · ')}
+          {joinParts(...details)}
         </Text>
         <VendorFacts vendor={vendor} />
       </View>

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
+import { DayHeading } from '@/components/ui/DayHeading';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { getCairoDate, useFormatter } from '@/lib/i18n/format';
+import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 type HistoryRowProps = {
   createdAt: string;
@@ -26,15 +27,14 @@ export function HistoryRow({
   isCredit,
   ...rowProps
 }: HistoryRowProps) {
-  const { formatDay, formatTime } = useFormatter();
-  const startsDay = !previousCreatedAt || getCairoDate(previousCreatedAt) !== getCairoDate(createdAt);
+  const { formatTime } = useFormatter();
   return (
     <View className="gap-2">
-      {startsDay && <SectionTitle title={formatDay(createdAt)} />}
+      <DayHeading createdAt={createdAt} previousCreatedAt={previousCreatedAt} />
       <Row
         {...rowProps}
         tone={isCredit ? 'success' : 'neutral'}
-        subtitle={[detail, formatTime(createdAt)].filter(Boolean).join(' · ')}
+        subtitle={joinParts(detail, formatTime(createdAt))}
         trailing={
           <Text weight="black" color={isCredit ? 'success' : 'ink'}>
             {amountText}

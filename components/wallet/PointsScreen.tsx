@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
@@ -12,8 +13,8 @@ import { useProfile } from '@/lib/account/profile';
 import { getPointsBalanceOptions, listPointsTransactionsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import { isolateLeftToRight, useFormatter } from '@/lib/i18n/format';
+import { openOrder } from '@/lib/orders/presentation';
 
-import { BalanceCard } from './BalanceCard';
 import { HistoryRow } from './HistoryRow';
 
 const ICONS = { earned: 'gift', redeemed: 'pricetag', returned: 'arrow-undo' } as const;
@@ -31,7 +32,7 @@ export function PointsScreen() {
         onRefresh={refetchBalance}
         header={
           <>
-            <BalanceCard
+            <FigureCard
               label={t('wallet.points.balance')}
               figure={t('units.points', { count: balance?.points ?? profile?.points ?? 0 })}
               detail={balance && t('wallet.points.value', { amount: formatMoney(balance.value) })}
@@ -57,7 +58,7 @@ export function PointsScreen() {
             title={t(`wallet.points.reasons.${reason}`)}
             amountText={isolateLeftToRight(`${delta > 0 ? '+' : '−'}${Math.abs(delta)}`)}
             isCredit={delta > 0}
-            onPress={() => router.push({ pathname: '/orders/[orderId]', params: { orderId } })}
+            onPress={() => openOrder(orderId)}
           />
         )}
       />

@@ -23,7 +23,7 @@ export function StatementRow({ entry, previous, onOpenOrder }: StatementRowProps
   const { t } = useTranslation();
   const { formatMoney, pickName } = useFormatter();
   const { order_id: orderId, vendor } = entry;
-  const orderLabel = orderId ? t('wallet.orderNumber', { number: entry.order_number }) : undefined;
+  const orderLabel = orderId ? t('orders.number', { number: entry.order_number }) : undefined;
   return (
     <HistoryRow
       createdAt={entry.created_at}

@@ -1,9 +1,8 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FormField } from '@/components/ui/TextField';
 import { showFormError } from '@/lib/api/formErrors';
 import { createTopUp, type TopUpRequest } from '@/lib/api/generated';
@@ -28,17 +27,12 @@ export function TopUpForm({ onStarted }: { onStarted(): void }) {
   });
   return (
     <>
-      <View className="flex-row gap-2">
-        {SUGGESTED_AMOUNTS.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            flex={1}
-            label={suggestion}
-            isSelected={suggestion === amount}
-            onPress={() => form.reset({ amount: suggestion })}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        options={SUGGESTED_AMOUNTS}
+        value={amount}
+        getLabel={String}
+        onChange={(suggestion) => form.reset({ amount: suggestion })}
+      />
       <FormField
         control={form.control}
         name="amount"

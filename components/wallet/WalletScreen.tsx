@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -13,8 +13,8 @@ import { useProfileQuery } from '@/lib/account/profile';
 import { listWalletTransactionsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import { useFormatter } from '@/lib/i18n/format';
+import { openOrder } from '@/lib/orders/presentation';
 
-import { BalanceCard } from './BalanceCard';
 import { StatementRow } from './StatementRow';
 import { TopUpForm } from './TopUpForm';
 
@@ -30,7 +30,7 @@ export function WalletScreen() {
         query={transactionsQuery}
         onRefresh={refetchProfile}
         header={
-          <BalanceCard
+          <FigureCard
             label={t('wallet.balance')}
             figure={formatMoney(profile?.wallet_balance ?? 0)}
             illustration="purse"
@@ -38,15 +38,11 @@ export function WalletScreen() {
             {profile?.is_card_payment_available && (
               <Button icon="add" title={t('wallet.topUp')} onPress={topUpSheet.open} />
             )}
-          </BalanceCard>
+          </FigureCard>
         }
         empty={<EmptyState illustration="receipt" title={t('wallet.emptyTitle')} message={t('wallet.emptyMessage')} />}
         renderItem={(entry, index, entries) => (
-          <StatementRow
-            entry={entry}
-            previous={entries[index - 1]}
-            onOpenOrder={(orderId) => router.push({ pathname: '/orders/[orderId]', params: { orderId } })}
-          />
+          <StatementRow entry={entry} previous={entries[index - 1]} onOpenOrder={openOrder} />
         )}
       />
       <Sheet title={t('wallet.topUpTitle')} isOpen={topUpSheet.isOpen} onClose={topUpSheet.close}>

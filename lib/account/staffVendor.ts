@@ -10,3 +10,8 @@ export function useCurrentVendor(): VendorMembership {
   if (!vendor) throw new Error('useCurrentVendor must be called in a screen under /staff');
   return vendor;
 }
+
+/** The `path` of a request under `/staff/vendors/{vendor_id}`. */
+export function useVendorPath(): { vendor_id: string } {
+  return { vendor_id: useCurrentVendor().id };
+}

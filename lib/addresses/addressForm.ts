@@ -1,5 +1,6 @@
 import type { AddressInput, AddressOut } from '@/lib/api/generated';
 import type { Coordinates } from '@/lib/services/map';
+import { toNationalNumber } from '@/lib/text';
 
 /** About 100 m. */
 const MAX_ADJUSTMENT_DEGREES = 0.001;
@@ -13,7 +14,7 @@ export type AddressDraft = Pick<AddressOut, 'label' | 'lat' | 'lng' | 'text'> & 
 
 export function toFormValues(draft: AddressDraft): AddressFormValues {
   const { label, lat, lng, text, building = '', floor = '', apt = '', notes = '', recipient_name = '' } = draft;
-  const recipient_phone = draft.recipient_phone?.replace('+20', '0') ?? '';
+  const recipient_phone = toNationalNumber(draft.recipient_phone);
   const hasRecipient = Boolean(recipient_name || recipient_phone);
   return { label, lat, lng, text, building, floor, apt, notes, recipient_name, recipient_phone, hasRecipient };
 }

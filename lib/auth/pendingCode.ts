@@ -1,8 +1,8 @@
 import { create } from 'zustand';
+
 import type { CodeRequestResult } from '@/lib/api/generated';
 import { getServerTime } from '@/lib/api/serverTime';
 import { onSignOut } from '@/lib/session/sessionStore';
-
 
 export type PendingCode = { phone: string; resendAt: number };
 

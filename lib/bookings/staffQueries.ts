@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { getAgendaOverviewOptions, listMedicalServicesOptions } from '@/lib/api/queries';
 import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 
 export function useAgendaOverviewQuery() {
-  const path = { vendor_id: useCurrentVendor().id };
+  const path = useVendorPath();
   return useQuery({ ...getAgendaOverviewOptions({ path }), refetchInterval: POLL_INTERVAL_MS });
 }
 
 export function useMedicalServicesQuery() {
-  return useQuery(listMedicalServicesOptions({ path: { vendor_id: useCurrentVendor().id } }));
+  return useQuery(listMedicalServicesOptions({ path: useVendorPath() }));
 }

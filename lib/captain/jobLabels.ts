@@ -1,16 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { IllustrationName } from '@/constants/illustrations';
 import type { ActiveJob, StopArea } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
-import { getIllustration } from '@/lib/vendors/illustrations';
 
 type JobSource = Pick<ActiveJob, 'type' | 'vendor'>;
-
-export function getJobIllustration({ type, vendor }: JobSource): IllustrationName {
-  if (vendor) return getIllustration(vendor, vendor.category);
-  return type === 'parcel' ? 'parcel' : 'shopping_bags';
-}
 
 export function useJobLabels() {
   const { t } = useTranslation();
@@ -25,6 +18,4 @@ export function useJobLabels() {
   };
 }
 
-export function joinParts(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { joinParts } from '@/lib/text';

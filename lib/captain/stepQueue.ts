@@ -66,6 +66,6 @@ function completeStep(step: QueuedStep): void {
 }
 
 function isRefusal(error: unknown): boolean {
-const status = (isAxiosError(error) && error.status) || 0;
-return status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
+  const status = (isAxiosError(error) && error.status) || 0;
+  return status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
 }

@@ -75,7 +75,7 @@ export function estimateSubtotal(lines: CartLine[]): number {
   return lines.reduce((sum, line) => sum + calculateLinePiastres(line), 0) / 100;
 }
 
-export function countItems(lines: CartLine[]): number {
+export function countItems(lines: { quantity: number }[]): number {
   return lines.reduce((sum, line) => sum + line.quantity, 0);
 }
 

@@ -6,6 +6,7 @@ import type {
   SaleUnit,
   StaffProduct,
 } from '@/lib/api/generated';
+import { formatBarcode } from '@/lib/text';
 
 export type ChoiceValues = Omit<OptionChoiceInput, 'price_egp'> & { price_egp: string };
 
@@ -34,11 +35,6 @@ export const EMPTY_OPTION_GROUP: OptionGroupValues = {
   max_choice_count: 1,
   choices: [EMPTY_CHOICE],
 };
-
-/** Removes the padding of a GTIN-14, leaving the digits that are printed on the pack. */
-export function formatBarcode(gtin: string): string {
-  return gtin.replace(/^0{6}(?=\d{8}$)|^0{1,2}(?=\d{12,13}$)/, '');
-}
 
 function formatPriceInput(amount: string): string {
   return Number(amount) === 0 ? '' : amount.replace(/\.00$/, '');

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { listStaffSectionsOptions } from '@/lib/api/queries';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 /** An import can create thousands of sections. Lists that are not virtualized show this many. */
 export const MAX_SHOWN_SECTION_COUNT = 40;

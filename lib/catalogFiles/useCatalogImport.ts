@@ -7,6 +7,7 @@ import {
   importCatalog,
   previewCatalogImport,
 } from '@/lib/api/generated';
+import { buildMultipartOptions } from '@/lib/api/multipart';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useServices } from '@/lib/services';
 import type { LocalFile } from '@/lib/services/files';
@@ -29,10 +30,8 @@ export function useCatalogImport(vendorId: string) {
     await files.appendFile(form, 'file', file);
     return {
       path: { vendor_id: vendorId },
-      // The generated serializer would turn React Native's file descriptor into JSON, so `form` replaces `body`.
+      ...buildMultipartOptions(form),
       body: { file: new Blob() },
-      bodySerializer: () => form,
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: UPLOAD_TIMEOUT_MS,
     };
   }

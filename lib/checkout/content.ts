@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
+
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import type { OrderRequest } from '@/lib/api/generated';
 import { clearCart, useCartStore } from '@/lib/cart/cartStore';
 import { buildOrderLines } from '@/lib/cart/lines';
 import { onSignOut } from '@/lib/session/sessionStore';
-
 
 export type OrderContent = OrderRequest['content'];
 

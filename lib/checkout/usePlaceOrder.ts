@@ -6,6 +6,7 @@ import { type OrderRequest, placeOrder, startCardPayment } from '@/lib/api/gener
 import { sendIdempotently } from '@/lib/api/idempotency';
 import { invalidateTopics } from '@/lib/api/queryClient';
 import { useApiMutation } from '@/lib/api/useApiMutation';
+import { openOrder } from '@/lib/orders/presentation';
 import { openPaymentScreen } from '@/lib/payments/cardPayment';
 import { showToast } from '@/lib/toast';
 
@@ -25,7 +26,7 @@ export function usePlaceOrder({ onPlaced, onScheduleNeeded, onPaymentNeeded }: C
       void invalidateTopics(['orders', 'account', 'wallet', 'points', 'prescriptions']);
       onPlaced?.();
       if (router.canDismiss()) router.dismissAll();
-      router.push({ pathname: '/orders/[orderId]', params: { orderId: order.id } });
+      openOrder(order.id);
       if (payment) openPaymentScreen(payment.id);
     },
     onError(error) {

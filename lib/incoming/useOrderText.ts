@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useServerTime } from '@/hooks/useServerTime';
 import type { VendorOrderOut } from '@/lib/api/generated';
+import { countItems } from '@/lib/cart/lines';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 const REFRESH_INTERVAL_MS = 10_000;
 
@@ -24,16 +26,15 @@ export function useOrderText(order: VendorOrderOut) {
       : t('incoming.captain.searching');
   }
 
-  const itemCount = order.items.reduce((count, line) => count + line.quantity, 0);
   const deliveryParts = [
     t(`incoming.paymentMethods.${order.payment_method}`),
     pickText(order.district_ar, order.district_en),
     formatDistance(order.distance_km),
   ];
   return {
-    title: t('incoming.orderNumber', { number: order.number }),
-    itemCountText: t('units.items', { count: itemCount }),
-    deliveryText: deliveryParts.filter(Boolean).join(' · '),
+    title: t('orders.number', { number: order.number }),
+    itemCountText: t('units.items', { count: countItems(order.items) }),
+    deliveryText: joinParts(...deliveryParts),
     captainText: describeCaptain(order),
     isLate: order.promised_ready_at !== null && Date.parse(order.promised_ready_at) < now,
   };

@@ -1,5 +1,6 @@
 import { buildApiUrl } from '@/lib/api/client';
 import { type ImagePurpose, type ImageSize, uploadImage } from '@/lib/api/generated';
+import { buildMultipartOptions } from '@/lib/api/multipart';
 import type { LocalPhoto, PhotoService } from '@/lib/services/photos';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -19,10 +20,8 @@ export async function uploadPhoto(
   form.append('purpose', purpose);
   await photos.appendPhoto(form, 'file', photo);
   const { data } = await uploadImage({
-    // The generated serializer would turn React Native's file descriptor into JSON, so `form` replaces `body`.
+    ...buildMultipartOptions(form),
     body: { file: new Blob(), purpose },
-    bodySerializer: () => form,
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });

@@ -6,11 +6,16 @@ import type { CustomerOrderSummary } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { getIllustration } from '@/lib/vendors/illustrations';
 
+export const VEHICLE_ILLUSTRATIONS = { motorcycle: 'scooter', bicycle: 'bicycle', car: 'car' } as const;
+
 export function openOrder(orderId: string): void {
   router.push({ pathname: '/orders/[orderId]', params: { orderId } });
 }
 
-export function getOrderIllustration({ vendor, type }: CustomerOrderSummary): IllustrationName {
+export function getOrderIllustration({
+  vendor,
+  type,
+}: Pick<CustomerOrderSummary, 'type' | 'vendor'>): IllustrationName {
   if (vendor) return getIllustration(vendor, vendor.category);
   return type === 'parcel' ? 'parcel' : 'shopping_bags';
 }

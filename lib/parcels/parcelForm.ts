@@ -1,6 +1,7 @@
 import type { PickedLocation } from '@/lib/addresses/useLocationPicker';
 import type { AddressOut, ParcelContent, ParcelRole, ParcelSize, ParcelStop, Profile } from '@/lib/api/generated';
 import { createDraftStore } from '@/lib/orderForms/drafts';
+import { toNationalNumber } from '@/lib/text';
 
 export type StopName = 'pickup' | 'dropoff';
 export type StopValues = Required<Omit<ParcelStop, 'lat' | 'lng' | 'text'>> & { location: PickedLocation | null };
@@ -26,10 +27,6 @@ const EMPTY_STOP: StopValues = {
   contact_name: '',
   contact_phone: '',
 };
-
-function toNationalNumber(phone: string | null | undefined): string {
-  return phone?.replace(/^\+20/, '0') ?? '';
-}
 
 /** Moves `stop` to a saved address. It keeps its contact unless the address names a recipient. */
 export function applyAddress(stop: StopValues, address: AddressOut): StopValues {

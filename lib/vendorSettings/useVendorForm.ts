@@ -3,6 +3,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useProfile } from '@/lib/account/profile';
 import type { VendorSettings } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { toNationalNumber } from '@/lib/text';
 
 import { buildVendorFormValues, EMPTY_VENDOR_FORM, useVendorPhotos, type VendorFormValues } from './vendorForm';
 
@@ -13,7 +14,7 @@ export function useVendorForm(vendor: VendorSettings | undefined) {
   const values = vendor
     ? buildVendorFormValues(vendor, pickText(vendor.district_ar, vendor.district_en))
     : { ...EMPTY_VENDOR_FORM, phone: ownPhone };
-  const form = useForm<VendorFormValues>({ defaultValues: { ...values, phone: values.phone.replace(/^\+20/, '0') } });
+  const form = useForm<VendorFormValues>({ defaultValues: { ...values, phone: toNationalNumber(values.phone) } });
   const { isDirty } = useFormState({ control: form.control });
   const photos = useVendorPhotos(vendor);
   const hasChanges =

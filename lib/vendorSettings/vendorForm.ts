@@ -38,10 +38,6 @@ export const EMPTY_VENDOR_FORM: VendorFormValues = {
   open_hours: replacePeriods([], WEEKDAYS, [DEFAULT_PERIOD]),
 };
 
-export function hasDelivery(category: VendorCategory): boolean {
-  return category !== 'medical' && category !== 'rental';
-}
-
 export function buildVendorFormValues(vendor: VendorSettings, districtName: string): VendorFormValues {
   return {
     category: vendor.category,

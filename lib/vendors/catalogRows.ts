@@ -7,7 +7,7 @@ export const COLUMN_COUNT = 2;
 /** One row of the product grid. A row never mixes sections. */
 export type CatalogRow = { id: string; sectionId: string; isSectionStart: boolean; products: ProductOut[] };
 
-export function groupIntoRows(products: ProductOut[]): CatalogRow[] {
+function groupIntoRows(products: ProductOut[]): CatalogRow[] {
   const rows: CatalogRow[] = [];
   for (const product of products) {
     const lastRow = rows.at(-1);

@@ -9,6 +9,7 @@ test.each([
   ['a network failure', NETWORK_FAILURE],
   ['a timeout', TIMEOUT_FAILURE],
   ['a server error', createErrorResponse(503, 'service_unavailable')],
+  ['a rate limit', createErrorResponse(429, 'rate_limited')],
 ])('steps are kept after %s and then sent in order', async (_, failure) => {
   await startTestApp({ routes: { [STATUS_ROUTE]: failure } });
   await enqueueStep({ orderId: 'order-1', status: 'picked_up' });

@@ -1,9 +1,5 @@
-import {
-  buildNewProductValues,
-  buildProductBody,
-  EMPTY_OPTION_GROUP,
-  formatBarcode,
-} from '@/lib/catalogEditor/productForm';
+import { buildNewProductValues, buildProductBody, EMPTY_OPTION_GROUP } from '@/lib/catalogEditor/productForm';
+import { formatBarcode } from '@/lib/text';
 
 const VALUES = buildNewProductValues('section-1', '');
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Illustration } from '@/components/ui/Illustration';
-import { Text } from '@/components/ui/Text';
 import type { IllustrationName } from '@/constants/illustrations';
 
-type BalanceCardProps = {
+import { Card } from './Card';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+type FigureCardProps = {
   label: string;
   figure: string;
   detail?: string;
@@ -14,7 +15,8 @@ type BalanceCardProps = {
   children?: ReactNode;
 };
 
-export function BalanceCard({ label, figure, detail, illustration, children }: BalanceCardProps) {
+/** The dark card that holds a screen's key figure. */
+export function FigureCard({ label, figure, detail, illustration, children }: FigureCardProps) {
   return (
     <Card isDark className="gap-3 p-5">
       <View className="flex-row items-center gap-3">
