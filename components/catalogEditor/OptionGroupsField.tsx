@@ -2,6 +2,7 @@ import { type Control, useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NameFields } from '@/components/forms/NameFields';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/Row';
@@ -10,8 +11,6 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { EMPTY_CHOICE, EMPTY_OPTION_GROUP, type ProductFormValues } from '@/lib/catalogEditor/productForm';
-
-import { NameFields } from './NameFields';
 
 const MAX_GROUP_COUNT = 10;
 const MAX_CHOICE_COUNT = 30;

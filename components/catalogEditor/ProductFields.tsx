@@ -2,6 +2,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NameFields } from '@/components/forms/NameFields';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SwitchRow } from '@/components/ui/Row';
@@ -12,7 +13,6 @@ import type { SaleUnit } from '@/lib/api/generated';
 import type { ProductFormValues } from '@/lib/catalogEditor/productForm';
 import { formatBarcode } from '@/lib/text';
 
-import { NameFields } from './NameFields';
 import { ScanButton } from './ScanButton';
 import { SectionField } from './SectionField';
 

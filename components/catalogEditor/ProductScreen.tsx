@@ -3,15 +3,16 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { QueryScreen } from '@/components/forms/QueryScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSaveAndLeave } from '@/components/forms/useSaveAndLeave';
 import { IconButton } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
-import { SubmitButton } from '@/components/vendorSettings/SubmitButton';
-import { useSaveAndLeave } from '@/components/vendorSettings/useSaveAndLeave';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useVendorPath } from '@/lib/account/staffVendor';
+import { showConflictAtField } from '@/lib/api/formErrors';
 import { createProduct, deleteProduct, type StaffProduct, updateProduct } from '@/lib/api/generated';
 import { getStaffProductOptions } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -24,7 +25,6 @@ import {
 import { useFormatter } from '@/lib/i18n/format';
 import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
 import { showToast } from '@/lib/toast';
-import { showConflictAtField } from '@/lib/vendorSettings/conflictErrors';
 
 import { OptionGroupsField } from './OptionGroupsField';
 import { ProductFields } from './ProductFields';

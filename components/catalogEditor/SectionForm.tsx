@@ -1,12 +1,11 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '@/components/vendorSettings/SubmitButton';
+import { NameFields } from '@/components/forms/NameFields';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { showConflictAtField } from '@/lib/api/formErrors';
 import { createSection, renameSection, type SectionInput, type StaffSection } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { showConflictAtField } from '@/lib/vendorSettings/conflictErrors';
-
-import { NameFields } from './NameFields';
 
 type SectionFormProps = { path: { vendor_id: string }; section?: StaffSection; onSaved(section: StaffSection): void };
 

@@ -6,10 +6,10 @@ import { AddressRow } from '@/components/addresses/AddressRow';
 import { TotalsCard } from '@/components/checkout/TotalsCard';
 import { ContinueButton } from '@/components/orderForms/ContinueButton';
 import { DraftGate } from '@/components/orderForms/DraftGate';
-import { IntroCard } from '@/components/orderForms/IntroCard';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { FormField } from '@/components/ui/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
@@ -64,7 +64,7 @@ function ErrandForm() {
 
   return (
     <ScrollScreen header={<Header title={t('errands.title')} />} footer={footer}>
-      <IntroCard illustration="scooter" title={t('errands.introTitle')} message={t('errands.introMessage')} />
+      <SummaryCard illustration="scooter" title={t('errands.introTitle')} subtitle={t('errands.introMessage')} />
       <FormField
         isRequired
         multiline

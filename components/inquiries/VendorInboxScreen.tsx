@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { listVendorInquiriesInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION, POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 
@@ -13,7 +13,7 @@ import { InquiryList } from './InquiryList';
 export function VendorInboxScreen() {
   const { t } = useTranslation();
   const query = useInfiniteQuery({
-    ...listVendorInquiriesInfiniteOptions({ path: { vendor_id: useCurrentVendor().id } }),
+    ...listVendorInquiriesInfiniteOptions({ path: useVendorPath() }),
     ...CURSOR_PAGINATION,
     refetchInterval: POLL_INTERVAL_MS,
   });

@@ -4,13 +4,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LocationField } from '@/components/addresses/LocationField';
+import { QueryScreen } from '@/components/forms/QueryScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Header } from '@/components/ui/Header';
 import { PhotoField } from '@/components/ui/PhotoField';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
-import { SubmitButton } from '@/components/vendorSettings/SubmitButton';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import { getEditableListingOptions } from '@/lib/api/queries';
 import { RENTAL_KINDS, RENTAL_PERIODS } from '@/lib/listings/kinds';

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryScreen } from '@/components/forms/QueryScreen';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -10,7 +11,6 @@ import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { translateError } from '@/lib/api/errors';
 import type { ListingDetail } from '@/lib/api/generated';

@@ -1,12 +1,10 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FormField } from '@/components/ui/TextField';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { showFormError } from '@/lib/api/formErrors';
 import { addChronicMedicine, updateChronicMedicine } from '@/lib/api/generated';
 import { deleteChronicMedicineMutation } from '@/lib/api/queries';
@@ -50,17 +48,12 @@ export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineForm
         keyboardType="number-pad"
         isRequired
       />
-      <View className="flex-row gap-2">
-        {COMMON_INTERVALS_DAYS.map((dayCount) => (
-          <Chip
-            key={dayCount}
-            flex={1}
-            label={t('medicines.days', { count: dayCount })}
-            isSelected={intervalDays === String(dayCount)}
-            onPress={() => form.setValue('interval_days', String(dayCount), { shouldValidate: true })}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        options={COMMON_INTERVALS_DAYS}
+        value={Number(intervalDays)}
+        getLabel={(count) => t('medicines.days', { count })}
+        onChange={(count) => form.setValue('interval_days', String(count), { shouldValidate: true })}
+      />
       <FormField
         control={control}
         name="days_remaining"
@@ -80,24 +73,20 @@ export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineForm
 
 function DeleteButton({ medicineId, onDeleted }: { medicineId: string; onDeleted(): void }) {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
+
   const deletion = useApiMutation({
     ...deleteChronicMedicineMutation(),
     invalidates: ['medicines'],
-    onMutate: sheet.close,
+
     onSuccess: onDeleted,
   });
   return (
-    <>
-      <Button variant="dangerText" title={t('common.delete')} isLoading={deletion.isPending} onPress={sheet.open} />
-      <ConfirmSheet
-        title={t('medicines.deleteTitle')}
-        message={t('medicines.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        onConfirm={() => deletion.mutate({ path: { medicine_id: medicineId } })}
-      />
-    </>
+    <ConfirmButton
+      title={t('common.delete')}
+      sheetTitle={t('medicines.deleteTitle')}
+      message={t('medicines.deleteMessage')}
+      isLoading={deletion.isPending}
+      onConfirm={() => deletion.mutate({ path: { medicine_id: medicineId } })}
+    />
   );
 }

@@ -2,6 +2,8 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChoiceTiles } from '@/components/forms/ChoiceTiles';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { BackButton } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
@@ -12,15 +14,12 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { SubmitButton } from '@/components/vendorSettings/SubmitButton';
 import { showFormError } from '@/lib/api/formErrors';
 import type { CaptainApplication } from '@/lib/api/generated';
 import { submitCaptainApplicationMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
 import { VEHICLE_ILLUSTRATIONS } from '@/lib/orders/presentation';
-
-import { ChoiceTiles } from './ChoiceTiles';
 
 const VEHICLES = ['motorcycle', 'bicycle', 'car'] as const;
 

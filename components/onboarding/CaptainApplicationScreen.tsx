@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
+import { QueryScreen } from '@/components/forms/QueryScreen';
 import { useProfile } from '@/lib/account/profile';
 import { getCaptainApplicationOptions } from '@/lib/api/queries';
 import { switchMode } from '@/lib/session/modeNavigation';

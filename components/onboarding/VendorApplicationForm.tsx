@@ -2,6 +2,8 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChoiceTiles } from '@/components/forms/ChoiceTiles';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { IconButton } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
@@ -9,7 +11,6 @@ import { PhotoField } from '@/components/ui/PhotoField';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { SubmitButton } from '@/components/vendorSettings/SubmitButton';
 import { AreaFields, BrandPhotoFields, HoursField, IdentityFields } from '@/components/vendorSettings/VendorFields';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import type { VendorApplication, VendorCategory } from '@/lib/api/generated';
@@ -17,8 +18,6 @@ import { goBack } from '@/lib/navigation';
 import { type Step, STEPS, useVendorApplication } from '@/lib/onboarding/useVendorApplication';
 import { getCategoryIllustration } from '@/lib/vendors/illustrations';
 import type { VendorFormValues } from '@/lib/vendorSettings/vendorForm';
-
-import { ChoiceTiles } from './ChoiceTiles';
 
 const CATEGORIES: VendorCategory[] = ['food', 'grocery', 'pharmacy', 'store', 'medical', 'rental'];
 

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/vendorSettings/QueryScreen';
+import { QueryScreen } from '@/components/forms/QueryScreen';
 import { useProfile } from '@/lib/account/profile';
 import { getVendorApplicationOptions } from '@/lib/api/queries';
 import { useFormatter } from '@/lib/i18n/format';

@@ -1,7 +1,7 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceTiles } from '@/components/onboarding/ChoiceTiles';
+import { ChoiceTiles } from '@/components/forms/ChoiceTiles';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FormField } from '@/components/ui/TextField';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { TotalsCard } from '@/components/checkout/TotalsCard';
 import { ContinueButton } from '@/components/orderForms/ContinueButton';
 import { DraftGate } from '@/components/orderForms/DraftGate';
-import { IntroCard } from '@/components/orderForms/IntroCard';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useProfile } from '@/lib/account/profile';
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import { getErrorCode, translateError } from '@/lib/api/errors';
@@ -62,7 +62,7 @@ function ParcelForm() {
 
   return (
     <ScrollScreen header={<Header title={t('parcels.title')} />} footer={footer}>
-      <IntroCard illustration="parcel" title={t('parcels.introTitle')} message={t('parcels.introMessage')} />
+      <SummaryCard illustration="parcel" title={t('parcels.introTitle')} subtitle={t('parcels.introMessage')} />
       <ChoiceChips
         getIcon={(choice) => (choice === 'sender' ? 'arrow-up-circle' : 'arrow-down-circle')}
         options={['sender', 'receiver']}

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { PrescriptionRequestOut } from '@/lib/api/generated';
 import {
   cancelPrescriptionRequestMutation,
@@ -25,7 +26,6 @@ import { countPendingOffers, isRequestOpen, repeatRequest } from '@/lib/pharmacy
 import { Countdown } from './Countdown';
 import { OfferCard } from './OfferCard';
 import { SubjectCard } from './SubjectCard';
-import { SummaryCard } from './SummaryCard';
 
 export function OffersScreen() {
   const { t } = useTranslation();
@@ -122,29 +122,19 @@ function OfferList({ request }: { request: PrescriptionRequestOut }) {
 
 function CancelButton({ requestId }: { requestId: string }) {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
+
   const cancellation = useApiMutation({
     ...cancelPrescriptionRequestMutation(),
     invalidates: ['prescriptions'],
-    onMutate: sheet.close,
   });
   return (
-    <>
-      <Button
-        variant="dangerText"
-        title={t('pharmacy.offers.cancel')}
-        isLoading={cancellation.isPending}
-        onPress={sheet.open}
-      />
-      <ConfirmSheet
-        title={t('pharmacy.offers.cancelTitle')}
-        message={t('pharmacy.offers.cancelMessage')}
-        confirmTitle={t('pharmacy.offers.cancel')}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        onConfirm={() => cancellation.mutate({ path: { request_id: requestId } })}
-      />
-    </>
+    <ConfirmButton
+      title={t('pharmacy.offers.cancel')}
+      sheetTitle={t('pharmacy.offers.cancelTitle')}
+      message={t('pharmacy.offers.cancelMessage')}
+      isLoading={cancellation.isPending}
+      onConfirm={() => cancellation.mutate({ path: { request_id: requestId } })}
+    />
   );
 }
 

@@ -10,6 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { AddPhotoTile, PhotoThumbnail } from '@/components/ui/PhotoField';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { PhotoUploads } from '@/lib/media/usePhotoUploads';
@@ -17,7 +18,6 @@ import type { RequestParams } from '@/lib/pharmacy/requests';
 import { useRequestForm } from '@/lib/pharmacy/useRequestForm';
 
 import { PageScanner } from './PageScanner';
-import { SummaryCard } from './SummaryCard';
 
 export function RequestScreen() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -35,35 +35,25 @@ export function LineCard({ control, index, onRemove }: LineCardProps) {
           onPress={onRemove}
         />
       </View>
-      <View className="flex-row gap-1.5">
-        {AVAILABILITIES.map((value) => (
-          <Chip
-            key={value}
-            flex={1}
-            isOnCard
-            label={t(`pharmacy.staff.availability.${value}`)}
-            isSelected={availability.value === value}
-            onPress={() => availability.onChange(value)}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        isOnCard
+        options={AVAILABILITIES}
+        value={availability.value}
+        getLabel={(value) => t(`pharmacy.staff.availability.${value}`)}
+        onChange={availability.onChange}
+      />
       {availability.value === 'alternative' && (
         <FormField control={control} name={`lines.${index}.alternative_to`} label={t('pharmacy.staff.alternativeTo')} />
       )}
       {availability.value !== 'unavailable' && (
         <>
-          <View className="flex-row gap-1.5">
-            {SALE_UNITS.map((value) => (
-              <Chip
-                key={value}
-                flex={1}
-                isOnCard
-                label={t(`vendors.saleUnits.${value}`)}
-                isSelected={saleUnit.value === value}
-                onPress={() => saleUnit.onChange(value)}
-              />
-            ))}
-          </View>
+          <ChoiceChips
+            isOnCard
+            options={SALE_UNITS}
+            value={saleUnit.value}
+            getLabel={(value) => t(`vendors.saleUnits.${value}`)}
+            onChange={saleUnit.onChange}
+          />
           <View className="flex-row items-start gap-3">
             <View className="flex-1">
               <FormField

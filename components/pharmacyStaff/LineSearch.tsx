@@ -8,7 +8,7 @@ import { Picture } from '@/components/ui/Illustration';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { TextField } from '@/components/ui/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { PrescriptionSubject, ProductOut } from '@/lib/api/generated';
 import { getProductByBarcodeOptions, listProductsOptions } from '@/lib/api/queries';
 import { useFormatter } from '@/lib/i18n/format';
@@ -26,7 +26,7 @@ type LineSearchProps = { subject: PrescriptionSubject; onAdd(line: OfferLineValu
 export function LineSearch({ subject, onAdd }: LineSearchProps) {
   const { t } = useTranslation();
   const { formatMoney, pickName } = useFormatter();
-  const path = { vendor_id: useCurrentVendor().id };
+  const path = useVendorPath();
   const [text, setText] = useState('');
   const name = text.trim();
   const q = useDebouncedValue(name);

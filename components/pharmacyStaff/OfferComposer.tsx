@@ -1,9 +1,8 @@
 import { useController, useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +10,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { showFormError } from '@/lib/api/formErrors';
 import type { StaffPrescriptionRequest } from '@/lib/api/generated';
 import { sendPrescriptionOfferMutation } from '@/lib/api/queries';
@@ -33,7 +32,7 @@ import { RequestOverview } from './RequestOverview';
 export function OfferComposer({ request, onClose }: { request: StaffPrescriptionRequest; onClose(): void }) {
   const { t } = useTranslation();
   const { formatMoney, pickName } = useFormatter();
-  const path = { vendor_id: useCurrentVendor().id, request_id: request.id };
+  const path = { ...useVendorPath(), request_id: request.id };
   const form = useForm<OfferValues>({ defaultValues: buildOfferValues(request.offer, pickName) });
   const { control, formState } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
@@ -71,17 +70,12 @@ export function OfferComposer({ request, onClose }: { request: StaffPrescription
       {linesError !== undefined && <Notice tone="danger" icon="warning" message={linesError} />}
       <LineSearch subject={request.subject} onAdd={(line) => append(line, { shouldFocus: false })} />
       <FieldFrame label={t('pharmacy.staff.validity')}>
-        <View className="flex-row gap-2">
-          {VALIDITY_CHOICES_MINUTES.map((minutes) => (
-            <Chip
-              key={minutes}
-              flex={1}
-              label={t('units.minutesShort', { count: minutes })}
-              isSelected={validity.value === minutes}
-              onPress={() => validity.onChange(minutes)}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          options={VALIDITY_CHOICES_MINUTES}
+          value={validity.value}
+          getLabel={(count) => t('units.minutesShort', { count })}
+          onChange={validity.onChange}
+        />
       </FieldFrame>
       <FormField control={control} name="note" label={t('pharmacy.staff.note')} />
       {request.status === 'offered' ? (

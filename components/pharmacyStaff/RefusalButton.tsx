@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { declinePrescriptionRequest, withdrawPrescriptionOffer } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 
@@ -12,25 +10,16 @@ const ACTIONS = { decline: declinePrescriptionRequest, withdraw: withdrawPrescri
 /** Declines the request or withdraws the offer, after a confirmation. */
 export function RefusalButton({ action, requestId }: { action: keyof typeof ACTIONS; requestId: string }) {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
-  const path = { vendor_id: useCurrentVendor().id, request_id: requestId };
-  const refusal = useApiMutation({
-    mutationFn: () => ACTIONS[action]({ path }),
-    invalidates: ['prescriptions'],
-    onMutate: sheet.close,
-  });
-  const title = t(`pharmacy.staff.${action}.button`);
+
+  const path = { ...useVendorPath(), request_id: requestId };
+  const refusal = useApiMutation({ mutationFn: () => ACTIONS[action]({ path }), invalidates: ['prescriptions'] });
   return (
-    <>
-      <Button variant="dangerText" title={title} isLoading={refusal.isPending} onPress={sheet.open} />
-      <ConfirmSheet
-        title={t(`pharmacy.staff.${action}.title`)}
-        message={t(`pharmacy.staff.${action}.message`)}
-        confirmTitle={title}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        onConfirm={() => refusal.mutate()}
-      />
-    </>
+    <ConfirmButton
+      title={t(`pharmacy.staff.${action}.button`)}
+      sheetTitle={t(`pharmacy.staff.${action}.title`)}
+      message={t(`pharmacy.staff.${action}.message`)}
+      isLoading={refusal.isPending}
+      onConfirm={() => refusal.mutate()}
+    />
   );
 }

@@ -5,16 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { RequestCard } from '@/components/pharmacy/RequestCard';
 import { Badge } from '@/components/ui/Badge';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import { listStaffPrescriptionRequestsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION, POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 const FILTERS = ['open', 'past'] as const;
 const STATUS_TONES = {
@@ -32,7 +33,7 @@ export function RequestInboxScreen() {
   const isOpen = filter === 'open';
   const query = useInfiniteQuery({
     ...listStaffPrescriptionRequestsInfiniteOptions({
-      path: { vendor_id: useCurrentVendor().id },
+      path: useVendorPath(),
       query: { is_open: isOpen },
     }),
     ...CURSOR_PAGINATION,
@@ -44,26 +45,21 @@ export function RequestInboxScreen() {
         query={query}
         skeleton={<ListSkeleton pictureSize={64} />}
         header={
-          <ChipRow>
-            {FILTERS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`pharmacy.staff.filters.${name}.label`)}
-                isSelected={name === filter}
-                onPress={() => setFilter(name)}
-              />
-            ))}
-          </ChipRow>
+          <ChoiceChips
+            layout="scroll"
+            options={FILTERS}
+            value={filter}
+            getLabel={(name) => t(`pharmacy.staff.filters.${name}.label`)}
+            onChange={setFilter}
+          />
         }
         renderItem={(request) => (
           <RequestCard
             subject={request.subject}
-            details={[
+            details={joinParts(
               pickText(request.district_ar, request.district_en),
               isOpen ? formatDistance(request.distance_km) : formatDayAndTime(request.created_at),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             badge={<Badge tone={STATUS_TONES[request.status]} label={t(`pharmacy.staff.statuses.${request.status}`)} />}
             deadline={isOpen ? request.expires_at : undefined}
             onPress={() => router.push(`/staff/prescriptions/${request.id}`)}

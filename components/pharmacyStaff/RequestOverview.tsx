@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Countdown } from '@/components/pharmacy/Countdown';
 import { SubjectCard } from '@/components/pharmacy/SubjectCard';
-import { SummaryCard } from '@/components/pharmacy/SummaryCard';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useCurrentVendor } from '@/lib/account/staffVendor';
 import type { StaffPrescriptionRequest } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';

@@ -15,7 +15,7 @@ import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { PrescriptionOfferOut } from '@/lib/api/generated';
 import { getStaffPrescriptionRequestOptions } from '@/lib/api/queries';
 import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
@@ -28,7 +28,7 @@ import { RequestOverview } from './RequestOverview';
 export function StaffRequestScreen() {
   const { t } = useTranslation();
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
-  const path = { vendor_id: useCurrentVendor().id, request_id: requestId };
+  const path = { ...useVendorPath(), request_id: requestId };
   const query = useQuery({ ...getStaffPrescriptionRequestOptions({ path }), refetchInterval: POLL_INTERVAL_MS });
   const [isReplacing, setIsReplacing] = useState(false);
   const request = query.data;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Chip, ChipRow } from './Chip';
 import type { IconName } from './Icon';
 
-type ChoiceChipsProps<Value> = {
+export type ChoiceChipsProps<Value> = {
   options: readonly Value[];
   value: unknown;
   getLabel(option: NoInfer<Value>): string;

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { QueryScreen } from '@/components/forms/QueryScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSaveAndLeave } from '@/components/forms/useSaveAndLeave';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -10,9 +13,6 @@ import { useVendorForm } from '@/lib/vendorSettings/useVendorForm';
 import { useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
 import { buildProfileBody } from '@/lib/vendorSettings/vendorForm';
 
-import { QueryScreen } from './QueryScreen';
-import { SubmitButton } from './SubmitButton';
-import { useSaveAndLeave } from './useSaveAndLeave';
 import { AreaFields, BrandPhotoFields, IdentityFields } from './VendorFields';
 
 export function BusinessProfileScreen() {

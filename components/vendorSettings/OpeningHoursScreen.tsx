@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { QueryScreen } from '@/components/forms/QueryScreen';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { useSaveAndLeave } from '@/components/forms/useSaveAndLeave';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -9,9 +12,6 @@ import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useVendorForm } from '@/lib/vendorSettings/useVendorForm';
 import { useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
 
-import { QueryScreen } from './QueryScreen';
-import { SubmitButton } from './SubmitButton';
-import { useSaveAndLeave } from './useSaveAndLeave';
 import { HoursField } from './VendorFields';
 
 export function OpeningHoursScreen() {

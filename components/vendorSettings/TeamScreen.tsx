@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,14 +15,12 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FormField } from '@/components/ui/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useCurrentVendor, useVendorPath } from '@/lib/account/staffVendor';
+import { showConflictAtField } from '@/lib/api/formErrors';
 import type { StaffMember, StaffMemberInput } from '@/lib/api/generated';
 import { addStaffMemberMutation, listStaffMembersOptions, removeStaffMemberMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { formatPhone } from '@/lib/i18n/format';
 import { showToast } from '@/lib/toast';
-import { showConflictAtField } from '@/lib/vendorSettings/conflictErrors';
-
-import { SubmitButton } from './SubmitButton';
 
 export function TeamScreen() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LocationField } from '@/components/addresses/LocationField';
+import { NameFields } from '@/components/forms/NameFields';
 import { Chip } from '@/components/ui/Chip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { PhotoField } from '@/components/ui/PhotoField';
@@ -22,8 +23,7 @@ export function IdentityFields({ control }: VendorFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
-      <FormField control={control} name="name_ar" label={t('vendorSettings.fields.nameAr')} isRequired />
-      <FormField control={control} name="name_en" label={t('vendorSettings.fields.nameEn')} isLeftToRight />
+      <NameFields control={control} arabicName="name_ar" englishName="name_en" />
       <FormField
         control={control}
         name="phone"

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Picture } from '@/components/ui/Illustration';
-import { Text } from '@/components/ui/Text';
 import type { IllustrationName } from '@/constants/illustrations';
+
+import { Card } from './Card';
+import { Picture } from './Illustration';
+import { Text } from './Text';
 
 type SummaryCardProps = { illustration: IllustrationName; title: string; subtitle: string; children?: ReactNode };
 
-/** The dark card at the top of a request. `children` is its key figure. */
+/** The dark card at the top of a form or request. `children` is its key figure. */
 export function SummaryCard({ illustration, title, subtitle, children }: SummaryCardProps) {
   return (
     <Card isDark className="flex-row items-center gap-3">
