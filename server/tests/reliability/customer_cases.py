@@ -81,6 +81,8 @@ def build_browsing_cases(records):
         "list_vendors": as_user(query=CUSTOMER_POINT | {"category": "grocery"}),
         "get_vendor": as_user(vendor_id=vendor_id),
         "list_vendor_reviews": as_user(vendor_id=vendor_id),
+        "report_rating": create_case(Access.USER, records.newcomer, {"reason": "scam"}, rating_id=records.rating.id),
+        "block_rating_author": create_case(Access.USER, records.newcomer, rating_id=records.rating.id),
         "list_products": as_user(vendor_id=vendor_id),
         "get_product_by_barcode": as_user(query={"barcode": BARCODE}, vendor_id=vendor_id),
         "list_products_by_ids": as_user(query={"ids": [str(records.product.id)]}),
