@@ -50,7 +50,6 @@ export const illustrations = {
   hourglass: require('@/assets/illustrations/hourglass.webp'),
   house: require('@/assets/illustrations/house.webp'),
   ice_cream: require('@/assets/illustrations/ice_cream.webp'),
-  id_card: require('@/assets/illustrations/id_card.webp'),
   juice: require('@/assets/illustrations/juice.webp'),
   key: require('@/assets/illustrations/key.webp'),
   laptop: require('@/assets/illustrations/laptop.webp'),
