@@ -51,21 +51,23 @@ class Database:
             pool_timeout=settings.database_pool_timeout_seconds,
             hide_parameters=True,
             json_deserializer=from_json,
+            # Most requests only read, and any level but the default is set and reset at each checkout.
+            isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
             connect_args=build_connect_arguments(settings),
         )
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self._transaction_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
         """Open a session that commits when the block ends and rolls back when it raises."""
-        async with AsyncSession(self.engine, expire_on_commit=False) as session:
+        async with AsyncSession(self._transaction_engine, expire_on_commit=False) as session:
             yield session
             await session.commit()
 
     def read(self) -> AsyncSession:
         """Open a session for reads, which saves the BEGIN and COMMIT round trips."""
-        return AsyncSession(self._autocommit_engine, autoflush=False)
+        return AsyncSession(self.engine, autoflush=False)
 
 
 class PydanticJson(TypeDecorator[Any]):

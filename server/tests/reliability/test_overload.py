@@ -109,3 +109,15 @@ async def test_event_listener_reconnects(app, runtime, factory, terminate_connec
             event = await queue.get()
 
     assert event.topics == [Topic.WALLET]
+
+
+async def test_connection_is_transactional_again_after_a_read(runtime):
+    replace_database(runtime, database_pool_size=1)
+    transaction_counts = []
+
+    for open_session in (runtime.database.begin, runtime.database.read, runtime.database.begin):
+        async with open_session() as session:
+            transaction_ids = {await session.scalar(text("SELECT txid_current()")) for _ in range(2)}
+        transaction_counts.append(len(transaction_ids))
+
+    assert transaction_counts == [1, 2, 1]
