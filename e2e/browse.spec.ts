@@ -135,7 +135,7 @@ test('a customer without an address is asked for one', async ({ openApp, server 
   await expect(page).toHaveURL('/addresses/edit');
 });
 
-test('acceptance check 12: switching language flips the layout without a restart', async ({ openApp, server }) => {
+test('switching language keeps the cart', async ({ openApp, server }) => {
   const user = await server.signIn(DEMO_PHONES.customer);
   const page = await openApp(`/vendors/${GROCERY.id}?productId=${BASMATI_RICE.id}`, { user, language: null });
   await page.getByRole('button', { name: 'ضيف للسلة' }).click();

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { ListCell } from '@/components/ui/ListCell';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { usePullToRefresh } from '@/components/ui/screenHooks';
 import { Text } from '@/components/ui/Text';
@@ -36,6 +37,7 @@ export function SectionList({ onEdit }: { onEdit(section: StaffSection): void })
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...refreshProps}
       data={sections}
       keyExtractor={({ id }) => id}

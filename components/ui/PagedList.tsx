@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors, sizes } from '@/constants/theme';
 
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { QueryPlaceholder } from './QueryContent';
 import { useContentBottomPadding, usePullToRefresh } from './screenHooks';
 
@@ -70,6 +71,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={rowStartIndexes}
       keyExtractor={(startIndex) => items[startIndex]?.id ?? ''}
       renderItem={({ item: startIndex }) => renderRow(startIndex)}
+      CellRendererComponent={ListCell}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -70,7 +70,7 @@ export const vendors = {
     filter: 'تصفية',
     sortBy: 'رتّب حسب',
     kind: 'النوع',
-    openNow: 'مفتوح دلوقتي',
+    openNow: 'مفتوح الآن',
     minRating: 'تقييم {{rating}}+',
     showResults: 'اعرض النتايج',
     clearFilters: 'امسح التصفية',
