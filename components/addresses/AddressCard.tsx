@@ -16,6 +16,7 @@ import type { AddressOut } from '@/lib/api/generated';
 import { deleteAddressMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { formatPhone } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 import { showToast } from '@/lib/toast';
 
 export function AddressCard({ address, isSelected }: { address: AddressOut; isSelected: boolean }) {
@@ -24,7 +25,7 @@ export function AddressCard({ address, isSelected }: { address: AddressOut; isSe
   const translateLabel = useLabelTranslator();
   const { id, recipient_name, recipient_phone } = address;
   const label = translateLabel(address.label);
-  const recipient = [recipient_name, recipient_phone && formatPhone(recipient_phone)].filter(Boolean).join(' · ');
+  const recipient = joinParts(recipient_name, recipient_phone && formatPhone(recipient_phone));
   return (
     <Card className={`gap-2 border-2 ${isSelected ? 'border-brand' : 'border-surface'}`}>
       <View className="flex-row items-center gap-3">

@@ -7,8 +7,8 @@ import { PhotoStrip } from '@/components/ui/PhotoStrip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { JobDispute, PastJob } from '@/lib/api/generated';
-import { joinParts } from '@/lib/captain/jobLabels';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 import { TripCard } from './TripCard';
 
@@ -20,7 +20,7 @@ export function PastJobSheet({ job, isOpen, onClose }: { job: PastJob; isOpen: b
   const isDelivered = job.status === 'delivered';
 
   return (
-    <Sheet title={t('captain.orderNumber', { number: job.number })} isOpen={isOpen} onClose={onClose}>
+    <Sheet title={t('orders.number', { number: job.number })} isOpen={isOpen} onClose={onClose}>
       <Text color="muted" className="-mt-3">
         {joinParts(formatDayAndTime(job.created_at), job.status === 'cancelled' && t('captain.cancelled'))}
       </Text>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { VendorOrderOut } from '@/lib/api/generated';
-import { useVendorPath } from '@/lib/vendorSettings/useVendorSettings';
 
 export function PrescriptionPages({ order }: { order: VendorOrderOut }) {
   const { t } = useTranslation();

@@ -32,5 +32,3 @@ export const account = {
   crashMessage: 'طلباتك ومحفظتك في أمان. يلا نرجّعك للتطبيق.',
   crashAction: 'ارجع لسَبَت',
 };
-
-export const accountErrors = {};

@@ -38,7 +38,6 @@ export const captain = {
   paidBySender: 'الراسل دفع. متحصّلش حاجة هنا.',
   change: 'هيدفع {{banknote}}: جهّز باقي {{change}}',
 
-  orderNumber: 'طلب {{number}}',
   call: 'اتصل بـ{{name}}',
   readyAt: 'المفروض يجهز الساعة {{time}}',
   parcelSizes: { S: 'طرد صغير', M: 'طرد وسط', L: 'طرد كبير' },

@@ -21,5 +21,3 @@ export const cart = {
   removeUnavailable: 'شيل الأصناف دي',
   prescriptionNotice: 'هنطلب منك صورة الروشتة في الخطوة الجاية.',
 };
-
-export const cartErrors = {};

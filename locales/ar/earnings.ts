@@ -31,5 +31,3 @@ export const earnings = {
     friday: 'جمعة',
   },
 };
-
-export const earningsErrors = {};

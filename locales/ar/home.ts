@@ -15,5 +15,3 @@ export const home = {
     used: 'مستعمل',
   },
 };
-
-export const homeErrors = {};

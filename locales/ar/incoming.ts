@@ -26,7 +26,6 @@ export const incoming = {
     ready: { title: 'مفيش طلبات مستنية الكابتن', message: 'الطلب الجاهز بيفضل هنا لحد ما الكابتن يستلمه.' },
     past: { title: 'مفيش طلبات سابقة لسه', message: 'الطلبات اللي خرجت أو اتلغت هتظهر هنا.' },
   },
-  orderNumber: 'طلب {{number}}',
   detailsTitle: 'تفاصيل الطلب',
   paymentMethods: { cash: 'كاش', card: 'كارت', wallet: 'محفظة' },
   scheduledFor: 'ميعاد التوصيل: {{time}}',
@@ -75,5 +74,3 @@ export const incoming = {
     lastLine: 'ده آخر صنف، فالطلب كله هيتلغي.',
   },
 };
-
-export const incomingErrors = {};

@@ -11,5 +11,3 @@ export const notifications = {
   accessEnded: 'الصفحة دي مبقتش متاحة لحسابك.',
   channels: { updates: 'التحديثات والتذكيرات', work: 'الطلبات الجديدة' },
 };
-
-export const notificationsErrors = {};

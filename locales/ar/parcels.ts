@@ -23,5 +23,3 @@ export const parcels = {
   description: 'فيه إيه؟',
   descriptionPlaceholder: 'مثلًا: كتب',
 };
-
-export const parcelsErrors = {};

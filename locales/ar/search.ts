@@ -23,5 +23,3 @@ export const search = {
   emptyMessage: 'محدش قريب منك عارض «{{text}}»، بس نقدر نجيبهولك.',
   askPharmacies: 'اسأل الصيدليات القريبة',
 };
-
-export const searchErrors = {};

@@ -19,5 +19,3 @@ export const settings = {
     wallet: 'الشحن والاسترداد',
   },
 };
-
-export const settingsErrors = {};

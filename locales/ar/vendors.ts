@@ -134,5 +134,3 @@ export const vendors = {
     medicines: 'أدويتي',
   },
 };
-
-export const vendorsErrors = {};

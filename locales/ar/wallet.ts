@@ -7,7 +7,6 @@ export const wallet = {
   continueToPayment: 'كمّل للدفع',
   emptyTitle: 'مفيش حركات لسه',
   emptyMessage: 'الشحن والدفع والفلوس الراجعة هتظهر هنا.',
-  orderNumber: 'طلب {{number}}',
   kinds: {
     topup: 'شحن بالكارت',
     payment: 'دفع طلب',
@@ -59,5 +58,3 @@ export const wallet = {
     switchToCash: 'حوّل لكاش',
   },
 };
-
-export const walletErrors = {};

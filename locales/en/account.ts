@@ -34,5 +34,3 @@ export const account = {
   crashMessage: 'Your orders and wallet are safe. Let’s get you back to the app.',
   crashAction: 'Back to Sabat',
 };
-
-export const accountErrors = {};

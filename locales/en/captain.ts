@@ -38,7 +38,6 @@ export const captain = {
   paidBySender: 'The sender paid. Collect nothing here.',
   change: 'Paying with {{banknote}}: bring {{change}} in change',
 
-  orderNumber: 'Order {{number}}',
   call: 'Call {{name}}',
   readyAt: 'Due to be ready at {{time}}',
   parcelSizes: { S: 'Small parcel', M: 'Medium parcel', L: 'Large parcel' },

@@ -21,5 +21,3 @@ export const cart = {
   removeUnavailable: 'Remove unavailable items',
   prescriptionNotice: 'You’ll be asked for a prescription photo at checkout.',
 };
-
-export const cartErrors = {};

@@ -27,5 +27,3 @@ export const earnings = {
     friday: 'Fri',
   },
 };
-
-export const earningsErrors = {};

@@ -15,5 +15,3 @@ export const home = {
     used: 'Used',
   },
 };
-
-export const homeErrors = {};

@@ -22,7 +22,6 @@ export const incoming = {
     ready: { title: 'Nothing waiting for pickup', message: 'Ready orders stay here until the captain collects them.' },
     past: { title: 'No past orders yet', message: 'Collected and cancelled orders show up here.' },
   },
-  orderNumber: 'Order {{number}}',
   detailsTitle: 'Order details',
   paymentMethods: { cash: 'Cash', card: 'Card', wallet: 'Wallet' },
   scheduledFor: 'Deliver by: {{time}}',
@@ -71,5 +70,3 @@ export const incoming = {
     lastLine: 'It’s the last item, so this cancels the order.',
   },
 };
-
-export const incomingErrors = {};

@@ -11,5 +11,3 @@ export const notifications = {
   accessEnded: 'Your account no longer has access to that.',
   channels: { updates: 'Updates and reminders', work: 'New orders and jobs' },
 };
-
-export const notificationsErrors = {};

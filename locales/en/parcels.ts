@@ -28,5 +28,3 @@ export const parcels = {
   description: 'What’s inside?',
   descriptionPlaceholder: 'For example: books',
 };
-
-export const parcelsErrors = {};

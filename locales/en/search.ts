@@ -23,5 +23,3 @@ export const search = {
   emptyMessage: 'Nobody near you lists “{{text}}”, but we can still get it.',
   askPharmacies: 'Ask nearby pharmacies',
 };
-
-export const searchErrors = {};

@@ -19,5 +19,3 @@ export const settings = {
     wallet: 'Top-ups and refunds',
   },
 };
-
-export const settingsErrors = {};

@@ -130,5 +130,3 @@ export const vendors = {
     medicines: 'My medicines',
   },
 };
-
-export const vendorsErrors = {};

@@ -7,7 +7,6 @@ export const wallet = {
   continueToPayment: 'Continue to payment',
   emptyTitle: 'No transactions yet',
   emptyMessage: 'Top-ups, payments and refunds will appear here.',
-  orderNumber: 'Order {{number}}',
   kinds: {
     topup: 'Card top-up',
     payment: 'Order payment',
@@ -59,5 +58,3 @@ export const wallet = {
     switchToCash: 'Switch to cash',
   },
 };
-
-export const walletErrors = {};
