@@ -12,7 +12,8 @@ import { useProductActions } from '@/components/vendors/useProductActions';
 import { getErrorCode, getErrorResponse, translateError } from '@/lib/api/errors';
 import { getProductByBarcode, type ProductOut } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { openRequestForm, shortenBarcode } from '@/lib/pharmacy/requests';
+import { openRequestForm } from '@/lib/pharmacy/requests';
+import { formatBarcode } from '@/lib/text';
 import { useVendorQuery } from '@/lib/vendors/queries';
 
 import { ScannedProduct } from './ScannedProduct';
@@ -36,7 +37,7 @@ export function ScanScreen() {
     },
     onError(failure) {
       const gtin = getErrorResponse(failure)?.details.barcode;
-      if (typeof gtin === 'string') openRequestForm({ vendorId, kind: 'text', barcode: shortenBarcode(gtin) });
+      if (typeof gtin === 'string') openRequestForm({ vendorId, kind: 'text', barcode: formatBarcode(gtin) });
       else if (getErrorCode(failure) === 'invalid_input') setError(t('fieldErrors.invalid_barcode'));
       else setError(translateError(failure));
     },

@@ -17,5 +17,3 @@ export function useJobLabels() {
     getDistrict: (stop: StopArea | null) => (stop ? pickText(stop.district_ar, stop.district_en) : ''),
   };
 }
-
-export { joinParts } from '@/lib/text';

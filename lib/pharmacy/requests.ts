@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { PrescriptionRequestOut } from '@/lib/api/generated';
+import { formatBarcode } from '@/lib/text';
 
 export const MAX_PAGE_COUNT = 3;
 
@@ -23,7 +24,7 @@ export function repeatRequest({ image_ids, medicine_names, barcode, note }: Pres
   openRequestForm({
     kind: image_ids.length > 0 ? 'photo' : 'text',
     text: medicine_names,
-    barcode: shortenBarcode(barcode ?? ''),
+    barcode: formatBarcode(barcode ?? ''),
     note,
     imageIds: image_ids.join(','),
   });
@@ -35,11 +36,6 @@ export function isRequestOpen({ status }: PrescriptionRequestOut): boolean {
 
 export function countPendingOffers({ offers }: PrescriptionRequestOut): number {
   return offers.filter(({ status }) => status === 'pending').length;
-}
-
-/** Returns a GTIN-14 as the pack prints it: the 8 or 13 digits without the padding. */
-export function shortenBarcode(gtin: string): string {
-  return gtin.replace(/^0{6}(?=\d{8}$)|^0(?=\d{13}$)/, '');
 }
 
 /** Splits a typed list at line breaks and commas, but not at the decimal comma of a strength such as 2,5 mg. */

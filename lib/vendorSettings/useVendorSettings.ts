@@ -11,5 +11,3 @@ export function useVendorSettings() {
 export function useIsOwner(): boolean {
   return useCurrentVendor().owner_id === useProfile()?.id;
 }
-
-export { useVendorPath };
