@@ -86,7 +86,7 @@ async function captureState(sourcePage: Page, state: string, directory: string):
     return isPassedThrough ? route.continue() : STATE_HANDLERS[state]?.(route);
   });
   await page.goto(sourcePage.url());
-  await page.locator('#root [role]').first().waitFor();
+  await page.locator('#root [role]').filter({ visible: true }).first().waitFor();
   await page.waitForTimeout(STATE_DELAY_MS);
   await captureVariants(page, path.join(directory, state));
   await page.unrouteAll({ behavior: 'ignoreErrors' });
