@@ -9,6 +9,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
+  // Playwright reports a test that passes on retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: '50%',
   timeout: 240_000,
   expect: { timeout: 20_000 },

@@ -408,6 +408,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["id_image_id"], ["images.id"], name=op.f("fk_captains_id_image_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_captains")),
     )
+    op.create_index(op.f("ix_captains_id_image_id"), "captains", ["id_image_id"], unique=False)
     op.create_table(
         "device_tokens",
         sa.Column("token", sa.String(), nullable=False),
@@ -530,6 +531,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('REQUESTED', 'CONFIRMED')"),
     )
     op.create_index(op.f("ix_bookings_customer_id"), "bookings", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_bookings_image_id"), "bookings", ["image_id"], unique=False)
     op.create_index(op.f("ix_bookings_vendor_id_slot_at"), "bookings", ["vendor_id", "slot_at"], unique=False)
     op.create_table(
         "captain_locations",
@@ -837,6 +839,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["receipt_image_id"], ["images.id"], name=op.f("fk_errands_receipt_image_id")),
         sa.PrimaryKeyConstraint("order_id", name=op.f("pk_errands")),
     )
+    op.create_index(op.f("ix_errands_receipt_image_id"), "errands", ["receipt_image_id"], unique=False)
     op.create_table(
         "inquiries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1024,6 +1027,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
         sa.UniqueConstraint("vendor_id", "barcode", name=op.f("uq_products_vendor_id_barcode")),
     )
+    op.create_index(op.f("ix_products_image_id"), "products", ["image_id"], unique=False)
     op.create_index(
         "ix_products_search_words",
         "products",
@@ -1057,6 +1061,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_ratings_author_id"), "ratings", ["author_id"], unique=False)
+    op.create_index(op.f("ix_ratings_target_id"), "ratings", ["target_id"], unique=False)
     op.create_index(
         op.f("ix_ratings_vendor_id_created_at_id"), "ratings", ["vendor_id", "created_at", "id"], unique=False
     )

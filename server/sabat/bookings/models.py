@@ -126,7 +126,7 @@ class Booking(SQLModel, table=True):
     address: VisitAddress | None = Field(sa_type=PydanticJson(VisitAddress))
     notes: str
     symptoms: str
-    image_id: UUID | None = Field(foreign_key="images.id")
+    image_id: UUID | None = Field(foreign_key="images.id", index=True)
     status: BookingStatus = BookingStatus.REQUESTED
     cancellation_cause: BookingCancellationCause | None = None
     cancellation_reason: str = ""

@@ -20,7 +20,7 @@ class Captain(SQLModel, table=True):
     id: UUID = Field(foreign_key="users.id", primary_key=True)
     vehicle: Vehicle
     plate: str
-    id_image_id: UUID | None = Field(default=None, foreign_key="images.id")
+    id_image_id: UUID | None = Field(default=None, foreign_key="images.id", index=True)
     status: ApprovalStatus = ApprovalStatus.PENDING
     status_reason: str = ""
     is_online: bool = False

@@ -58,7 +58,7 @@ class Product(SQLModel, table=True):
     in_stock: bool = True
     requires_prescription: bool = False
     illustration: Illustration | None = Field(default=None, sa_type=String)
-    image_id: UUID | None = Field(default=None, foreign_key="images.id")
+    image_id: UUID | None = Field(default=None, foreign_key="images.id", index=True)
     rating_avg: float = 0
     rating_count: int = 0
     created_at: datetime

@@ -23,6 +23,6 @@ class Errand(SQLModel, table=True):
     request_text: str
     store_text: str
     budget_egp: Money
-    receipt_image_id: UUID | None = Field(default=None, foreign_key="images.id")
+    receipt_image_id: UUID | None = Field(default=None, foreign_key="images.id", index=True)
     actual_cost_egp: Money | None = Field(default=None, max_digits=14, decimal_places=2)
     receipt_status: ReceiptStatus | None = None

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, delete, or_, select, union_all, update
+from sqlmodel import col, delete, select, union_all, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.codes import delete_code
@@ -57,7 +57,9 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
 
 async def lock_orders(session: AsyncSession, user_id: UUID) -> None:
     """Lock the orders that deletion rewrites. This also excludes a new dispute or rating on them."""
-    is_rewritten = or_(Order.customer_id == user_id, col(Order.vendor_id).in_(select_owned_vendor_ids(user_id)))
+    # A union reads two indexes, where OR with a subquery would scan every order.
+    sold_order_ids = select(Order.id).where(col(Order.vendor_id).in_(select_owned_vendor_ids(user_id)))
+    is_rewritten = col(Order.id).in_(union_all(select_placed_order_ids(user_id), sold_order_ids))
     await session.exec(select(Order.id).where(is_rewritten).order_by(col(Order.id)).with_for_update(key_share=True))
 
 

@@ -23,7 +23,7 @@ class Rating(SQLModel, table=True):
     order_id: UUID = Field(foreign_key="orders.id")
     author_id: UUID = Field(foreign_key="users.id", index=True)
     target_type: RatingTargetType
-    target_id: UUID
+    target_id: UUID = Field(index=True)
     # The rated vendor, or the vendor of the rated product. None for a captain.
     vendor_id: UUID | None = Field(foreign_key="vendors.id")
     stars: int
