@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Locator, Page } from '@playwright/test';
 
-const PHOTO_PATH = path.join(__dirname, '../../assets/illustrations/id_card.webp');
+const PHOTO_PATH = path.join(__dirname, '../../assets/illustrations/memo.webp');
 
 export async function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
   await scope.getByRole('button', { name, exact: true }).click();
