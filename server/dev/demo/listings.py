@@ -22,7 +22,7 @@ from sabat.runtime import Runtime
 from sabat.vendors.models import Vendor
 
 APP_DIRECTORY = Path(__file__).parents[3]
-SELLER_PHONE = f"{SIMULATED_OWNER_PHONE_PREFIX}0000"
+SELLER_PHONE = f"{SIMULATED_OWNER_PHONE_PREFIX}0001"
 PHOTO_SIZE = (560, 476)
 
 
