@@ -5,7 +5,7 @@ import { getProfile } from '@/lib/api/generated';
 import { acceptNextOffer, startCaptainShift } from './support/captain';
 import { HOME_ADDRESS } from './support/demoData';
 import { expect, test as base } from './support/fixtures';
-import { addPhoto, clickButton } from './support/forms';
+import { addPhoto, clickButton, confirmLocation } from './support/forms';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES } from './support/testServer';
 
@@ -98,7 +98,7 @@ test('a store location adds the distance to the live total', async ({ customerPa
 
   await clickButton(customerPage, 'Choose on the map');
   await customerPage.getByRole('checkbox', { name: 'Maadi' }).click();
-  await clickButton(customerPage, 'Confirm location');
+  await confirmLocation(customerPage);
 
   await expect(customerPage.getByText(/^Delivery \([\d.]+ km\)/)).toBeVisible();
   await customerPage.getByText('Total', { exact: true }).scrollIntoViewIfNeeded();

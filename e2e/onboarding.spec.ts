@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getCaptainApplication, getProfile, getVendorApplication } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
-import { addPhoto, clickButton } from './support/forms';
+import { addPhoto, clickButton, confirmLocation } from './support/forms';
 import { captureScreen } from './support/screenshots';
 
 const NEW_PHONE = '+201001234567';
@@ -32,7 +32,7 @@ test('a customer applies as a vendor step by step', async ({ openApp, server }) 
 
   await clickButton(page, 'Choose on the map');
   await page.getByRole('checkbox', { name: 'Zamalek' }).click();
-  await clickButton(page, 'Confirm location');
+  await confirmLocation(page);
   await page.getByLabel('Street address').fill('12 Brazil Street');
   await page.getByLabel('Delivery range').fill('٢٫٥');
   await captureScreen(page, 'apply-area');

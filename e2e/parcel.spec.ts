@@ -5,7 +5,7 @@ import { createAddress } from '@/lib/api/generated';
 import { acceptNextOffer, startCaptainShift } from './support/captain';
 import { HOME_ADDRESS } from './support/demoData';
 import { expect, test } from './support/fixtures';
-import { clickButton } from './support/forms';
+import { clickButton, confirmLocation } from './support/forms';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES } from './support/testServer';
 
@@ -18,7 +18,7 @@ function getStop(page: Page, name: 'From' | 'To') {
 async function fillParcel(page: Page, weight: string): Promise<void> {
   await clickButton(getStop(page, 'To'), 'Choose on the map');
   await page.getByRole('checkbox', { name: 'Downtown' }).click();
-  await clickButton(page, 'Confirm location');
+  await confirmLocation(page);
   await page.getByLabel('Receiver’s name').fill('Receiver');
   await page.getByLabel('Receiver’s mobile').fill('٠١٢٠٠٠٠٠٠٠٢');
   await page.getByRole('radio', { name: 'Medium' }).click();

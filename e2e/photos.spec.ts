@@ -1,7 +1,7 @@
 import { getProfile } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
-import { addPhoto, clickButton } from './support/forms';
+import { addPhoto, clickButton, confirmLocation } from './support/forms';
 import { DEMO_PHONES } from './support/testServer';
 
 test('a failed upload is retried from its thumbnail', async ({ openApp, server }) => {
@@ -34,7 +34,7 @@ test('a rental is published with its second photo moved to the front', async ({ 
   await page.getByLabel('Price', { exact: true }).fill('2000');
   await clickButton(page, 'Choose on the map');
   await page.getByRole('checkbox', { name: 'Zamalek' }).click();
-  await clickButton(page, 'Confirm location');
+  await confirmLocation(page);
 
   await clickButton(page, 'Make this the first photo');
   const [request] = await Promise.all([

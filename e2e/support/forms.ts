@@ -15,3 +15,9 @@ export async function addPhoto(page: Page, label: string): Promise<void> {
   await clickButton(page, 'Choose from gallery');
   await (await fileChooser).setFiles(PHOTO_PATH);
 }
+
+/** Waits until the picker has slid away: until then it holds the keyboard focus. */
+export async function confirmLocation(page: Page): Promise<void> {
+  await clickButton(page, 'Confirm location');
+  await page.getByRole('button', { name: 'Confirm location' }).waitFor({ state: 'detached' });
+}
