@@ -65,6 +65,8 @@ export function createCaptainState(values: Partial<CaptainState> = {}): CaptainS
     route: [],
     cash_limit: '3000.00',
     is_over_cash_limit: false,
+    rating_avg: 0,
+    rating_count: 0,
     ...values,
   };
 }

@@ -45,6 +45,8 @@ class CaptainState(Schema):
     route: list[Point]
     cash_limit: Money
     is_over_cash_limit: bool
+    rating_avg: float
+    rating_count: int
 
 
 class JobDispute(Schema):

@@ -46,6 +46,8 @@ async def build_captain_state(
         route=trace_route(road_router, [waypoint for waypoint in waypoints if waypoint]),
         cash_limit=CASH_LIMIT,
         is_over_cash_limit=exceeds_cash_limit(balance),
+        rating_avg=captain.rating_avg,
+        rating_count=captain.rating_count,
     )
 
 

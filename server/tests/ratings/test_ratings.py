@@ -157,3 +157,11 @@ async def test_rating_lists_refuse_unauthorized_callers(marketplace, client):
     assert (await client.get(path)).status_code == 401
     assert (await client.get(f"/staff{path}")).status_code == 401
     assert (await marketplace.customer.client.get(f"/staff{path}")).status_code == 404
+
+
+async def test_captain_reads_their_own_average(marketplace, order_id):
+    await rate_order(marketplace, order_id, CAPTAIN_RATING)
+
+    state = (await marketplace.captain.client.get("/captain/state")).json()
+
+    assert (state["rating_avg"], state["rating_count"]) == (4, 1)
