@@ -55,7 +55,7 @@ test('wallet transactions are readable after an offline restart', async ({ openA
   await restartOffline(page, server, '/wallet');
 
   await expect(page.getByText(BANNER_TEXT)).toBeVisible();
-  await expect(page.getByText('+250')).toBeVisible();
+  await expect(page.getByText('+EGP 250')).toBeVisible();
 });
 
 test('a screen without saved data loads by itself when the server returns', async ({ openApp, server }) => {

@@ -73,7 +73,7 @@ function createFormatter(language: Locale) {
     const digits = (Number.isInteger(value) ? integerFormat : piastreFormat).format(Math.abs(value));
     const positiveSign = hasSign && value > 0 ? '+' : '';
     const sign = value < 0 ? '−' : positiveSign;
-    return t('units.money', { amount: sign ? isolateLeftToRight(sign + digits) : digits });
+    return t(sign ? 'units.signedMoney' : 'units.money', { sign, amount: digits });
   }
 
   /** Returns "Today", "Yesterday", "Tomorrow" or the date. */

@@ -28,6 +28,9 @@ export const common = {
   offlineBanner: 'مفيش نت. بنعرضلك آخر بيانات محفوظة.',
   offlineTitle: 'مفيش اتصال',
   offlineMessage: 'هنحمّل أول ما النت يرجع.',
+  connectFirst: 'محتاج نت عشان تكمّل',
+  nameAr: 'الاسم بالعربي',
+  nameEn: 'الاسم بالإنجليزي (اختياري)',
   notFoundTitle: 'الصفحة مش موجودة',
   notFoundMessage: 'الرابط ممكن يكون قديم أو ناقص.',
   discardTitle: 'تخرج من غير حفظ؟',
@@ -37,6 +40,7 @@ export const common = {
 
 export const units = {
   money: '{{amount}} ج.م',
+  signedMoney: '\u2066{{sign}}{{amount}}\u2069 ج.م',
   currency: 'ج.م',
   distance: '{{distance}} كم',
   minutesShort: '{{count}} د',
@@ -90,7 +94,8 @@ export const photos = {
   choose: 'اختار من الصور',
   remove: 'شيل الصورة',
   retry: 'ارفع تاني',
-  uploading: 'بنرفع الصورة',
+  uploading: 'بنرفع الصورة…',
+  uploadFailed: 'ارفع الصورة تاني أو شيلها',
   moveToFront: 'خليها أول صورة',
   cameraDenied: 'سَبَت محتاج الكاميرا عشان تصوّر. اسمح بيها من الإعدادات، أو اختار من الصور.',
   viewer: {

@@ -28,6 +28,9 @@ export const common = {
   offlineBanner: 'You’re offline. Showing what was saved.',
   offlineTitle: 'No connection',
   offlineMessage: 'This will load as soon as you’re back online.',
+  connectFirst: 'Connect to the internet first',
+  nameAr: 'Name in Arabic',
+  nameEn: 'Name in English (optional)',
   notFoundTitle: 'Page not found',
   notFoundMessage: 'The link may be old or incomplete.',
   discardTitle: 'Leave without saving?',
@@ -37,6 +40,7 @@ export const common = {
 
 export const units = {
   money: 'EGP {{amount}}',
+  signedMoney: '{{sign}}EGP {{amount}}',
   currency: 'EGP',
   distance: '{{distance}} km',
   minutesShort: '{{count}} min',
@@ -78,7 +82,8 @@ export const photos = {
   choose: 'Choose from gallery',
   remove: 'Remove photo',
   retry: 'Upload again',
-  uploading: 'Uploading photo',
+  uploading: 'Uploading photo…',
+  uploadFailed: 'Upload the photo again or remove it',
   moveToFront: 'Make this the first photo',
   cameraDenied: 'Sabat needs the camera to take a photo. Allow it in settings, or choose from your gallery.',
   viewer: {

@@ -8,6 +8,14 @@ test.each([
   expect(getFormatter(language).formatMoney(amount)).toBe(expected);
 });
 
+test.each([
+  ['en', -15, '−EGP 15'],
+  ['en', 15, '+EGP 15'],
+  ['ar', -15, '\u2066−15\u2069 ج.م'],
+] as const)('signed money in %s starts with the sign: %i', (language, amount, expected) => {
+  expect(getFormatter(language).formatMoney(amount, true)).toBe(expected);
+});
+
 test('times are Cairo time in ASCII digits', () => {
   expect(getFormatter('ar').formatTime('2027-07-15T16:02:00Z')).toBe('7:02 م');
 });
