@@ -12,3 +12,8 @@ export function toNationalNumber(phone: string | null | undefined): string {
 export function formatBarcode(gtin: string): string {
   return gtin.replace(/^0{6}(?=\d{8}$)|^0{1,2}(?=\d{12,13}$)/, '');
 }
+
+/** Gives each line the direction of its own first letter, so that punctuation stays in place in either language. */
+export function isolateLines(text: string): string {
+  return text.replace(/^.+$/gm, '\u2068$&\u2069');
+}

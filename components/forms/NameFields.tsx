@@ -16,14 +16,8 @@ export function NameFields<Values extends FieldValues>(props: NameFieldsProps<Va
   const { t } = useTranslation();
   return (
     <>
-      <FormField
-        control={control}
-        name={arabicName}
-        label={t('vendorSettings.fields.nameAr')}
-        placeholder={placeholder}
-        isRequired
-      />
-      <FormField control={control} name={englishName} label={t('vendorSettings.fields.nameEn')} isLeftToRight />
+      <FormField control={control} name={arabicName} label={t('common.nameAr')} placeholder={placeholder} isRequired />
+      <FormField control={control} name={englishName} label={t('common.nameEn')} isLeftToRight />
     </>
   );
 }

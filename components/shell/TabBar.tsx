@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { CornerBadge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TabBarSpaceContext } from '@/components/ui/screenHooks';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +19,7 @@ const FADE_COLORS = [`${colors.background}00`, colors.background, colors.backgro
 
 type OutlinedIconName = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];
 
-export type Tab = { routeName: string; label: string; icon: OutlinedIconName };
+export type Tab = { routeName: string; label: string; icon: OutlinedIconName; badgeCount?: number };
 
 type FloatingTabsProps = { tabs: Tab[]; /** A round button beside the pill. */ accessory?: ReactNode };
 
@@ -79,11 +80,15 @@ function TabBar({ state, navigateToTab, insets, tabs, accessory }: BottomTabBarP
             <Pressable
               key={tab.routeName}
               role="tab"
+              aria-label={tab.badgeCount ? `${tab.label} (${tab.badgeCount})` : tab.label}
               aria-selected={isSelected}
               onPress={() => selectTab(tab)}
               className="flex-1 items-center justify-center pt-1"
             >
-              <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} color={color} />
+              <View>
+                <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} color={color} />
+                <CornerBadge count={tab.badgeCount} className="-top-1.5 start-3.5" />
+              </View>
               <Text variant="caption" weight="bold" color={color} numberOfLines={1} allowFontScaling={false}>
                 {tab.label}
               </Text>

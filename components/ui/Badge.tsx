@@ -37,3 +37,13 @@ export function CountBadge({ count, size = 20 }: { count: number; size?: number 
     </View>
   );
 }
+
+/** A count over its parent, positioned by `className`. Renders nothing for zero. */
+export function CornerBadge({ count, className }: { count: number | undefined; className: string }) {
+  if (!count) return null;
+  return (
+    <View className={`absolute ${className}`}>
+      <CountBadge count={count} />
+    </View>
+  );
+}

@@ -2,7 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { type ColorName, colors } from '@/constants/theme';
 
-import { CountBadge } from './Badge';
+import { CornerBadge, CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,7 +28,7 @@ function getVariantStyle(variant: ButtonVariant, isDisabled = false): VariantSty
   return isDisabled ? { className: style.className && 'bg-border', color: 'muted' } : style;
 }
 
-type ButtonProps = {
+export type ButtonProps = {
   title: string;
   onPress(): void;
   variant?: ButtonVariant;
@@ -90,11 +90,7 @@ export function IconButton({ icon, label, onPress, variant = 'secondary', badgeC
       className={`h-control w-control items-center justify-center rounded-full ${className}`}
     >
       <Icon name={icon} size={22} color={color} />
-      {Boolean(badgeCount) && (
-        <View className="absolute -end-1 -top-1">
-          <CountBadge count={badgeCount ?? 0} />
-        </View>
-      )}
+      <CornerBadge count={badgeCount} className="-end-1 -top-1" />
     </Touchable>
   );
 }

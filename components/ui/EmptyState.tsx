@@ -36,7 +36,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
   return (
-    <EmptyState illustration="warning" title={t('common.errorTitle')} message={translateError(error)}>
+    <EmptyState illustration="warning" title={t('common.errorTitle')} message={translateError(error, t)}>
       <Button icon="refresh" title={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );

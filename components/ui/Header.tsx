@@ -8,17 +8,25 @@ import { goBack } from '@/lib/navigation';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
-export function BackButton() {
+export function BackButton({ onPress = goBack }: { onPress?(): void }) {
   const { t } = useTranslation();
-  return <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />;
+  return <IconButton icon="chevron-back" label={t('common.back')} onPress={onPress} />;
 }
 
-/** `isTabRoot` gives a tab's first screen a large title and no back button. */
-export function Header({ title, action, isTabRoot }: { title: string; action?: ReactNode; isTabRoot?: boolean }) {
+type HeaderProps = {
+  title: string;
+  action?: ReactNode;
+  /** Gives a tab's first screen a large title and no back button. */
+  isTabRoot?: boolean;
+  /** Replaces leaving the route. */
+  onBack?(): void;
+};
+
+export function Header({ title, action, isTabRoot, onBack }: HeaderProps) {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-row items-center gap-2 px-gutter pb-3" style={{ paddingTop: insets.top + 12 }}>
-      {!isTabRoot && <BackButton />}
+      {!isTabRoot && <BackButton onPress={onBack} />}
       <Text
         role="heading"
         variant={isTabRoot ? 'headline' : 'title'}

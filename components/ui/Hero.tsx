@@ -5,6 +5,9 @@ import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
 
+import { BackButton } from './Header';
+import { Text } from './Text';
+
 const WEAVE_PATH = 'M5 8h14M5 16h14M32 5v14M40 5v14M8 29v14M16 29v14M29 32h14M29 40h14';
 
 /** The basket-weave pattern, filling its parent. */
@@ -30,6 +33,24 @@ export function Hero({ children }: { children: ReactNode }) {
   return (
     <View className="mb-3 gap-2 overflow-hidden rounded-b-sheet px-gutter pb-4" style={{ paddingTop: insets.top + 12 }}>
       <WeavePattern />
+      {children}
+    </View>
+  );
+}
+
+/** The first row of a `Hero`. `children` is an illustration or a button at the end. */
+export function HeroTitle({ title, subtitle, children }: { title: string; subtitle: string; children?: ReactNode }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <BackButton />
+      <View className="flex-1">
+        <Text role="heading" variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
+        <Text variant="caption" weight="bold" className="-mt-1.5">
+          {subtitle}
+        </Text>
+      </View>
       {children}
     </View>
   );

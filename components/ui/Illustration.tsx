@@ -8,15 +8,7 @@ import { buildPublicImageUrl } from '@/lib/media/images';
 type IllustrationProps = { name: IllustrationName; size: number; onDisplay?(): void };
 
 export function Illustration({ name, size, onDisplay }: IllustrationProps) {
-  return (
-    <Image
-      aria-hidden
-      alt=""
-      source={illustrations[name]}
-      style={{ width: size, height: size }}
-      onDisplay={onDisplay}
-    />
-  );
+  return <Image aria-hidden source={illustrations[name]} style={{ width: size, height: size }} onDisplay={onDisplay} />;
 }
 
 /** Returns the same fill for an illustration wherever it appears. */
@@ -48,7 +40,6 @@ export function Picture({ illustration, imageId, size, isFullWidth, fill, radius
       <Illustration name={illustration} size={Math.min(Math.round(size * 0.68), 128)} />
       {Boolean(imageId) && (
         <Image
-          alt=""
           source={buildPublicImageUrl(imageId ?? '', size > MAX_THUMBNAIL_SIZE ? 'full' : 'thumbnail')}
           recyclingKey={imageId}
           transition={150}

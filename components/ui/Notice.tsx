@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { translateError } from '@/lib/api/errors';
 
 import { type Tone, TONES } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -20,5 +23,14 @@ export function Notice({ message, tone = 'brand', icon = 'information-circle', c
       </View>
       {children}
     </View>
+  );
+}
+
+export function ErrorNotice({ error, children }: { error: unknown; children?: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="danger" icon="alert-circle" message={translateError(error, t)}>
+      {children}
+    </Notice>
   );
 }

@@ -87,9 +87,13 @@ export function PhotoThumbnail({ item, uploads, canMoveToFront }: PhotoThumbnail
   return (
     <View className="h-28 w-28 overflow-hidden rounded-row bg-border">
       {source ? (
-        <Image alt={t('photos.photo')} source={source} style={FILL_STYLE} />
+        <Image accessibilityLabel={t('photos.photo')} source={source} style={FILL_STYLE} />
       ) : (
-        <PrivateImage alt={t('photos.photo')} path={`/me/images/${item.key}?size=thumbnail`} style={FILL_STYLE} />
+        <PrivateImage
+          accessibilityLabel={t('photos.photo')}
+          path={`/me/images/${item.key}?size=thumbnail`}
+          style={FILL_STYLE}
+        />
       )}
       {!item.imageId && (
         <View className="absolute inset-0 justify-end bg-ink/50 p-2">

@@ -30,7 +30,7 @@ export function PhotoStrip({ paths, title }: PhotoStripProps) {
           className="overflow-hidden rounded-thumbnail border border-border bg-background"
           onPress={() => setOpenIndex(index)}
         >
-          <PrivateImage alt="" path={path} contentFit="contain" style={{ height: PREVIEW_HEIGHT }} />
+          <PrivateImage path={path} contentFit="contain" style={{ height: PREVIEW_HEIGHT }} />
           <View className="absolute bottom-2 end-2 rounded-full bg-ink p-2">
             <Icon name="expand" size={16} color="surface" />
           </View>

@@ -1,19 +1,27 @@
 import path from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
-const PHOTO_PATH = path.join(__dirname, '../../assets/illustrations/memo.webp');
+export const PHOTO_PATH = path.join(__dirname, '../../assets/illustrations/memo.webp');
 
 export async function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
   await scope.getByRole('button', { name, exact: true }).click();
 }
 
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
+}
+
 /** Adds a photo from the gallery to the photo field called `label`. */
 export async function addPhoto(page: Page, label: string): Promise<void> {
   await clickButton(page, `Add photo: ${label}`);
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose from gallery');
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFile(page, 'Choose from gallery', PHOTO_PATH);
 }
 
 /** Waits until the picker has slid away: until then it holds the keyboard focus. */

@@ -1,5 +1,5 @@
 import { isAxiosError } from 'axios';
-import { t } from 'i18next';
+import i18next, { type TFunction } from 'i18next';
 
 import { en } from '@/locales/en';
 
@@ -24,14 +24,17 @@ export function getFieldFailures(error: unknown): FieldFailure[] {
   return (getErrorResponse(error)?.details.fields as FieldFailure[] | undefined) ?? [];
 }
 
-export function translateFieldFailure({ rule, limit }: FieldFailure): string {
+export function translateFieldFailure({ rule, limit }: FieldFailure, t: TFunction = i18next.t): string {
   if (rule === 'string_too_short' && limit === 1) return t('fieldErrors.missing');
   const key = rule in en.fieldErrors ? (rule as keyof typeof en.fieldErrors) : 'invalid';
   return t(`fieldErrors.${key}`, { limit });
 }
 
-/** Returns what to tell the user about any failure. */
-export function translateError(error: unknown): string {
+/**
+ * Returns what to tell the user about any failure. While rendering, pass the component's `t`: without it React Compiler
+ * keeps the result across a language change.
+ */
+export function translateError(error: unknown, t: TFunction = i18next.t): string {
   const response = getErrorResponse(error);
   if (response) return t(`errors.${response.code}`, { replace: response.details });
   if (isTimeoutError(error)) return t('common.timeout');
