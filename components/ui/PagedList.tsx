@@ -8,7 +8,7 @@ import { colors, sizes } from '@/constants/theme';
 
 import { Button } from './Button';
 import { ListCell } from './ListCell';
-import { QueryPlaceholder } from './QueryContent';
+import { getVisibleData, QueryPlaceholder } from './QueryContent';
 import { useContentBottomPadding, usePullToRefresh } from './screenHooks';
 
 type PagedListProps<Item> = Pick<FlashListProps<Item>, 'onScroll'> & {
@@ -40,7 +40,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const paddingBottom = useContentBottomPadding() + bottomSpace;
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const data = getVisibleData(query);
+  const items = data?.pages.flatMap((page) => page.items) ?? [];
 
   // FlashList's own columns start on the left whatever the layout direction, so each list item is a whole row.
   const rowStartIndexes = Array.from({ length: Math.ceil(items.length / numColumns) }, (_, row) => row * numColumns);
@@ -79,7 +80,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
       ListHeaderComponent={<View className={header ? 'gap-3 pb-3' : ''}>{header}</View>}
-      ListEmptyComponent={<View>{query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}</View>}
+      ListEmptyComponent={<View>{data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}</View>}
       ListFooterComponent={
         query.isFetchNextPageError ? (
           <Button variant="text" icon="refresh" title={t('common.retry')} onPress={fetchNextPage} />

@@ -7,8 +7,14 @@ export type QueryState<Data> = {
   data: Data | undefined;
   error: unknown;
   isPaused: boolean;
+  isPlaceholderData?: boolean;
   refetch(): Promise<unknown>;
 };
+
+/** Returns the query's data, except another key's data that an offline query cannot replace. */
+export function getVisibleData<Data>({ data, isPaused, isPlaceholderData }: QueryState<Data>): Data | undefined {
+  return isPaused && isPlaceholderData ? undefined : data;
+}
 
 export type QueryPlaceholderProps = { query: QueryState<unknown>; skeleton?: ReactNode };
 
@@ -23,5 +29,6 @@ type QueryContentProps<Data> = { query: QueryState<Data>; skeleton?: ReactNode; 
 
 /** Renders the query's data. Data that is already shown stays when a refetch fails. */
 export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
-  return query.data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : children(query.data);
+  const data = getVisibleData(query);
+  return data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : children(data);
 }

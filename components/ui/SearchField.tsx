@@ -1,3 +1,4 @@
+import type { ComponentRef, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
@@ -10,7 +11,12 @@ import { getInputStyle } from './TextField';
 
 const MAX_QUERY_LENGTH = 120;
 
-type SearchFieldProps = TextInputProps & { placeholder: string; value: string; onChangeText(text: string): void };
+type SearchFieldProps = TextInputProps & {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  placeholder: string;
+  value: string;
+  onChangeText(text: string): void;
+};
 
 export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();

@@ -69,7 +69,7 @@ function createFormatter(language: Locale) {
 
   /** `hasSign` adds a plus to positive amounts. */
   function formatMoney(amount: string | number, hasSign = false): string {
-    const value = Number(amount);
+    const value = Math.round(Number(amount) * 100) / 100;
     const digits = (Number.isInteger(value) ? integerFormat : piastreFormat).format(Math.abs(value));
     const positiveSign = hasSign && value > 0 ? '+' : '';
     const sign = value < 0 ? '−' : positiveSign;

@@ -3,6 +3,7 @@ import { formatCountdown, formatPhone, getCairoDate, getFormatter, normalizeDigi
 test.each([
   ['ar', '229.00', '229 ج.م'],
   ['en', '229.00', 'EGP 229'],
+  ['en', 16.6 * 15, 'EGP 249'],
   ['en', '1222.50', 'EGP 1,222.50'],
 ] as const)('money in %s shows piastres only when there are some: %s', (language, amount, expected) => {
   expect(getFormatter(language).formatMoney(amount)).toBe(expected);
