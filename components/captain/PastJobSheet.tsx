@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { AmountLine } from '@/components/ui/AmountLine';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { PhotoStrip } from '@/components/ui/PhotoStrip';
@@ -47,14 +47,4 @@ function DisputeNotice({ dispute }: { dispute: JobDispute }) {
   const outcome = dispute.outcome ?? 'open';
   const message = `${t(`captain.problems.${dispute.reason}`)}\n${t(`captain.disputeOutcomes.${outcome}`)}`;
   return <Notice tone={OUTCOME_TONES[outcome]} icon="alert-circle" message={message} />;
-}
-
-function AmountLine({ label, amount }: { label: string; amount: string }) {
-  const { formatMoney } = useFormatter();
-  return (
-    <View className="flex-row items-center justify-between gap-3">
-      <Text color="ink-soft">{label}</Text>
-      <Text weight="black">{formatMoney(amount)}</Text>
-    </View>
-  );
 }

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
 import { PhotoField } from '@/components/ui/PhotoField';
@@ -54,9 +54,9 @@ function ReceiptForm({ orderId, errand }: { orderId: string; errand: ErrandOut }
     <ScrollScreen
       header={<Header title={t('captain.receipt')} />}
       footer={
-        <Button
-          title={t(uploads.isComplete ? 'captain.sendReceipt' : 'captain.awaitingUpload')}
-          isDisabled={!uploads.isComplete}
+        <SubmitButton
+          title={t('captain.sendReceipt')}
+          uploads={[uploads]}
           isLoading={submission.isPending}
           onPress={sendReceipt}
         />

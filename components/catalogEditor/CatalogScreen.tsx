@@ -38,13 +38,13 @@ export function CatalogScreen() {
   const [searchText, setSearchText] = useState('');
   const [chosenSectionId, setChosenSectionId] = useState<string>();
   const [isSoldOutOnly, setIsSoldOutOnly] = useState(false);
-  const query = useDebouncedValue(searchText.trim());
+  const debouncedText = useDebouncedValue(searchText.trim());
   // The chosen section may have been deleted since.
   const sectionId = sections.find(({ id }) => id === chosenSectionId)?.id;
   const productsQuery = useInfiniteQuery({
     ...listStaffProductsInfiniteOptions({
       path: { vendor_id: vendor.id },
-      query: { q: query, section_id: sectionId, in_stock: isSoldOutOnly ? false : undefined },
+      query: { q: debouncedText, section_id: sectionId, in_stock: isSoldOutOnly ? false : undefined },
     }),
     ...CURSOR_PAGINATION,
     placeholderData: keepPreviousData,
@@ -108,10 +108,12 @@ export function CatalogScreen() {
         )}
       </View>
       <PagedList
-        key={`${sectionId}-${isSoldOutOnly}-${query}`}
+        key={`${sectionId}-${isSoldOutOnly}-${debouncedText}`}
         query={productsQuery}
         renderItem={renderProduct}
-        empty={query || isSoldOutOnly ? <NoMatches onClear={clearFilters} /> : <NoProducts sectionId={sectionId} />}
+        empty={
+          debouncedText || isSoldOutOnly ? <NoMatches onClear={clearFilters} /> : <NoProducts sectionId={sectionId} />
+        }
       />
     </Screen>
   );

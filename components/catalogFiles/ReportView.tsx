@@ -30,7 +30,7 @@ export function ReportView({ report, isSaved = false, footer, children }: Report
         contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            <SummaryCard report={report} isSaved={isSaved} />
+            <ImportCounts report={report} isSaved={isSaved} />
             {children}
             {rejectedCount > 0 && (
               <View>
@@ -46,7 +46,7 @@ export function ReportView({ report, isSaved = false, footer, children }: Report
   );
 }
 
-function SummaryCard({ report, isSaved }: { report: CatalogImportReport; isSaved: boolean }) {
+function ImportCounts({ report, isSaved }: { report: CatalogImportReport; isSaved: boolean }) {
   const { t } = useTranslation();
   const counts = [
     ['created', report.created_count],

@@ -4,18 +4,17 @@ import { View } from 'react-native';
 
 import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { VendorOrderOut } from '@/lib/api/generated';
 import { useOpenOrdersQuery } from '@/lib/incoming/queries';
 import { filterByStage, OPEN_STAGES, type OpenStage, type Stage } from '@/lib/incoming/stages';
-import { useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
 
 import { AcceptedOrderCard } from './AcceptedOrderCard';
 import { IncomingHero } from './IncomingHero';
 import { NewOrderCard } from './NewOrderCard';
+import { EmptyStage, NoOrders } from './NoOrders';
 import { PastOrders } from './PastOrders';
 
 export function IncomingScreen() {
@@ -58,7 +57,7 @@ export function IncomingScreen() {
 /** New orders in full, then the accepted ones without their lines. */
 function OrderOverview({ orders }: { orders: VendorOrderOut[] }) {
   const { t } = useTranslation();
-  if (orders.length === 0) return <NoOrders stage="new" />;
+  if (orders.length === 0) return <NoOrders />;
   return (
     <>
       {filterByStage(orders, 'new').map((order) => (
@@ -81,21 +80,6 @@ function OrderOverview({ orders }: { orders: VendorOrderOut[] }) {
 
 function StageOrders({ orders, stage }: { orders: VendorOrderOut[]; stage: OpenStage }) {
   const stageOrders = filterByStage(orders, stage);
-  if (stageOrders.length === 0) return <NoOrders stage={stage} />;
+  if (stageOrders.length === 0) return <EmptyStage stage={stage} />;
   return stageOrders.map((order) => <AcceptedOrderCard key={order.id} order={order} showsLines />);
-}
-
-const EMPTY_ILLUSTRATIONS = { new: 'bell', preparing: 'hourglass', ready: 'shopping_bags' } as const;
-
-function NoOrders({ stage }: { stage: OpenStage }) {
-  const { t } = useTranslation();
-  const isPaused = useVendorSettings().data?.is_paused;
-  const textKey = stage === 'new' && isPaused ? 'paused' : stage;
-  return (
-    <EmptyState
-      illustration={EMPTY_ILLUSTRATIONS[stage]}
-      title={t(`incoming.empty.${textKey}.title`)}
-      message={t(`incoming.empty.${textKey}.message`)}
-    />
-  );
 }

@@ -1,9 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -14,23 +12,17 @@ import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import { useFormatter } from '@/lib/i18n/format';
 import { useOrderText } from '@/lib/incoming/useOrderText';
 
+import { EmptyStage } from './NoOrders';
 import { StatusBadge } from './OrderHeading';
 
 export function PastOrders() {
-  const { t } = useTranslation();
   const path = useVendorPath();
   const query = useInfiniteQuery({ ...listPastVendorOrdersInfiniteOptions({ path }), ...CURSOR_PAGINATION });
   return (
     <PagedList
       query={query}
       renderItem={(order) => <PastOrderRow order={order} />}
-      empty={
-        <EmptyState
-          illustration="receipt"
-          title={t('incoming.empty.past.title')}
-          message={t('incoming.empty.past.message')}
-        />
-      }
+      empty={<EmptyStage stage="past" />}
     />
   );
 }

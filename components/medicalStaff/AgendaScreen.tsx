@@ -6,61 +6,47 @@ import { View } from 'react-native';
 
 import { BookingSummary } from '@/components/bookings/BookingSummary';
 import { DayTile, SelectableTile } from '@/components/bookings/DayTile';
-import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { NotificationPermissionPrompt } from '@/components/notifications/NotificationPermissionPrompt';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Hero } from '@/components/ui/Hero';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCurrentVendor } from '@/lib/account/staffVendor';
+import { VendorHero } from '@/components/vendorSettings/VendorHero';
+import { useVendorPath } from '@/lib/account/staffVendor';
 import type { StaffBooking } from '@/lib/api/generated';
 import { listStaffBookingsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION, POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 import { useAgendaOverviewQuery } from '@/lib/bookings/staffQueries';
-import { useFormatter } from '@/lib/i18n/format';
 
 import { BookingActions } from './BookingActions';
 
 export function AgendaScreen() {
   const { t } = useTranslation();
-  const { pickName } = useFormatter();
-  const vendor = useCurrentVendor();
+  const path = useVendorPath();
   const [selectedDay, setSelectedDay] = useState<string>();
   const overview = useAgendaOverviewQuery().data;
   const upcomingCount = overview?.days.reduce((sum, day) => sum + day.booking_count, 0);
+  const subtitle =
+    upcomingCount === undefined
+      ? t('tabs.agenda')
+      : t('medicalStaff.agenda.subtitle', { bookings: t('bookings.bookingCount', { count: upcomingCount }) });
   const query = useInfiniteQuery({
-    ...listStaffBookingsInfiniteOptions({ path: { vendor_id: vendor.id }, query: { day: selectedDay } }),
+    ...listStaffBookingsInfiniteOptions({ path, query: { day: selectedDay } }),
     ...CURSOR_PAGINATION,
     refetchInterval: POLL_INTERVAL_MS,
   });
 
   return (
     <Screen>
-      <Hero>
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <Text role="heading" variant="title" numberOfLines={1}>
-              {pickName(vendor)}
-            </Text>
-            <Text variant="caption" weight="bold">
-              {upcomingCount === undefined
-                ? t('tabs.agenda')
-                : t('bookings.agenda.subtitle', { bookings: t('bookings.bookingCount', { count: upcomingCount }) })}
-            </Text>
-          </View>
-          <NotificationBell />
-        </View>
-      </Hero>
+      <VendorHero subtitle={subtitle} />
       <View className="px-gutter pb-3">
         <ChipRow>
           <SelectableTile
             caption={t('bookings.directory.all')}
-            title={t('bookings.agenda.pending')}
+            title={t('medicalStaff.agenda.pending')}
             count={overview?.pending_count}
             isSelected={!selectedDay}
             onPress={() => setSelectedDay(undefined)}
@@ -84,12 +70,12 @@ export function AgendaScreen() {
         empty={
           <EmptyState
             illustration="calendar"
-            title={t(selectedDay ? 'bookings.agenda.emptyDayTitle' : 'bookings.agenda.noPendingTitle')}
-            message={t(selectedDay ? 'bookings.agenda.emptyDayMessage' : 'bookings.agenda.noPendingMessage')}
+            title={t(selectedDay ? 'medicalStaff.agenda.emptyDayTitle' : 'medicalStaff.agenda.noPendingTitle')}
+            message={t(selectedDay ? 'medicalStaff.agenda.emptyDayMessage' : 'medicalStaff.agenda.noPendingMessage')}
           >
             <Button
               variant="secondary"
-              title={t('bookings.agenda.editSlots')}
+              title={t('medicalStaff.agenda.editSlots')}
               onPress={() => router.navigate('/staff/slots')}
             />
           </EmptyState>
@@ -105,7 +91,7 @@ function AgendaCard({ booking }: { booking: StaffBooking }) {
   return (
     <View className={`gap-3 rounded-card border-2 bg-surface p-3 ${borderClassName}`}>
       <Touchable onPress={() => router.push(`/staff/bookings/${booking.id}`)}>
-        <BookingSummary booking={booking} partyName={booking.patient_name || t('bookings.agenda.deletedPatient')} />
+        <BookingSummary booking={booking} partyName={booking.patient_name || t('medicalStaff.agenda.deletedPatient')} />
       </Touchable>
       {/* The list recycles cards, and an open cancellation sheet must not pass to another booking. */}
       <BookingActions key={booking.id} booking={booking} />

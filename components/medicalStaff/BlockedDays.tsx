@@ -20,7 +20,7 @@ export function BlockedDays() {
     <QueryContent query={query}>
       {({ days }) => (
         <>
-          <Text color="muted">{t('bookings.slots.daysHint')}</Text>
+          <Text color="muted">{t('medicalStaff.slots.daysHint')}</Text>
           <RowGroup>
             {days.map((day) => (
               <DaySwitch key={day.day} agendaDay={day} />
@@ -43,7 +43,7 @@ function DaySwitch({ agendaDay: { day, booking_count, is_blocked } }: { agendaDa
   const unblocking = useApiMutation({ ...unblockDayMutation(), invalidates: ['bookings'] });
   const openSubtitle = booking_count
     ? t('bookings.bookingCount', { count: booking_count })
-    : t('bookings.slots.noBookings');
+    : t('medicalStaff.slots.noBookings');
 
   function toggleDay(): void {
     if (is_blocked) return unblocking.mutate({ path });
@@ -58,18 +58,18 @@ function DaySwitch({ agendaDay: { day, booking_count, is_blocked } }: { agendaDa
         icon={is_blocked ? 'moon' : 'calendar'}
         tone={is_blocked ? 'neutral' : 'brand'}
         title={`${formatWeekday(day)} · ${formatDate(day)}`}
-        subtitle={is_blocked ? t('bookings.slots.blocked') : openSubtitle}
+        subtitle={is_blocked ? t('medicalStaff.slots.blocked') : openSubtitle}
         isSelected={!is_blocked}
         disabled={blocking.isPending || unblocking.isPending}
         onPress={toggleDay}
       />
       <ConfirmSheet
-        title={t('bookings.slots.blockTitle')}
-        message={t('bookings.slots.blockMessage', {
+        title={t('medicalStaff.slots.blockTitle')}
+        message={t('medicalStaff.slots.blockMessage', {
           bookings: t('bookings.bookingCount', { count: expectedCount }),
           day: formatDate(day),
         })}
-        confirmTitle={t('bookings.slots.blockConfirm')}
+        confirmTitle={t('medicalStaff.slots.blockConfirm')}
         isOpen={confirmSheet.isOpen}
         isLoading={blocking.isPending}
         onClose={confirmSheet.close}

@@ -32,7 +32,7 @@ export function BookingActions({ booking }: { booking: StaffBooking }) {
       {booking.status === 'requested' && (
         <Button
           flex={3}
-          title={t('bookings.agenda.confirm')}
+          title={t('medicalStaff.agenda.confirm')}
           isLoading={confirmation.isPending}
           onPress={() => confirmation.mutate({ path })}
         />
@@ -41,15 +41,15 @@ export function BookingActions({ booking }: { booking: StaffBooking }) {
         <Button
           flex={3}
           variant="dark"
-          title={t('bookings.agenda.complete')}
+          title={t('medicalStaff.agenda.complete')}
           isLoading={completion.isPending}
           onPress={() => completion.mutate({ path })}
         />
       )}
-      <Button flex={2} variant="danger" title={t('bookings.agenda.cancel')} onPress={cancelSheet.open} />
+      <Button flex={2} variant="danger" title={t('medicalStaff.agenda.cancel')} onPress={cancelSheet.open} />
       <ConfirmSheet
         title={t('bookings.cancelTitle')}
-        message={t('bookings.agenda.cancelMessage')}
+        message={t('medicalStaff.agenda.cancelMessage')}
         confirmTitle={t('bookings.cancel')}
         isOpen={cancelSheet.isOpen}
         isLoading={cancellation.isPending}

@@ -21,7 +21,7 @@ export function PatternFields({ value: { hours, slot_minutes, capacity }, onChan
 
   return (
     <>
-      <FieldFrame label={t('bookings.slots.length')}>
+      <FieldFrame label={t('medicalStaff.slots.length')}>
         <ChoiceChips
           options={SLOT_MINUTE_CHOICES}
           value={slot_minutes}
@@ -30,10 +30,10 @@ export function PatternFields({ value: { hours, slot_minutes, capacity }, onChan
         />
       </FieldFrame>
       <Row
-        title={t('bookings.slots.capacity')}
+        title={t('medicalStaff.slots.capacity')}
         trailing={
           <Stepper
-            label={t('bookings.slots.capacity')}
+            label={t('medicalStaff.slots.capacity')}
             value={capacity}
             min={1}
             max={MAX_CAPACITY}
@@ -41,7 +41,7 @@ export function PatternFields({ value: { hours, slot_minutes, capacity }, onChan
           />
         }
       />
-      <FieldFrame label={t('bookings.slots.hours')}>
+      <FieldFrame label={t('medicalStaff.slots.hours')}>
         <OpeningHoursEditor value={hours} onChange={(intervals) => updatePattern({ hours: intervals })} />
       </FieldFrame>
     </>

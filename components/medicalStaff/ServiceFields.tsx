@@ -2,6 +2,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SpecialtySheet } from '@/components/bookings/SpecialtySheet';
+import { NameFields } from '@/components/forms/NameFields';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Row, SwitchRow } from '@/components/ui/Row';
@@ -20,7 +21,7 @@ export function ServiceFields({ control }: { control: Control<ServiceValues> }) 
   const specialtySheet = useDisclosure();
   return (
     <>
-      <FieldFrame label={t('bookings.services.kind')}>
+      <FieldFrame label={t('medicalStaff.services.kind')}>
         <ChoiceChips
           layout="wrap"
           options={BOOKING_KINDS}
@@ -33,17 +34,18 @@ export function ServiceFields({ control }: { control: Control<ServiceValues> }) 
         <FieldFrame label={t('bookings.specialty')} error={specialtyState.error?.message}>
           <Row
             icon="medkit"
-            title={t(specialty.value ? `bookings.specialties.${specialty.value}` : 'bookings.services.chooseSpecialty')}
+            title={t(
+              specialty.value ? `bookings.specialties.${specialty.value}` : 'medicalStaff.services.chooseSpecialty',
+            )}
             onPress={specialtySheet.open}
           />
         </FieldFrame>
       )}
-      <FormField control={control} name="name_ar" label={t('bookings.services.nameAr')} isRequired />
-      <FormField control={control} name="name_en" label={t('bookings.services.nameEn')} isLeftToRight />
+      <NameFields control={control} arabicName="name_ar" englishName="name_en" />
       <FormField
         control={control}
         name="price_egp"
-        label={t('bookings.services.price')}
+        label={t('medicalStaff.services.price')}
         suffix={t('units.currency')}
         keyboardType="decimal-pad"
         isRequired
@@ -52,7 +54,7 @@ export function ServiceFields({ control }: { control: Control<ServiceValues> }) 
         <SwitchRow
           icon="home"
           title={t('bookings.homeVisit')}
-          subtitle={t('bookings.services.homeVisitHint')}
+          subtitle={t('medicalStaff.services.homeVisitHint')}
           isSelected={homeVisit.value}
           onPress={() => homeVisit.onChange(!homeVisit.value)}
         />

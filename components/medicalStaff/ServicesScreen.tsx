@@ -16,7 +16,9 @@ function openEditor(serviceId?: string): void {
 export function ServicesScreen() {
   const { t } = useTranslation();
   const query = useMedicalServicesQuery();
-  const addButton = <IconButton variant="primary" icon="add" label={t('bookings.services.add')} onPress={openEditor} />;
+  const addButton = (
+    <IconButton variant="primary" icon="add" label={t('medicalStaff.services.add')} onPress={openEditor} />
+  );
   return (
     <ScrollScreen header={<Header isTabRoot title={t('tabs.services')} action={addButton} />} onRefresh={query.refetch}>
       <QueryContent query={query}>
@@ -26,10 +28,10 @@ export function ServicesScreen() {
           ) : (
             <EmptyState
               illustration="stethoscope"
-              title={t('bookings.services.emptyTitle')}
-              message={t('bookings.services.emptyMessage')}
+              title={t('medicalStaff.services.emptyTitle')}
+              message={t('medicalStaff.services.emptyMessage')}
             >
-              <Button icon="add" title={t('bookings.services.add')} onPress={openEditor} />
+              <Button icon="add" title={t('medicalStaff.services.add')} onPress={openEditor} />
             </EmptyState>
           )
         }

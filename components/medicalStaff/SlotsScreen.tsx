@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
@@ -41,8 +41,8 @@ function SlotsEditor() {
     },
   });
   const saveButton = draft && (
-    <Button
-      title={t('bookings.slots.save')}
+    <SubmitButton
+      title={t('medicalStaff.slots.save')}
       isLoading={saving.isPending}
       onPress={() => saving.mutate({ path, body: draft })}
     />
@@ -57,7 +57,7 @@ function SlotsEditor() {
             <ChoiceChips
               options={SECTIONS}
               value={section}
-              getLabel={(name) => t(`bookings.slots.${name}`)}
+              getLabel={(name) => t(`medicalStaff.slots.${name}`)}
               onChange={setSection}
             />
             {section === 'daysTab' ? <BlockedDays /> : <PatternFields value={draft ?? schedule} onChange={setDraft} />}
@@ -74,11 +74,13 @@ function ScheduleSummary({ schedule: { free_slot_count, excess_booking_count } }
   return (
     <>
       <FigureCard
-        label={t('bookings.slots.freeSlots')}
+        label={t('medicalStaff.slots.freeSlots')}
         figure={formatNumber(free_slot_count)}
         illustration="calendar"
       />
-      {excess_booking_count > 0 && <Notice icon="alert-circle" message={t('bookings.slots.excess', { bookings })} />}
+      {excess_booking_count > 0 && (
+        <Notice icon="alert-circle" message={t('medicalStaff.slots.excess', { bookings })} />
+      )}
     </>
   );
 }

@@ -29,7 +29,7 @@ export function StaffBookingScreen() {
   const query = useQuery({ ...getStaffBookingOptions({ path }), refetchInterval: POLL_INTERVAL_MS });
   return (
     <ScrollScreen
-      header={<Header title={t('bookings.agenda.bookingTitle')} />}
+      header={<Header title={t('medicalStaff.agenda.bookingTitle')} />}
       footer={query.data && <BookingActions booking={query.data} />}
       onRefresh={query.refetch}
     >
@@ -40,7 +40,7 @@ export function StaffBookingScreen() {
             {booking.cancellation_cause && (
               <Notice
                 {...STATUS_STYLES.cancelled}
-                message={t(`bookings.agenda.cancelled.${booking.cancellation_cause}`)}
+                message={t(`medicalStaff.agenda.cancelled.${booking.cancellation_cause}`)}
               />
             )}
             <PatientCard booking={booking} />
@@ -59,7 +59,7 @@ function PatientCard({ booking: { patient_name, patient_phone, address } }: { bo
       <View className="flex-row items-center gap-3">
         <IconTile icon="person" />
         <View className="flex-1">
-          <Text variant="section">{patient_name || t('bookings.agenda.deletedPatient')}</Text>
+          <Text variant="section">{patient_name || t('medicalStaff.agenda.deletedPatient')}</Text>
           {patient_phone !== null && <Text color="muted">{formatPhone(patient_phone)}</Text>}
         </View>
       </View>

@@ -31,7 +31,7 @@ export function LineCard({ control, index, onRemove }: LineCardProps) {
         <IconButton
           variant="subtle"
           icon="trash-outline"
-          label={t('pharmacy.staff.removeLine', { name })}
+          label={t('pharmacyStaff.removeLine', { name })}
           onPress={onRemove}
         />
       </View>
@@ -39,11 +39,11 @@ export function LineCard({ control, index, onRemove }: LineCardProps) {
         isOnCard
         options={AVAILABILITIES}
         value={availability.value}
-        getLabel={(value) => t(`pharmacy.staff.availability.${value}`)}
+        getLabel={(value) => t(`pharmacyStaff.availability.${value}`)}
         onChange={availability.onChange}
       />
       {availability.value === 'alternative' && (
-        <FormField control={control} name={`lines.${index}.alternative_to`} label={t('pharmacy.staff.alternativeTo')} />
+        <FormField control={control} name={`lines.${index}.alternative_to`} label={t('pharmacyStaff.alternativeTo')} />
       )}
       {availability.value !== 'unavailable' && (
         <>
@@ -59,12 +59,12 @@ export function LineCard({ control, index, onRemove }: LineCardProps) {
               <FormField
                 control={control}
                 name={`lines.${index}.unit_price`}
-                label={t('pharmacy.staff.unitPrice')}
+                label={t('pharmacyStaff.unitPrice')}
                 suffix={t('units.currency')}
                 keyboardType="decimal-pad"
               />
             </View>
-            <FieldFrame label={t('pharmacy.staff.quantity')}>
+            <FieldFrame label={t('pharmacyStaff.quantity')}>
               <View className="py-1">
                 <Stepper label={name} min={1} value={quantity.value} onChange={quantity.onChange} />
               </View>

@@ -29,11 +29,11 @@ export function LineSearch({ subject, onAdd }: LineSearchProps) {
   const path = useVendorPath();
   const [text, setText] = useState('');
   const name = text.trim();
-  const q = useDebouncedValue(name);
+  const debouncedName = useDebouncedValue(name);
   const search = useQuery({
-    ...listProductsOptions({ path, query: { q, limit: SUGGESTION_COUNT } }),
+    ...listProductsOptions({ path, query: { q: debouncedName, limit: SUGGESTION_COUNT } }),
     ...SEARCH_CACHE_OPTIONS,
-    enabled: q !== '',
+    enabled: debouncedName !== '',
   });
   const { data: barcodeProduct } = useQuery({
     ...getProductByBarcodeOptions({ path, query: { barcode: subject.barcode ?? '' } }),
@@ -49,8 +49,8 @@ export function LineSearch({ subject, onAdd }: LineSearchProps) {
   return (
     <>
       <TextField
-        label={t('pharmacy.staff.addLine')}
-        placeholder={t('pharmacy.staff.searchPlaceholder')}
+        label={t('pharmacyStaff.addLine')}
+        placeholder={t('pharmacyStaff.searchPlaceholder')}
         prefix={<Icon name="search" color="muted" />}
         value={text}
         maxLength={MAX_NAME_LENGTH}
@@ -86,7 +86,7 @@ export function LineSearch({ subject, onAdd }: LineSearchProps) {
           ))}
           <Row
             icon="create-outline"
-            title={t('pharmacy.staff.addTyped', { name })}
+            title={t('pharmacyStaff.addTyped', { name })}
             trailing={<Icon name="add" />}
             onPress={() => addLine()}
           />

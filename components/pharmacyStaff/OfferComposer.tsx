@@ -50,7 +50,7 @@ export function OfferComposer({ request, onClose }: { request: StaffPrescription
 
   const sendButton = (
     <Button
-      title={t(fields.length > 0 ? 'pharmacy.staff.send' : 'pharmacy.staff.addLineFirst')}
+      title={t(fields.length > 0 ? 'pharmacyStaff.send' : 'pharmacyStaff.addLineFirst')}
       trailingText={total === undefined ? undefined : formatMoney(total)}
       isDisabled={fields.length === 0}
       isLoading={sending.isPending}
@@ -60,16 +60,16 @@ export function OfferComposer({ request, onClose }: { request: StaffPrescription
   return (
     <ScrollScreen header={<Header title={t('pharmacy.list.request')} />} footer={sendButton}>
       <RequestOverview request={request} />
-      <SectionTitle title={t('pharmacy.staff.yourOffer')} />
+      <SectionTitle title={t('pharmacyStaff.yourOffer')} />
       {previousStatus && previousStatus !== 'accepted' && (
-        <Notice message={t(`pharmacy.staff.previousOffer.${previousStatus}`)} />
+        <Notice message={t(`pharmacyStaff.previousOffer.${previousStatus}`)} />
       )}
       {fields.map((field, index) => (
         <LineCard key={field.id} control={control} index={index} onRemove={() => remove(index)} />
       ))}
       {linesError !== undefined && <Notice tone="danger" icon="warning" message={linesError} />}
       <LineSearch subject={request.subject} onAdd={(line) => append(line, { shouldFocus: false })} />
-      <FieldFrame label={t('pharmacy.staff.validity')}>
+      <FieldFrame label={t('pharmacyStaff.validity')}>
         <ChoiceChips
           options={VALIDITY_CHOICES_MINUTES}
           value={validity.value}
@@ -77,9 +77,9 @@ export function OfferComposer({ request, onClose }: { request: StaffPrescription
           onChange={validity.onChange}
         />
       </FieldFrame>
-      <FormField control={control} name="note" label={t('pharmacy.staff.note')} />
+      <FormField control={control} name="note" label={t('pharmacyStaff.note')} />
       {request.status === 'offered' ? (
-        <Button variant="text" title={t('pharmacy.staff.keepOffer')} onPress={onClose} />
+        <Button variant="text" title={t('pharmacyStaff.keepOffer')} onPress={onClose} />
       ) : (
         <RefusalButton action="decline" requestId={request.id} />
       )}

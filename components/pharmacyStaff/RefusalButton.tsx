@@ -15,9 +15,9 @@ export function RefusalButton({ action, requestId }: { action: keyof typeof ACTI
   const refusal = useApiMutation({ mutationFn: () => ACTIONS[action]({ path }), invalidates: ['prescriptions'] });
   return (
     <ConfirmButton
-      title={t(`pharmacy.staff.${action}.button`)}
-      sheetTitle={t(`pharmacy.staff.${action}.title`)}
-      message={t(`pharmacy.staff.${action}.message`)}
+      title={t(`pharmacyStaff.${action}.button`)}
+      sheetTitle={t(`pharmacyStaff.${action}.title`)}
+      message={t(`pharmacyStaff.${action}.message`)}
       isLoading={refusal.isPending}
       onConfirm={() => refusal.mutate()}
     />

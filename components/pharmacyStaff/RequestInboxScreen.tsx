@@ -40,7 +40,7 @@ export function RequestInboxScreen() {
     refetchInterval: isOpen && POLL_INTERVAL_MS,
   });
   return (
-    <Screen header={<Header isTabRoot title={t('pharmacy.staff.inboxTitle')} />}>
+    <Screen header={<Header isTabRoot title={t('pharmacyStaff.inboxTitle')} />}>
       <PagedList
         query={query}
         skeleton={<ListSkeleton pictureSize={64} />}
@@ -49,7 +49,7 @@ export function RequestInboxScreen() {
             layout="scroll"
             options={FILTERS}
             value={filter}
-            getLabel={(name) => t(`pharmacy.staff.filters.${name}.label`)}
+            getLabel={(name) => t(`pharmacyStaff.filters.${name}.label`)}
             onChange={setFilter}
           />
         }
@@ -60,7 +60,7 @@ export function RequestInboxScreen() {
               pickText(request.district_ar, request.district_en),
               isOpen ? formatDistance(request.distance_km) : formatDayAndTime(request.created_at),
             )}
-            badge={<Badge tone={STATUS_TONES[request.status]} label={t(`pharmacy.staff.statuses.${request.status}`)} />}
+            badge={<Badge tone={STATUS_TONES[request.status]} label={t(`pharmacyStaff.statuses.${request.status}`)} />}
             deadline={isOpen ? request.expires_at : undefined}
             onPress={() => router.push(`/staff/prescriptions/${request.id}`)}
           />
@@ -68,8 +68,8 @@ export function RequestInboxScreen() {
         empty={
           <EmptyState
             illustration="memo"
-            title={t(`pharmacy.staff.filters.${filter}.emptyTitle`)}
-            message={t(`pharmacy.staff.filters.${filter}.emptyMessage`)}
+            title={t(`pharmacyStaff.filters.${filter}.emptyTitle`)}
+            message={t(`pharmacyStaff.filters.${filter}.emptyMessage`)}
           />
         }
       />

@@ -11,7 +11,7 @@ export function RequestOverview({ request }: { request: StaffPrescriptionRequest
   const { t } = useTranslation();
   const { formatDayAndTime, formatDistance, pickText } = useFormatter();
   const requestPath = `/staff/vendors/${useCurrentVendor().id}/prescription-requests/${request.id}`;
-  const district = pickText(request.district_ar, request.district_en) || t('pharmacy.staff.nearby');
+  const district = pickText(request.district_ar, request.district_en) || t('pharmacyStaff.nearby');
   return (
     <>
       <SummaryCard

@@ -48,7 +48,7 @@ export function StaffRequestScreen() {
 
   const footer =
     status === 'offered' ? (
-      <Button title={t('pharmacy.staff.replace')} onPress={() => setIsReplacing(true)} />
+      <Button title={t('pharmacyStaff.replace')} onPress={() => setIsReplacing(true)} />
     ) : (
       order_id && <Button title={t('pharmacy.openOrder')} onPress={() => router.push(`/staff/orders/${order_id}`)} />
     );
@@ -56,7 +56,7 @@ export function StaffRequestScreen() {
   return (
     <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
       <RequestOverview request={request} />
-      <Notice tone={order_id ? 'success' : 'brand'} message={t(`pharmacy.staff.notices.${noticeKey}`)} />
+      <Notice tone={order_id ? 'success' : 'brand'} message={t(`pharmacyStaff.notices.${noticeKey}`)} />
       {offer && <SentOffer offer={offer} />}
       {status === 'offered' && <RefusalButton action="withdraw" requestId={request.id} />}
     </ScrollScreen>
@@ -69,7 +69,7 @@ function SentOffer({ offer }: { offer: PrescriptionOfferOut }) {
   const { status } = offer;
   return (
     <>
-      <SectionTitle title={t('pharmacy.staff.yourOffer')} />
+      <SectionTitle title={t('pharmacyStaff.yourOffer')} />
       <Card className="gap-2">
         <OfferLines offer={offer} />
         <Divider />

@@ -15,11 +15,12 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useProfile } from '@/lib/account/profile';
 import { useVendorPath } from '@/lib/account/staffVendor';
 import type { VendorSettings } from '@/lib/api/generated';
-import { removeStaffMemberMutation, setVendorPauseMutation } from '@/lib/api/queries';
+import { removeStaffMemberMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { formatPhone, useFormatter } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/text';
 import { getCategoryIllustration } from '@/lib/vendors/illustrations';
+import { useVendorPause } from '@/lib/vendorSettings/useVendorPause';
 import { useIsOwner, useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
 
 export function VendorSettingsScreen() {
@@ -75,18 +76,16 @@ function VendorSummary({ vendor }: { vendor: VendorSettings }) {
 }
 
 function PauseRow({ vendor }: { vendor: VendorSettings }) {
-  const { t } = useTranslation();
-  const update = useApiMutation({ ...setVendorPauseMutation(), invalidates: ['vendors'] });
-  const isPaused = update.isPending ? update.variables.body.is_paused : vendor.is_paused;
+  const { label, description, isPaused, isPending, togglePause } = useVendorPause(vendor);
   return (
     <SwitchRow
       icon={isPaused ? 'pause' : 'storefront'}
       tone={isPaused ? 'neutral' : 'success'}
-      title={t('vendorSettings.pause.title')}
-      subtitle={t(isPaused ? 'vendorSettings.pause.paused' : 'vendorSettings.pause.active')}
+      title={label}
+      subtitle={description}
       isSelected={!isPaused}
-      disabled={update.isPending}
-      onPress={() => update.mutate({ path: { vendor_id: vendor.id }, body: { is_paused: !isPaused } })}
+      disabled={isPending}
+      onPress={togglePause}
     />
   );
 }

@@ -86,7 +86,6 @@ export const captain = {
   receiptPhotoMissing: 'ضيف صورة الفاتورة.',
   receiptAmount: 'المبلغ اللي دفعته',
   receiptAmountHint: 'الإجمالي المكتوب في الفاتورة.',
-  awaitingUpload: 'مستنيين الصورة',
   correctReceipt: 'عدّل الفاتورة',
   sendReceipt: 'ابعت الفاتورة',
   receiptPending: 'فاتورة {{amount}} أعلى من الحد. تقدر تسلّم أول ما العميل يوافق.',

@@ -1,13 +1,5 @@
 export const incoming = {
-  todayTotals: 'النهارده: {{orders}} · {{amount}}',
-  orderCount_zero: '0 طلب',
-  orderCount_one: 'طلب واحد',
-  orderCount_two: 'طلبين',
-  orderCount_few: '{{count}} طلبات',
-  orderCount_many: '{{count}} طلب',
-  orderCount_other: '{{count}} طلب',
-  takingOrders: 'بنستقبل طلبات',
-  paused: 'متوقف',
+  todayTotals: 'النهارده: {{totals}}',
   notificationReason: 'شغّل الإشعارات عشان مفيش طلب يفوتك.',
   stages: { new: 'جديد', preparing: 'جاري التحضير', ready: 'جاهز', past: 'السابقة' },
   statuses: {
@@ -21,7 +13,13 @@ export const incoming = {
   },
   empty: {
     new: { title: 'مستنيين الطلبات', message: 'سيب سَبَت مفتوح، وهيرن أول ما يوصلك طلب.' },
-    paused: { title: 'الطلبات متوقفة', message: 'دوس على «متوقف» فوق لما تبقى جاهز تستقبل طلبات تاني.' },
+    paused: { title: 'الطلبات متوقفة', message: 'محدش يقدر يطلب منك لحد ما تشغّلها تاني.', action: 'شغّل الطلبات' },
+    catalog: {
+      title: 'فاضل تضيف منتجاتك',
+      message: 'الطلبات هتبدأ توصلك أول ما يبقى عندك منتجات.',
+      action: 'ضيف منتجات',
+    },
+    closed: { title: 'إنت قافل دلوقتي', message: 'هتفتح تاني: {{time}}', action: 'عدّل مواعيد الشغل' },
     preparing: { title: 'مفيش حاجة تتحضر', message: 'الطلبات اللي تقبلها هتظهر هنا.' },
     ready: { title: 'مفيش طلبات مستنية الكابتن', message: 'الطلب الجاهز بيفضل هنا لحد ما الكابتن يستلمه.' },
     past: { title: 'مفيش طلبات سابقة لسه', message: 'الطلبات اللي خرجت أو اتلغت هتظهر هنا.' },

@@ -87,7 +87,6 @@ export const captain = {
   receiptPhotoMissing: 'Add a photo of the receipt.',
   receiptAmount: 'Amount paid',
   receiptAmountHint: 'The total on the receipt.',
-  awaitingUpload: 'Waiting for the photo',
   correctReceipt: 'Correct the receipt',
   sendReceipt: 'Send receipt',
   receiptPending: 'The {{amount}} receipt is over the limit. You can deliver once the customer approves it.',

@@ -1,9 +1,5 @@
 export const incoming = {
-  todayTotals: 'Today: {{orders}} · {{amount}}',
-  orderCount_one: '{{count}} order',
-  orderCount_other: '{{count}} orders',
-  takingOrders: 'Taking orders',
-  paused: 'Paused',
+  todayTotals: 'Today: {{totals}}',
   notificationReason: 'Allow notifications so that you never miss an order.',
   stages: { new: 'New', preparing: 'Preparing', ready: 'Ready', past: 'History' },
   statuses: {
@@ -17,7 +13,13 @@ export const incoming = {
   },
   empty: {
     new: { title: 'Waiting for orders', message: 'Keep Sabat open. It rings as soon as an order arrives.' },
-    paused: { title: 'Orders are paused', message: 'Tap “Paused” above when you’re ready to take orders again.' },
+    paused: { title: 'Orders are paused', message: 'Customers can’t order until you resume.', action: 'Resume orders' },
+    catalog: {
+      title: 'Add your products',
+      message: 'Orders start once you have something to sell.',
+      action: 'Add products',
+    },
+    closed: { title: 'You’re closed right now', message: 'Next opening: {{time}}', action: 'Edit opening hours' },
     preparing: { title: 'Nothing to prepare', message: 'Orders you accept show up here.' },
     ready: { title: 'Nothing waiting for pickup', message: 'Ready orders stay here until the captain collects them.' },
     past: { title: 'No past orders yet', message: 'Collected and cancelled orders show up here.' },

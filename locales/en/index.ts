@@ -17,6 +17,7 @@ import { errands, errandsErrors } from './errands';
 import { home } from './home';
 import { incoming } from './incoming';
 import { listings, listingsErrors } from './listings';
+import { medicalStaff } from './medicalStaff';
 import { medicines, medicinesErrors } from './medicines';
 import { moderation, moderationErrors } from './moderation';
 import { notifications } from './notifications';
@@ -24,6 +25,7 @@ import { onboarding, onboardingErrors } from './onboarding';
 import { orders, ordersErrors } from './orders';
 import { parcels } from './parcels';
 import { pharmacy, pharmacyErrors } from './pharmacy';
+import { pharmacyStaff } from './pharmacyStaff';
 import { privacy, privacyErrors } from './privacy';
 import { rating, ratingErrors } from './rating';
 import { search } from './search';
@@ -74,6 +76,7 @@ export const en = {
   incoming,
   languages,
   listings,
+  medicalStaff,
   medicines,
   moderation,
   notifications,
@@ -81,6 +84,7 @@ export const en = {
   orders,
   parcels,
   pharmacy,
+  pharmacyStaff,
   photos,
   privacy,
   rating,

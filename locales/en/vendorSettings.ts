@@ -7,9 +7,17 @@ export const vendorSettings = {
     uploadFailed: 'Upload the photo again or remove it',
   },
   pause: {
-    title: 'Taking orders',
-    active: 'Customers can order during your opening hours.',
-    paused: 'Paused. No new orders until you switch this on.',
+    pausedLabel: 'Paused',
+    orders: {
+      title: 'Taking orders',
+      active: 'Customers can order during your opening hours.',
+      paused: 'Paused. No new orders until you switch this on.',
+    },
+    bookings: {
+      title: 'Taking bookings',
+      active: 'Customers can book with you.',
+      paused: 'Paused. No new bookings until you switch this on.',
+    },
   },
   fields: {
     nameAr: 'Name in Arabic',
