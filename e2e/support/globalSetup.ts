@@ -28,6 +28,7 @@ export default async function prepareTestRun(): Promise<() => void> {
     webServer.close();
     runCommand('delete');
     const uncapturedRoutes = process.env.SCREENSHOTS === 'all' ? listUncapturedRoutes() : [];
-    if (uncapturedRoutes.length > 0) throw new Error(`No test calls captureScreen on ${uncapturedRoutes.join(', ')}`);
+    if (uncapturedRoutes.length > 0)
+      throw new Error(`No test completed captureScreen on ${uncapturedRoutes.join(', ')}`);
   };
 }
