@@ -20,6 +20,8 @@ PACKAGED_PROFILES_DIRECTORY = Path(osrm.__file__).parent / "share/profiles"
 MAX_SNAP_DISTANCE_M = 300
 MAX_STREET_DISTANCE_M = 80
 NEAREST_SEGMENT_COUNT = 10
+# Smaller cells than OSRM's defaults make routes of a few kilometres faster.
+MAX_CELL_SIZES = "64,512,4096,32768,1048576"
 
 
 class GraphBuildError(Exception):
@@ -36,7 +38,7 @@ def build_road_graph(osm_file: Path, output_directory: Path, report_progress: Ca
     graph_path = output_directory / GRAPH_FILE_NAME
     steps: dict[str, list[str | Path]] = {
         "extract": [osm_file.absolute(), "--profile", PROFILE_PATH, "--output", graph_path],
-        "partition": [graph_path],
+        "partition": [graph_path, "--max-cell-sizes", MAX_CELL_SIZES],
         "customize": [graph_path],
     }
     environment = os.environ | {"LUA_PATH": f"{PACKAGED_PROFILES_DIRECTORY}/?.lua"}

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Literal
 
 import structlog
+from cachetools import LRUCache
 
 from sabat.core.coordinates import Located, Point, calculate_straight_distance_km
 from sabat.integrations.osrm import RoadGraph
@@ -12,6 +13,11 @@ from sabat.integrations.osrm import RoadGraph
 ROAD_DETOUR_FACTOR = 1.3
 # A symbolic link in the geo directory. An import builds a new directory and then replaces the link.
 CURRENT_GRAPH_LINK_NAME = "current"
+# About 20 MB.
+MAX_CACHED_DISTANCE_COUNT = 50_000
+
+# The latitude and longitude of an origin, then of a destination.
+type RouteKey = tuple[float, float, float, float]
 
 logger = structlog.get_logger()
 
@@ -45,6 +51,10 @@ def build_road_distance(origin: Located, destination: Located, route_distance_m:
     return RoadDistance(round_distance_km(distance_km), "road")
 
 
+def build_route_key(origin: Located, destination: Located) -> RouteKey:
+    return origin.lat, origin.lng, destination.lat, destination.lng
+
+
 def find_current_graph_directory(geo_directory: Path) -> Path | None:
     try:
         return geo_directory / (geo_directory / CURRENT_GRAPH_LINK_NAME).readlink()
@@ -59,6 +69,8 @@ class RoadRouter:
         self._geo_directory = geo_directory
         self._graph_directory: Path | None = None
         self._graph: RoadGraph | None = None
+        # A distance depends only on its two points and the graph, so an entry is valid until the graph changes.
+        self._distances: LRUCache[RouteKey, RoadDistance] = LRUCache(MAX_CACHED_DISTANCE_COUNT)
 
     def measure_distance(self, origin: Located, destination: Located) -> RoadDistance:
         # Shares the table query, so that a vendor list and a checkout always show the same fee.
@@ -66,12 +78,15 @@ class RoadRouter:
 
     def measure_distances(self, origins: Sequence[Located], destination: Located) -> list[RoadDistance]:
         graph = self._load_current_graph()
-        if graph is None or not origins:
+        if graph is None:
             return [estimate_road_distance(origin, destination) for origin in origins]
-        return [
-            build_road_distance(origin, destination, distance_m)
-            for origin, distance_m in zip(origins, graph.measure_distances_m(origins, destination), strict=True)
-        ]
+        keys = [build_route_key(origin, destination) for origin in origins]
+        distances = {key: self._distances[key] for key in keys if key in self._distances}
+        if new_origins := [origin for origin, key in zip(origins, keys, strict=True) if key not in distances]:
+            for origin, length_m in zip(new_origins, graph.measure_distances_m(new_origins, destination), strict=True):
+                key = build_route_key(origin, destination)
+                distances[key] = self._distances[key] = build_road_distance(origin, destination, length_m)
+        return [distances[key] for key in keys]
 
     def find_route(self, origin: Located, destination: Located) -> RoadRoute:
         start, end = Point.model_validate(origin), Point.model_validate(destination)
@@ -89,6 +104,7 @@ class RoadRouter:
         directory = find_current_graph_directory(self._geo_directory)
         if directory != self._graph_directory:
             self._graph_directory = directory
+            self._distances.clear()
             try:
                 self._graph = RoadGraph(directory) if directory else None
             except RuntimeError:

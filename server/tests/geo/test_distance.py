@@ -56,6 +56,21 @@ async def test_one_remote_origin_does_not_affect_the_others(runtime, imported_ro
     assert [distance.source for distance in distances] == ["estimate", "road"]
 
 
+async def test_cached_and_new_distances_follow_the_order_of_the_origins(runtime, imported_roads):
+    start, end = Point(**ROAD_START), Point(**ROAD_END)
+    runtime.road_router.measure_distance(start, end)
+
+    distances = runtime.road_router.measure_distances([end, start, end], end)
+
+    assert [distance.distance_km for distance in distances] == [0, 4, 0]
+
+
+async def test_cached_distance_does_not_answer_for_the_return_trip(user, imported_roads):
+    await fetch_distance(user, ROAD_START, ROAD_END)
+
+    assert (await fetch_distance(user, ROAD_END, ROAD_START))["distance_km"] == 2.0
+
+
 async def test_route_passes_through_the_road_corners(runtime, imported_roads):
     route = runtime.road_router.find_route(Point(**ROAD_START), Point(**ROAD_END))
 
