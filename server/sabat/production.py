@@ -1,5 +1,6 @@
 """The production entry: real senders, configured from the environment."""
 
+import gc
 from collections.abc import Callable
 
 from fastapi import FastAPI
@@ -15,6 +16,8 @@ from sabat.integrations.card_gateway import CardGateway
 from sabat.integrations.push import PushSender
 from sabat.integrations.sms import SmtpSmsSender
 from sabat.runtime import Runtime
+
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 class IntegrationSettings(BaseSettings):
@@ -39,4 +42,8 @@ def create_production_runtime() -> Runtime:
 
 def create_production_app() -> FastAPI:
     configure_json_logging()
-    return create_app(create_production_runtime())
+    app = create_app(create_production_runtime())
+    # Collections would otherwise scan every imported object, and the rows of each request that is in progress.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field, Index, SQLModel, String, UniqueConstraint
+from sqlmodel import CheckConstraint, Field, Index, SQLModel, String, UniqueConstraint, text
 
 from sabat.catalog.options import OptionGroup
 from sabat.core.database import PydanticJson
@@ -38,6 +38,8 @@ class Product(SQLModel, table=True):
         CheckConstraint("price_egp > 0", name="price_positive"),
         UniqueConstraint("vendor_id", "barcode"),
         Index(None, "section_id", "sort_index", "id"),
+        # Search reads this for hundreds of vendors at once. Equal keys are stored once, unlike in the unique index.
+        Index("ix_products_in_stock", "vendor_id", postgresql_where=text("in_stock")),
         build_word_index("ix_products_search_words"),
     )
 

@@ -4,8 +4,8 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Integer, Uuid, bindparam, true
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import case, col, func, select, tuple_
-from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from sabat.catalog.browsing import CATALOG_KEY_ADAPTER, MIN_SORT_INDEX, SECTION_ORDER, build_products
@@ -62,14 +62,14 @@ PAGE_STATEMENT = build_page_statement(
 MATCHING_PAGE_STATEMENT = build_page_statement(REMAINING_PRODUCTS.where(match_words(Product.search_text)))
 
 
-async def list_products(session: AsyncSession, vendor_id: UUID, params: CatalogParams) -> Page[ProductOut]:
+async def list_products(connection: AsyncConnection, vendor_id: UUID, params: CatalogParams) -> Page[ProductOut]:
     last_key = decode_cursor(params.cursor, CATALOG_KEY_ADAPTER) if params.cursor else START_KEY
     parameters: dict[str, Any] = dict(zip(CURSOR_PARAMETERS, last_key, strict=True))
     parameters |= {"vendor_id": vendor_id, "section_id": params.section_id, "row_count": params.limit + 1}
     if words := split_query(params.q):
-        rows = await fetch_matches(session, MATCHING_PAGE_STATEMENT, words, parameters)
+        rows = await fetch_matches(connection, MATCHING_PAGE_STATEMENT, words, parameters)
     else:
-        rows = (await session.exec(PAGE_STATEMENT, params=parameters)).all()
+        rows = (await connection.execute(PAGE_STATEMENT, parameters)).all()
     rows, next_cursor = split_page(
         rows, params.limit, lambda row: (row.section_index, row.section_id, row.sort_index, row.id)
     )

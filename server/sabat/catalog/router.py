@@ -34,10 +34,11 @@ async def get_vendor(
 
 @router.get("/vendors/{vendor_id}/products")
 async def list_products(
-    vendor_id: UUID, params: Annotated[CatalogParams, Query()], session: Session
+    vendor_id: UUID, params: Annotated[CatalogParams, Query()], runtime: AppRuntime
 ) -> Page[ProductOut]:
     """List a vendor's products in catalog order, section by section."""
-    return await paging.list_products(session, vendor_id, params)
+    async with runtime.database.connect() as connection:
+        return await paging.list_products(connection, vendor_id, params)
 
 
 @router.get("/vendors/{vendor_id}/products/by-barcode")

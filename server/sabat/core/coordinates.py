@@ -1,11 +1,12 @@
 from math import asin, cos, radians, sin, sqrt
-from typing import Any, Protocol
+from typing import Any, Protocol, cast
 
 from sqlalchemy import ColumnElement, Float, func
 
 from sabat.core.types import Latitude, Longitude, Schema
 
 EARTH_RADIUS_KM = 6371.0088
+KM_PER_DEGREE = radians(EARTH_RADIUS_KM)
 
 
 class Located(Protocol):
@@ -31,7 +32,6 @@ def calculate_straight_distance_km(origin: Located, destination: Located) -> flo
 
 def build_distance_km_expression(lat_column: Any, lng_column: Any, origin: Located) -> ColumnElement[float]:
     """Return the straight-line distance in SQL. The flat projection is within 0.1% of the haversine up to 100 km."""
-    km_per_degree = radians(EARTH_RADIUS_KM)
-    north_km = (lat_column - origin.lat) * km_per_degree
-    east_km = (lng_column - origin.lng) * (km_per_degree * func.cos(func.radians(origin.lat)))
-    return func.sqrt(north_km * north_km + east_km * east_km, type_=Float)
+    east_degrees = (lng_column - origin.lng) * func.cosd(origin.lat)
+    distance_degrees = func.point(lat_column, east_degrees).op("<->", return_type=Float)(func.point(origin.lat, 0))
+    return cast(ColumnElement[float], distance_degrees * KM_PER_DEGREE)

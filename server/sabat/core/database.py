@@ -3,10 +3,9 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from pydantic import BaseModel, TypeAdapter
-from pydantic_core import from_json
-from sqlalchemy import URL, Dialect, TypeDecorator, make_url
+from sqlalchemy import URL, ColumnElement, Dialect, Text, TypeDecorator, cast, make_url, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.ext.asyncio import create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -50,7 +49,6 @@ class Database:
             max_overflow=0,
             pool_timeout=settings.database_pool_timeout_seconds,
             hide_parameters=True,
-            json_deserializer=from_json,
             # Most requests only read, and any level but the default is set and reset at each checkout.
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
@@ -69,6 +67,10 @@ class Database:
         """Open a session for reads, which saves the BEGIN and COMMIT round trips."""
         return AsyncSession(self.engine, autoflush=False)
 
+    def connect(self) -> AsyncConnection:
+        """Open a connection for the busiest reads, which select only columns and so need no ORM session."""
+        return self.engine.connect()
+
 
 class PydanticJson(TypeDecorator[Any]):
     """A JSONB column whose value has a Pydantic type. Assign a new value to change it: mutation is not tracked."""
@@ -84,10 +86,18 @@ class PydanticJson(TypeDecorator[Any]):
     def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
         return None if value is None else self._adapter.dump_python(value, mode="json")
 
+    def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Select the JSON as text, which Pydantic parses and validates in one pass."""
+        return type_coerce(cast(column, Text), self)
+
     def process_result_value(self, value: Any, dialect: Dialect) -> Any:
-        return None if value is None else self._adapter.validate_python(value)
+        return None if value is None else self._adapter.validate_json(value)
+
+
+def list_columns(model: type[SQLModel], schema: type[BaseModel]) -> list[Any]:
+    return [getattr(model, name) for name in schema.model_fields]
 
 
 def select_fields(model: type[SQLModel], schema: type[BaseModel], *extra_columns: Any) -> Select[*tuple[Any, ...]]:
     """Select only the columns of `model` that `schema` has, which is much cheaper than loading entities."""
-    return Select(*(getattr(model, name) for name in schema.model_fields), *extra_columns)
+    return Select(*list_columns(model, schema), *extra_columns)

@@ -5,8 +5,8 @@ from typing import Any
 
 from sqlalchemy import Boolean, ColumnElement, bindparam, cast, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import Field, Index, SQLModel, String, and_, col, func, or_, select
-from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from sabat.core.search_text import normalize_search_text
@@ -92,11 +92,11 @@ CORRECTIONS_STATEMENT = (
 )
 
 
-async def find_corrections(session: AsyncSession, words: Sequence[str]) -> dict[str, list[str]]:
+async def find_corrections(connection: AsyncConnection, words: Sequence[str]) -> dict[str, list[str]]:
     """Return, by word, the stored words that are one typo away or sound alike. Numbers are never corrected."""
     eligible_words = [word for word in set(words) if len(word) >= MIN_CORRECTED_WORD_LENGTH and word.isalpha()]
     corrections: dict[str, list[str]] = {}
-    for word, term in await session.exec(CORRECTIONS_STATEMENT, params={"words": eligible_words}):
+    for word, term in await connection.execute(CORRECTIONS_STATEMENT, {"words": eligible_words}):
         terms = corrections.setdefault(word, [])
         if len(terms) < MAX_CORRECTION_COUNT:
             terms.append(term)
@@ -104,10 +104,10 @@ async def find_corrections(session: AsyncSession, words: Sequence[str]) -> dict[
 
 
 async def fetch_matches(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]], words: Sequence[str], parameters: dict[str, Any]
+    connection: AsyncConnection, statement: Select[*tuple[Any, ...]], words: Sequence[str], parameters: dict[str, Any]
 ) -> Sequence[Any]:
     """Run a statement that has a `match_words` condition; if it finds nothing, run it again with corrections."""
-    if rows := (await session.exec(statement, params=parameters | build_match_parameters(words, {}))).all():
+    if rows := (await connection.execute(statement, parameters | build_match_parameters(words, {}))).all():
         return rows
-    corrections = await find_corrections(session, words)
-    return (await session.exec(statement, params=parameters | build_match_parameters(words, corrections))).all()
+    corrections = await find_corrections(connection, words)
+    return (await connection.execute(statement, parameters | build_match_parameters(words, corrections))).all()

@@ -77,7 +77,8 @@ async def fetch_page(
         sort_key, cursor = tuple_(column, col(Listing.id)), decode_cursor(params.cursor, adapter)
         statement = statement.where(sort_key > cursor if ascending_key else sort_key < cursor)
     if words:
-        rows = await fetch_matches(session, statement.where(match_words(Listing.search_text)), words, {})
+        statement = statement.where(match_words(Listing.search_text))
+        rows = await fetch_matches(await session.connection(), statement, words, {})
     else:
         rows = (await session.exec(statement)).all()
     rows, next_cursor = split_page(rows, params.limit, lambda row: (row.sort_value, row.id))

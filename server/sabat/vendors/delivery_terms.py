@@ -15,5 +15,5 @@ def calculate_delivery_fee(distance_km: Decimal) -> Decimal:
     return round_money(BASE_DELIVERY_FEE + FEE_PER_EXTRA_KM * max(distance_km - INCLUDED_DISTANCE_KM, Decimal(0)))
 
 
-def calculate_travel_minutes(distance_km: Decimal) -> int:
+def calculate_travel_minutes(distance_km: Decimal | float) -> int:
     return math.ceil(distance_km * 60 / TRAVEL_SPEED_KM_PER_HOUR)

@@ -1,8 +1,9 @@
 """Weekly opening hours in Cairo time."""
 
 from collections.abc import Iterator, Sequence
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from datetime import time as time_of_day
+from functools import lru_cache
 from typing import Annotated
 
 from pydantic import Field
@@ -24,17 +25,24 @@ class OpeningInterval(Schema):
 ALWAYS_OPEN = [OpeningInterval(weekday=weekday, opens="00:00", closes="00:00") for weekday in range(7)]
 
 
+@lru_cache(maxsize=4096)
+def resolve_clock_time(day: date, clock_time: str) -> datetime:
+    """Cached, because a vendor list resolves the same few times for hundreds of vendors."""
+    return combine_cairo_time(day, time_of_day.fromisoformat(clock_time))
+
+
 def iterate_open_periods(hours: Sequence[OpeningInterval], start: datetime) -> Iterator[tuple[datetime, datetime]]:
     """Yield, in order, the UTC opening and closing time of each period of the next week that ends after `start`."""
     first_day = get_cairo_date(start)
     for day_offset in range(-1, 8):
         day = first_day + timedelta(days=day_offset)
-        intervals = [interval for interval in hours if interval.weekday == day.weekday()]
+        weekday = day.weekday()
+        intervals = [interval for interval in hours if interval.weekday == weekday]
         for interval in sorted(intervals, key=lambda interval: interval.opens):
             closing_day = day if interval.closes > interval.opens else day + timedelta(days=1)
-            closes_at = combine_cairo_time(closing_day, time_of_day.fromisoformat(interval.closes))
+            closes_at = resolve_clock_time(closing_day, interval.closes)
             if closes_at > start:
-                yield combine_cairo_time(day, time_of_day.fromisoformat(interval.opens)), closes_at
+                yield resolve_clock_time(day, interval.opens), closes_at
 
 
 def find_next_open_time(hours: Sequence[OpeningInterval], start: datetime) -> datetime | None:

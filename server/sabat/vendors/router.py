@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends, Query
 
 from sabat.accounts.dependencies import require_access_token
 from sabat.core.events import Topic
-from sabat.runtime import AppRuntime, Now, Session
+from sabat.runtime import AppRuntime, Now
 from sabat.vendors import discovery
 from sabat.vendors.schemas import VendorListParams, VendorPage
 
@@ -12,8 +12,7 @@ router = APIRouter(tags=[Topic.VENDORS], dependencies=[Depends(require_access_to
 
 
 @router.get("/vendors")
-async def list_vendors(
-    params: Annotated[VendorListParams, Query()], session: Session, runtime: AppRuntime, now: Now
-) -> VendorPage:
+async def list_vendors(params: Annotated[VendorListParams, Query()], runtime: AppRuntime, now: Now) -> VendorPage:
     """List the approved vendors of a category that deliver to the point, open ones first."""
-    return await discovery.list_vendors(session, params, runtime.road_router, now)
+    async with runtime.database.connect() as connection:
+        return await discovery.list_vendors(connection, params, runtime.road_router, now)

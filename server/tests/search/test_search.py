@@ -144,11 +144,18 @@ async def test_symbols_are_not_query_syntax(factory, customer, vendor, query):
     assert await fetch_product_names(customer, query) == []
 
 
-async def test_exact_search_takes_two_queries(factory, customer, vendor, runtime):
+async def test_exact_search_takes_one_query(factory, customer, vendor, runtime):
     await factory.create_product(vendor)
     await factory.create_product(await factory.create_vendor())
 
     with capture_statements(runtime) as statements:
         await fetch_results(customer, "rice")
 
-    assert len(statements) == 2
+    assert len(statements) == 1
+
+
+async def test_search_statement_fits_the_4096_byte_query_cache_of_psycopg(customer, runtime):
+    with capture_statements(runtime) as statements:
+        await fetch_results(customer, "rice")
+
+    assert max(map(len, statements)) <= 4096
