@@ -1,6 +1,6 @@
 import { addChronicMedicine } from '@/lib/api/generated';
 
-import { PARACETAMOL } from './support/demoData';
+import { PARACETAMOL, PHARMACY } from './support/demoData';
 import { expect, test } from './support/fixtures';
 import { clickButton } from './support/forms';
 import { captureScreen } from './support/screenshots';
@@ -22,6 +22,25 @@ test('a saved product is reordered into the cart', async ({ openApp, server }) =
   await clickButton(card, 'Reorder');
 
   await expect(page).toHaveURL(/\/cart/);
+  await expect(page.getByRole('button', { name: `Increase ${PARACETAMOL.name}` })).toBeVisible();
+});
+
+test('a typed medicine that is linked to a suggested product is reordered into the cart', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp('/medicines', { user: await server.signIn(DEMO_PHONES.customer) });
+  await clickButton(page, /Add a medicine/);
+  await page.getByLabel('Medicine', { exact: true }).fill('paracet');
+  const suggestion = page.getByRole('button', { name: PARACETAMOL.name }).filter({ hasText: PHARMACY.name });
+  await expect(suggestion).toBeVisible();
+  await captureScreen(page, 'medicine-suggestions');
+  await suggestion.click();
+  await page.getByRole('checkbox', { name: '30 days' }).click();
+  await clickButton(page, 'Save');
+
+  await clickButton(page, 'Reorder');
+
   await expect(page.getByRole('button', { name: `Increase ${PARACETAMOL.name}` })).toBeVisible();
 });
 

@@ -6,23 +6,36 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FormField } from '@/components/ui/TextField';
 import { showFormError } from '@/lib/api/formErrors';
-import { addChronicMedicine, updateChronicMedicine } from '@/lib/api/generated';
+import {
+  addChronicMedicine,
+  type ChronicMedicineInput,
+  type ProductOut,
+  updateChronicMedicine,
+} from '@/lib/api/generated';
 import { deleteChronicMedicineMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
+import { normalizeDigits, useFormatter } from '@/lib/i18n/format';
+
+import { ProductField } from './ProductField';
 
 const COMMON_INTERVALS_DAYS = [7, 14, 30, 90];
 
-type MedicineValues = { product_id: string | null; name: string; interval_days: string; days_remaining: string };
+type MedicineValues = { product: ProductOut | null; name: string; interval_days: string; days_remaining: string };
 type MedicineFormProps = { medicineId?: string; defaultValues: MedicineValues; onDone(): void };
+
+function buildMedicineInput({ product, days_remaining, ...values }: MedicineValues): ChronicMedicineInput {
+  return { ...values, product_id: product?.id ?? null, days_remaining: days_remaining.trim() || null };
+}
 
 export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineFormProps) {
   const { t } = useTranslation();
+  const { pickName } = useFormatter();
   const form = useForm({ defaultValues });
   const { control } = form;
-  const intervalDays = useWatch({ control, name: 'interval_days' });
+  const [name, product, intervalDays] = useWatch({ control, name: ['name', 'product', 'interval_days'] });
   const saving = useApiMutation({
     mutationFn(values: MedicineValues) {
-      const body = { ...values, days_remaining: values.days_remaining.trim() || null };
+      const body = buildMedicineInput(values);
       return medicineId
         ? updateChronicMedicine({ path: { medicine_id: medicineId }, body })
         : addChronicMedicine({ body });
@@ -31,6 +44,12 @@ export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineForm
     onSuccess: onDone,
     onError: (error) => showFormError(form, error),
   });
+
+  function selectProduct(newProduct: ProductOut | null): void {
+    form.setValue('product', newProduct);
+    if (newProduct) form.setValue('name', pickName(newProduct), { shouldValidate: true });
+  }
+
   return (
     <>
       <FormField
@@ -41,6 +60,7 @@ export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineForm
         autoCorrect={false}
         isRequired
       />
+      <ProductField searchText={name} value={product} onChange={selectProduct} />
       <FormField
         control={control}
         name="interval_days"
@@ -50,7 +70,7 @@ export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineForm
       />
       <ChoiceChips
         options={COMMON_INTERVALS_DAYS}
-        value={Number(intervalDays)}
+        value={Number(normalizeDigits(intervalDays))}
         getLabel={(count) => t('medicines.days', { count })}
         onChange={(count) => form.setValue('interval_days', String(count), { shouldValidate: true })}
       />
@@ -73,11 +93,9 @@ export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineForm
 
 function DeleteButton({ medicineId, onDeleted }: { medicineId: string; onDeleted(): void }) {
   const { t } = useTranslation();
-
   const deletion = useApiMutation({
     ...deleteChronicMedicineMutation(),
     invalidates: ['medicines'],
-
     onSuccess: onDeleted,
   });
   return (

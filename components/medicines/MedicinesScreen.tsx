@@ -11,7 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { ListSkeleton } from '@/components/ui/Skeleton';
+import { FormSkeleton, ListSkeleton } from '@/components/ui/Skeleton';
 import type { ChronicMedicineOut } from '@/lib/api/generated';
 import { getProductOptions, listChronicMedicinesOptions } from '@/lib/api/queries';
 import { useFormatter } from '@/lib/i18n/format';
@@ -76,9 +76,9 @@ function FormLoader({ source: { productId, name, medicine }, onDone }: { source:
     ...getProductOptions({ path: { product_id: productId ?? '' } }),
     enabled: Boolean(productId),
   });
-  if (isLoading) return <ListSkeleton rowCount={3} />;
+  if (isLoading) return <FormSkeleton fieldCount={3} />;
   const defaultValues = {
-    product_id: medicine?.product?.id ?? product?.id ?? null,
+    product: medicine?.product ?? product ?? null,
     name: medicine?.name ?? (product ? pickName(product) : (name ?? '')),
     interval_days: String(medicine?.interval_days ?? ''),
     days_remaining: String(medicine?.days_remaining ?? ''),

@@ -32,6 +32,9 @@ export const medicines = {
   form: {
     name: 'الدوا',
     namePlaceholder: 'الاسم والتركيز',
+    suggestions: 'من صيدليات قريبة منك',
+    productHint: '«اطلبه تاني» هيضيف ده للسلة.',
+    removeProduct: 'شيل المنتج',
     interval: 'الكمية بتكفيك كام يوم؟',
     remaining: 'فاضل معاك كام يوم؟ (اختياري)',
     remainingHint: 'سيبها فاضية لو لسه شاريه.',

@@ -21,6 +21,9 @@ export const medicines = {
   form: {
     name: 'Medicine',
     namePlaceholder: 'Name and strength',
+    suggestions: 'From nearby pharmacies',
+    productHint: 'Reorder adds this to your cart.',
+    removeProduct: 'Remove the product',
     interval: 'Days that one order lasts',
     remaining: 'Days left now (optional)',
     remainingHint: 'Leave it empty if you just bought it.',
