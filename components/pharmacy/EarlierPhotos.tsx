@@ -27,7 +27,7 @@ export function EarlierPhotos({ uploads, onAdded }: { uploads: PhotoUploads; onA
               onAdded?.();
             }}
           >
-            <PrivateImage alt="" path={`/me/images/${imageId}?size=thumbnail`} style={{ width: 64, height: 84 }} />
+            <PrivateImage path={`/me/images/${imageId}?size=thumbnail`} style={{ width: 64, height: 84 }} />
           </Touchable>
         ))}
       </ChipRow>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { PrescriptionOfferLine, PrescriptionOfferOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { isolateLines } from '@/lib/text';
 
 export function OfferLines({ offer }: { offer: PrescriptionOfferOut }) {
   return (
@@ -14,7 +15,7 @@ export function OfferLines({ offer }: { offer: PrescriptionOfferOut }) {
       {offer.note !== '' && (
         <View className="mt-1 rounded-thumbnail bg-background px-3 py-1.5">
           <Text variant="caption" color="ink-soft">
-            {offer.note}
+            {isolateLines(offer.note)}
           </Text>
         </View>
       )}

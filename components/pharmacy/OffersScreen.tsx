@@ -12,6 +12,7 @@ import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { PrescriptionRequestOut } from '@/lib/api/generated';
 import {
@@ -40,7 +41,7 @@ export function OffersScreen() {
       footer={query.data && !isRequestOpen(query.data) && <NextStepButton request={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DetailSkeleton top="summary" />}>
         {(request) => (
           <>
             <RequestSummary request={request} />
@@ -122,11 +123,7 @@ function OfferList({ request }: { request: PrescriptionRequestOut }) {
 
 function CancelButton({ requestId }: { requestId: string }) {
   const { t } = useTranslation();
-
-  const cancellation = useApiMutation({
-    ...cancelPrescriptionRequestMutation(),
-    invalidates: ['prescriptions'],
-  });
+  const cancellation = useApiMutation({ ...cancelPrescriptionRequestMutation(), invalidates: ['prescriptions'] });
   return (
     <ConfirmButton
       title={t('pharmacy.offers.cancel')}

@@ -10,6 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import type { PhotoUploads } from '@/lib/media/usePhotoUploads';
 import { calculateCropRegion, calculateFrameSize } from '@/lib/pharmacy/pageFrame';
@@ -24,8 +25,10 @@ import { EarlierPhotos } from './EarlierPhotos';
 const MAX_PREVIEW_ASPECT_RATIO = 0.78;
 const PREVIEW_HEIGHT_FRACTION = 0.66;
 
+type PageScannerProps = { uploads: PhotoUploads; onDone(): void; onCancel(): void };
+
 /** Photographs one page, crops it to the frame, and lets the user check it before it joins `uploads`. */
-export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone(): void }) {
+export function PageScanner({ uploads, onDone, onCancel }: PageScannerProps) {
   const { t } = useTranslation();
   const { photos } = useServices();
   const cameraRef = useRef<CameraHandle>(null);
@@ -57,7 +60,11 @@ export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone
     setPage(undefined);
   }
 
+  const leaveStep = page ? retakePage : onCancel;
+  useBackHandler(leaveStep);
+
   const title = t('pharmacy.capture.title', { number: uploads.items.length + 1, max: MAX_PAGE_COUNT });
+  const header = <Header title={title} onBack={leaveStep} />;
   if (page) {
     const reviewButtons = (
       <View className="flex-row gap-2">
@@ -66,7 +73,7 @@ export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone
       </View>
     );
     return (
-      <ScrollScreen header={<Header title={title} />} footer={reviewButtons}>
+      <ScrollScreen header={header} footer={reviewButtons}>
         <View className="overflow-hidden rounded-sheet bg-ink p-3">
           <Image
             accessible
@@ -102,7 +109,7 @@ export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone
     </View>
   );
   return (
-    <ScrollScreen header={<Header title={title} />} footer={captureButtons}>
+    <ScrollScreen header={header} footer={captureButtons}>
       <Viewfinder
         ref={cameraRef}
         height={preview.height}
@@ -120,7 +127,6 @@ export function PageScanner({ uploads, onDone }: { uploads: PhotoUploads; onDone
         </View>
       </Viewfinder>
       <EarlierPhotos uploads={uploads} onAdded={onDone} />
-      {uploads.items.length > 0 && <Button variant="text" title={t('pharmacy.capture.finish')} onPress={onDone} />}
     </ScrollScreen>
   );
 }

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { PrescriptionSubject } from '@/lib/api/generated';
 import { isolateLeftToRight } from '@/lib/i18n/format';
 import { splitMedicineNames } from '@/lib/pharmacy/requests';
-import { formatBarcode } from '@/lib/text';
+import { formatBarcode, joinParts } from '@/lib/text';
 
 import { ExpiryText } from './Countdown';
 
@@ -28,7 +28,7 @@ export function RequestCard({ subject, details, badge, deadline, onPress }: Requ
 
   function getTitle(): string {
     if (pageCount > 0) return t('pharmacy.list.prescription', { count: pageCount });
-    if (subject.medicine_names) return splitMedicineNames(subject.medicine_names).join(' · ');
+    if (subject.medicine_names) return joinParts(...splitMedicineNames(subject.medicine_names));
     if (subject.barcode) return `${t('pharmacy.barcode')} ${isolateLeftToRight(formatBarcode(subject.barcode))}`;
     return t('pharmacy.list.request');
   }

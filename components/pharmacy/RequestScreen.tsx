@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddressRow } from '@/components/addresses/AddressRow';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +14,7 @@ import { SummaryCard } from '@/components/ui/SummaryCard';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { PhotoUploads } from '@/lib/media/usePhotoUploads';
+import { goBack } from '@/lib/navigation';
 import type { RequestParams } from '@/lib/pharmacy/requests';
 import { useRequestForm } from '@/lib/pharmacy/useRequestForm';
 
@@ -33,22 +34,31 @@ export function RequestScreen() {
     router.replace(`/prescriptions/${requestId}`);
   }
 
-  const sendButton = (
-    <Button
-      title={t(blocker ? `pharmacy.request.blockers.${blocker}` : 'pharmacy.request.send')}
-      isDisabled={blocker !== undefined}
-      isLoading={form.isSubmitting}
-      onPress={() => form.submitRequest(openOffers)}
-    />
+  function closeScanner(): void {
+    if (uploads.items.length > 0 || form.hasChanges) setIsScanning(false);
+    else goBack();
+  }
+
+  const footer = (
+    <>
+      {form.isUnserved && <Notice tone="danger" icon="warning" message={t('errors.no_pharmacy_available')} />}
+      <SubmitButton
+        title={t('pharmacy.request.send')}
+        blocker={blocker && t(`pharmacy.request.blockers.${blocker}`)}
+        uploads={[uploads]}
+        isLoading={form.isSubmitting}
+        onPress={() => form.submitRequest(openOffers)}
+      />
+    </>
   );
   return (
     <>
       {isScanning ? (
-        <PageScanner uploads={uploads} onDone={() => setIsScanning(false)} />
+        <PageScanner uploads={uploads} onDone={() => setIsScanning(false)} onCancel={closeScanner} />
       ) : (
         <ScrollScreen
           header={<Header title={t(isPhoto ? 'pharmacy.request.photoTitle' : 'pharmacy.request.textTitle')} />}
-          footer={sendButton}
+          footer={footer}
         >
           <SummaryCard
             illustration={isPhoto ? 'memo' : 'pill'}
@@ -83,7 +93,6 @@ export function RequestScreen() {
             placeholder={t('pharmacy.request.notePlaceholder')}
           />
           <AddressRow address={form.address} />
-          {form.isUnserved && <Notice tone="danger" icon="warning" message={t('errors.no_pharmacy_available')} />}
           <Notice tone="success" icon="lock-closed" message={t('pharmacy.request.privacy')} />
         </ScrollScreen>
       )}

@@ -7,8 +7,9 @@ import { CartBar } from '@/components/cart/CartBar';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScrollScreen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { FormSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { useProductActions } from '@/components/vendors/useProductActions';
+import { radii } from '@/constants/theme';
 import { getErrorCode, getErrorResponse, translateError } from '@/lib/api/errors';
 import { getProductByBarcode, type ProductOut } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -20,6 +21,12 @@ import { ScannedProduct } from './ScannedProduct';
 
 const VIEWFINDER_HEIGHT = 280;
 
+/** Returns the GTIN of a valid barcode that matched no product. */
+function getUnknownBarcode(error: unknown): string | undefined {
+  const gtin = getErrorResponse(error)?.details.barcode;
+  return typeof gtin === 'string' ? gtin : undefined;
+}
+
 export function ScanScreen() {
   const { t } = useTranslation();
   const { vendorId } = useLocalSearchParams<{ vendorId: string }>();
@@ -27,22 +34,30 @@ export function ScanScreen() {
   const isFocused = useIsFocused();
   const { actions, sheets } = useProductActions();
   const [product, setProduct] = useState<ProductOut>();
-  const [error, setError] = useState<string>();
   const lookup = useApiMutation({
     mutationFn: (barcode: string) => getProductByBarcode({ path: { vendor_id: vendorId }, query: { barcode } }),
-    onMutate: () => setError(undefined),
     onSuccess({ data }) {
       setProduct(data);
       if (data.in_stock && vendorQuery.data) actions.addProduct(vendorQuery.data, data);
     },
-    onError(failure) {
-      const gtin = getErrorResponse(failure)?.details.barcode;
-      if (typeof gtin === 'string') openRequestForm({ vendorId, kind: 'text', barcode: formatBarcode(gtin) });
-      else if (getErrorCode(failure) === 'invalid_input') setError(t('fieldErrors.invalid_barcode'));
-      else setError(translateError(failure));
+    onError(error) {
+      const gtin = getUnknownBarcode(error);
+      if (gtin) openRequestForm({ vendorId, kind: 'text', barcode: formatBarcode(gtin) });
     },
   });
-  const skeleton = <Skeleton height={VIEWFINDER_HEIGHT} />;
+
+  function describeLookupError(): string | undefined {
+    if (!lookup.error || getUnknownBarcode(lookup.error)) return undefined;
+    const isInvalid = getErrorCode(lookup.error) === 'invalid_input';
+    return isInvalid ? t('fieldErrors.invalid_barcode') : translateError(lookup.error, t);
+  }
+
+  const skeleton = (
+    <>
+      <Skeleton height={VIEWFINDER_HEIGHT} radius={radii.sheet} />
+      <FormSkeleton fieldCount={1} />
+    </>
+  );
 
   return (
     <Screen>
@@ -55,7 +70,7 @@ export function ScanScreen() {
               <BarcodeScanner
                 viewfinderHeight={VIEWFINDER_HEIGHT}
                 isLoading={lookup.isPending}
-                error={error}
+                error={describeLookupError()}
                 onScan={(text) => lookup.mutate(text)}
               />
             ) : (

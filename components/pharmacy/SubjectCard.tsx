@@ -6,7 +6,7 @@ import { PhotoStrip } from '@/components/ui/PhotoStrip';
 import { Text } from '@/components/ui/Text';
 import type { PrescriptionSubject } from '@/lib/api/generated';
 import { isolateLeftToRight } from '@/lib/i18n/format';
-import { formatBarcode } from '@/lib/text';
+import { formatBarcode, isolateLines } from '@/lib/text';
 
 type SubjectCardProps = { subject: PrescriptionSubject; buildImagePath(imageId: string): string };
 
@@ -14,9 +14,9 @@ type SubjectCardProps = { subject: PrescriptionSubject; buildImagePath(imageId: 
 export function SubjectCard({ subject, buildImagePath }: SubjectCardProps) {
   const { t } = useTranslation();
   const facts = [
-    { label: t('pharmacy.medicines'), value: subject.medicine_names },
+    { label: t('pharmacy.medicines'), value: isolateLines(subject.medicine_names) },
     { label: t('pharmacy.barcode'), value: subject.barcode && isolateLeftToRight(formatBarcode(subject.barcode)) },
-    { label: t('pharmacy.note'), value: subject.note },
+    { label: t('pharmacy.note'), value: isolateLines(subject.note) },
   ].filter(({ value }) => value);
   if (facts.length === 0 && subject.image_ids.length === 0) return null;
   return (

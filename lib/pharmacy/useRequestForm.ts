@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
-import { useIsOnline } from '@/lib/api/connectivity';
 import { getErrorCode } from '@/lib/api/errors';
 import { showFormError } from '@/lib/api/formErrors';
 import { createPrescriptionRequest, type PrescriptionRequestInput } from '@/lib/api/generated';
@@ -12,13 +11,12 @@ import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
 
 import { MAX_PAGE_COUNT, type RequestParams } from './requests';
 
-type RequestBlocker = 'offline' | 'address' | 'page' | 'upload';
+type RequestBlocker = 'address' | 'page';
 
 export function useRequestForm({ vendorId, kind, text = '', barcode = '', note = '', imageIds }: RequestParams) {
   const form = useForm({ defaultValues: { medicine_names: text, barcode, note } });
   const uploads = usePhotoUploads('prescription', MAX_PAGE_COUNT, imageIds ? imageIds.split(',') : []);
   const address = useSelectedAddress();
-  const isOnline = useIsOnline();
   const [unservedAddressId, setUnservedAddressId] = useState<string>();
   const creation = useApiMutation({
     mutationFn: (body: PrescriptionRequestInput) =>
@@ -26,15 +24,13 @@ export function useRequestForm({ vendorId, kind, text = '', barcode = '', note =
     invalidates: ['prescriptions'],
     onError(error, body) {
       if (getErrorCode(error) === 'no_pharmacy_available') setUnservedAddressId(body.address_id);
-      showFormError(form, error);
+      else showFormError(form, error);
     },
   });
 
   function findBlocker(): RequestBlocker | undefined {
-    if (!isOnline) return 'offline';
     if (kind === 'photo' && uploads.items.length === 0) return 'page';
-    if (!address) return 'address';
-    return uploads.isComplete ? undefined : 'upload';
+    return address ? undefined : 'address';
   }
 
   function submitRequest(onCreated: (requestId: string) => void): Promise<void> {

@@ -33,7 +33,6 @@ export const pharmacy = {
     review: 'Can you read every line?',
     retake: 'Retake',
     use: 'Use photo',
-    finish: 'No more pages',
     failed: 'The photo didn’t work. Please try again.',
     earlier: 'Or use an earlier prescription',
     useEarlier: 'Use earlier prescription {{number}}',
@@ -53,10 +52,8 @@ export const pharmacy = {
     privacy: 'Only the pharmacies we ask can see this request.',
     send: 'Send to pharmacies',
     blockers: {
-      offline: 'Connect to send',
       address: 'Add an address first',
       page: 'Add a page first',
-      upload: 'Waiting for the photos to upload',
     },
   },
   offers: {
