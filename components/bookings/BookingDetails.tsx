@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAddressFormatter } from '@/lib/addresses/format';
 import type { Booking } from '@/lib/bookings/kinds';
 import { useFormatter } from '@/lib/i18n/format';
+import { isolateLines } from '@/lib/text';
 
 /** The service and everything that the patient sent, as both parties see it. */
 export function BookingDetails({ booking }: { booking: Booking }) {
@@ -25,14 +26,14 @@ export function BookingDetails({ booking }: { booking: Booking }) {
         </View>
         <Text variant="section">{formatMoney(booking.price_egp)}</Text>
       </View>
-      <Detail label={t('bookings.cancellationReason')} value={booking.cancellation_reason} />
+      <Detail label={t('bookings.cancellationReason')} value={isolateLines(booking.cancellation_reason)} />
       <Detail label={t('bookings.specialty')} value={specialty && t(`bookings.specialties.${specialty}`)} />
       <Detail
         label={t('bookings.form.visitAddress')}
         value={address && `${formatAddressDetails(address)}\n${address.notes}`.trim()}
       />
-      <Detail label={t('bookings.symptoms')} value={booking.symptoms} />
-      <Detail label={t('bookings.notes')} value={booking.notes} />
+      <Detail label={t('bookings.symptoms')} value={isolateLines(booking.symptoms)} />
+      <Detail label={t('bookings.notes')} value={isolateLines(booking.notes)} />
       {booking.image_id !== null && (
         <>
           <Divider />

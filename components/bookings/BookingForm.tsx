@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Header } from '@/components/ui/Header';
 import { Picture } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
@@ -9,7 +9,7 @@ import { PhotoField } from '@/components/ui/PhotoField';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ChipsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
@@ -18,6 +18,7 @@ import { KIND_ILLUSTRATIONS } from '@/lib/bookings/kinds';
 import { useBookingForm } from '@/lib/bookings/useBookingForm';
 import { useFormatter } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/text';
+import { showToast } from '@/lib/toast';
 
 import { SlotPicker } from './SlotPicker';
 import { VisitLocationField } from './VisitLocationField';
@@ -31,6 +32,7 @@ export function BookingForm({ center, service }: { center: MedicalCenterDetail; 
 
   function openBookings(): void {
     allowLeaving();
+    showToast(t('bookings.form.sent'));
     router.replace('/bookings');
   }
 
@@ -39,10 +41,11 @@ export function BookingForm({ center, service }: { center: MedicalCenterDetail; 
       <Text variant="caption" color="ink-soft" align="center">
         {joinParts(form.slotAt && formatDayAndTime(form.slotAt), t('bookings.paidAtVisit'))}
       </Text>
-      <Button
-        title={t(form.blocker ? `bookings.form.blockers.${form.blocker}` : 'bookings.form.submit')}
+      <SubmitButton
+        title={t('bookings.form.submit')}
         trailingText={formatMoney(service.price_egp)}
-        isDisabled={Boolean(form.blocker)}
+        blocker={form.blocker && t(`bookings.form.blockers.${form.blocker}`)}
+        uploads={[form.uploads]}
         isLoading={form.isSubmitting}
         onPress={() => form.submitBooking(openBookings)}
       />
@@ -55,6 +58,7 @@ export function BookingForm({ center, service }: { center: MedicalCenterDetail; 
         leading={<Picture illustration={KIND_ILLUSTRATIONS[service.kind]} size={44} />}
         title={pickName(service)}
         subtitle={pickName(center)}
+        trailing={<Text weight="black">{formatMoney(service.price_egp)}</Text>}
       />
       {isConsultation && (
         <>
@@ -63,7 +67,7 @@ export function BookingForm({ center, service }: { center: MedicalCenterDetail; 
             control={form.control}
             name="symptoms"
             label={t('bookings.symptoms')}
-            hint={t('bookings.form.symptomsHint')}
+            hint={t('bookings.form.privacyHint')}
             placeholder={t('bookings.form.symptomsPlaceholder')}
             isRequired
             multiline
@@ -71,8 +75,10 @@ export function BookingForm({ center, service }: { center: MedicalCenterDetail; 
         </>
       )}
       {service.has_home_visit && <VisitLocationField form={form} />}
-      <QueryContent query={form.availability} skeleton={<Skeleton height={240} />}>
-        {({ days }) => <SlotPicker days={days} value={form.slotAt} onChange={form.setSlotAt} />}
+      <QueryContent query={form.availability} skeleton={<ChipsSkeleton rowCount={5} />}>
+        {({ days }) => (
+          <SlotPicker days={days} centerPhone={center.phone} value={form.slotAt} onChange={form.setSlotAt} />
+        )}
       </QueryContent>
       {!isConsultation && (
         <FormField
@@ -83,7 +89,7 @@ export function BookingForm({ center, service }: { center: MedicalCenterDetail; 
           multiline
         />
       )}
-      <PhotoField label={t('bookings.form.photo')} hint={t('bookings.form.symptomsHint')} uploads={form.uploads} />
+      <PhotoField label={t('bookings.form.photo')} hint={t('bookings.form.privacyHint')} uploads={form.uploads} />
       {discardSheet}
     </ScrollScreen>
   );

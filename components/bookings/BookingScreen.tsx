@@ -9,6 +9,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import type { CustomerBooking } from '@/lib/api/generated';
 import { cancelBookingMutation, getBookingOptions } from '@/lib/api/queries';
 import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
@@ -29,7 +30,7 @@ export function BookingScreen() {
 
   return (
     <ScrollScreen header={<Header title={t('bookings.detail.title')} />} onRefresh={query.refetch}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DetailSkeleton top="figure" rowCount={2} />}>
         {(booking) => (
           <>
             <BookingTimeCard booking={booking} />

@@ -4,17 +4,14 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Card';
-import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { MedicalCenterOut, MedicalCenterSummary } from '@/lib/api/generated';
+import type { MedicalCenterSummary } from '@/lib/api/generated';
 import type { CenterFilters } from '@/lib/bookings/centerFilters';
 import { useFormatter } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/text';
 
-export function CenterPicture({ center, size }: { center: MedicalCenterOut; size: number }) {
-  return <Picture illustration={center.illustration ?? 'hospital'} imageId={center.logo_image_id} size={size} />;
-}
+import { CenterPicture } from './CenterPicture';
 
 export function CenterCard({ center, filters }: { center: MedicalCenterSummary; filters: CenterFilters }) {
   const { t } = useTranslation();

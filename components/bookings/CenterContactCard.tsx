@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { MedicalCenterOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 
-import { CenterPicture } from './CenterCard';
+import { CenterPicture } from './CenterPicture';
 import { ContactButtons } from './ContactButtons';
 
 export function CenterContactCard({ center, hasDirections }: { center: MedicalCenterOut; hasDirections: boolean }) {

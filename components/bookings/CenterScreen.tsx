@@ -2,39 +2,63 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { CoverScreen } from '@/components/ui/CoverScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { ScrollScreen } from '@/components/ui/Screen';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import type { BookingKind, MedicalCenterDetail, Specialty } from '@/lib/api/generated';
 import { getMedicalCenterOptions } from '@/lib/api/queries';
+import { callPhone, openDirections } from '@/lib/externalApps';
+import { useFormatter } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/text';
 
-import { CenterContactCard } from './CenterContactCard';
+import { CenterPicture } from './CenterPicture';
 import { ServiceSections } from './ServiceSections';
+
+const COVER_HEIGHT = 164;
 
 type ServiceFilters = { kind?: BookingKind; specialty?: Specialty };
 
 export function CenterScreen() {
   const { t } = useTranslation();
+  const { pickName } = useFormatter();
   const { vendorId, ...filters } = useLocalSearchParams<{ vendorId: string } & ServiceFilters>();
   const query = useQuery(getMedicalCenterOptions({ path: { vendor_id: vendorId } }));
+  const center = query.data;
+  if (!center) {
+    const skeleton = <DetailSkeleton top="photo" rowCount={5} />;
+    return <PlaceholderScreen title={t('bookings.directory.title')} query={query} skeleton={skeleton} />;
+  }
+
   return (
-    <ScrollScreen header={<Header title={t('bookings.directory.title')} />} onRefresh={query.refetch}>
-      <QueryContent query={query}>
-        {(center) => (
-          <>
-            <CenterContactCard center={center} hasDirections />
-            {center.is_paused && <Notice tone="danger" message={t('errors.bookings_paused')} />}
-            <CenterServices center={center} {...filters} />
-          </>
-        )}
-      </QueryContent>
-    </ScrollScreen>
+    <CoverScreen
+      title={pickName(center)}
+      coverHeight={COVER_HEIGHT}
+      renderCover={(height) => <CenterPicture center={center} size={height} isFullWidth radius={0} />}
+      onRefresh={query.refetch}
+    >
+      <View className="-mt-3 flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text role="heading" variant="title">
+            {pickName(center)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {center.address_text}
+          </Text>
+        </View>
+        <IconButton icon="call" label={t('common.call')} onPress={() => callPhone(center.phone)} />
+        <IconButton icon="navigate" label={t('common.directions')} onPress={() => openDirections(center)} />
+      </View>
+      {center.is_paused && <Notice tone="danger" message={t('errors.bookings_paused')} />}
+      <CenterServices center={center} {...filters} />
+    </CoverScreen>
   );
 }
 

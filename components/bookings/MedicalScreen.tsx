@@ -1,23 +1,21 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackButton } from '@/components/ui/Header';
-import { Hero } from '@/components/ui/Hero';
+import { Hero, HeroTitle } from '@/components/ui/Hero';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import { listMedicalCentersInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import type { CenterFilters } from '@/lib/bookings/centerFilters';
+import { SEARCH_CACHE_OPTIONS } from '@/lib/vendors/queries';
 
 import { CenterCard } from './CenterCard';
 import { CenterFilterBar } from './CenterFilterBar';
@@ -33,6 +31,7 @@ export function MedicalScreen() {
   const query = useInfiniteQuery({
     ...listMedicalCentersInfiniteOptions({ query: { ...filters, q, sort, lat: address?.lat, lng: address?.lng } }),
     ...CURSOR_PAGINATION,
+    ...(q ? SEARCH_CACHE_OPTIONS : { placeholderData: keepPreviousData }),
   });
   const isFiltered = Boolean(q || filters.kind || filters.specialty || filters.has_home_visit);
 
@@ -44,22 +43,13 @@ export function MedicalScreen() {
   return (
     <Screen>
       <Hero>
-        <View className="flex-row items-center gap-3">
-          <BackButton />
-          <View className="flex-1">
-            <Text role="heading" variant="headline" numberOfLines={1}>
-              {t('bookings.directory.title')}
-            </Text>
-            <Text variant="caption" weight="bold" className="-mt-2">
-              {t('bookings.directory.subtitle')}
-            </Text>
-          </View>
+        <HeroTitle title={t('bookings.directory.title')} subtitle={t('bookings.directory.subtitle')}>
           <IconButton
             icon="calendar-outline"
             label={t('bookings.list.title')}
             onPress={() => router.push('/bookings')}
           />
-        </View>
+        </HeroTitle>
         <SearchField placeholder={t('bookings.directory.search')} value={searchText} onChangeText={setSearchText} />
       </Hero>
       <PagedList

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { ChipsSkeleton, ListSkeleton } from '@/components/ui/Skeleton';
 import { getMedicalCenterOptions } from '@/lib/api/queries';
 import { goBack } from '@/lib/navigation';
 
@@ -19,9 +20,16 @@ export function NewBookingScreen() {
   const service = query.data?.services.find(({ id }) => id === serviceId);
 
   if (query.data && service) return <BookingForm center={query.data} service={service} />;
+
+  const skeleton = (
+    <>
+      <ListSkeleton rowCount={1} />
+      <ChipsSkeleton rowCount={5} />
+    </>
+  );
   return (
     <ScrollScreen header={<Header title={t('bookings.form.title')} />}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={skeleton}>
         {() => (
           <EmptyState
             illustration="stethoscope"

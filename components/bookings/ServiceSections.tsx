@@ -1,9 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Picture } from '@/components/ui/Illustration';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
 import type { MedicalServiceOut } from '@/lib/api/generated';
 import { BOOKING_KINDS, KIND_ILLUSTRATIONS } from '@/lib/bookings/kinds';
 import { useFormatter } from '@/lib/i18n/format';
@@ -11,6 +13,7 @@ import { joinParts } from '@/lib/text';
 
 type ServiceSectionsProps = {
   services: MedicalServiceOut[];
+  /** Shown below each price. */
   trailing?: ReactNode;
   isDisabled?: boolean;
   onPress(service: MedicalServiceOut): void;
@@ -21,9 +24,8 @@ export function ServiceSections({ services, trailing, isDisabled, onPress }: Ser
   const { t } = useTranslation();
   const { pickName, formatMoney } = useFormatter();
 
-  function describeService({ price_egp, specialty, has_home_visit }: MedicalServiceOut): string {
-    const details = [specialty && t(`bookings.specialties.${specialty}`), has_home_visit && t('bookings.homeVisit')];
-    return joinParts(formatMoney(price_egp), ...details);
+  function describeService({ specialty, has_home_visit }: MedicalServiceOut): string {
+    return joinParts(specialty && t(`bookings.specialties.${specialty}`), has_home_visit && t('bookings.homeVisit'));
   }
 
   return BOOKING_KINDS.map((kind) => {
@@ -39,7 +41,12 @@ export function ServiceSections({ services, trailing, isDisabled, onPress }: Ser
               leading={<Picture illustration={KIND_ILLUSTRATIONS[kind]} size={44} />}
               title={pickName(service)}
               subtitle={describeService(service)}
-              trailing={trailing}
+              trailing={
+                <View className="items-end">
+                  <Text weight="black">{formatMoney(service.price_egp)}</Text>
+                  {trailing}
+                </View>
+              }
               disabled={isDisabled}
               onPress={() => onPress(service)}
             />

@@ -1,21 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { FreeSlotDay } from '@/lib/api/generated';
+import { callPhone } from '@/lib/externalApps';
 import { useFormatter } from '@/lib/i18n/format';
 
 import { DayTile } from './DayTile';
 
-type SlotPickerProps = { days: FreeSlotDay[]; value?: string; onChange(slotAt: string | undefined): void };
+const COLLAPSED_TIME_COUNT = 12;
 
-export function SlotPicker({ days, value, onChange }: SlotPickerProps) {
+type SlotPickerProps = {
+  days: FreeSlotDay[];
+  centerPhone: string;
+  value?: string;
+  onChange(slotAt: string | undefined): void;
+};
+
+export function SlotPicker({ days, centerPhone, value, onChange }: SlotPickerProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const [chosenDay, setChosenDay] = useState<string>();
+  const [isExpanded, setIsExpanded] = useState(false);
   const shownDay = days.find(({ day }) => day === chosenDay) ?? days[0];
 
   function selectDay(day: string): void {
@@ -29,9 +39,13 @@ export function SlotPicker({ days, value, onChange }: SlotPickerProps) {
         illustration="calendar"
         title={t('bookings.form.noSlotsTitle')}
         message={t('bookings.form.noSlotsMessage')}
-      />
+      >
+        <Button icon="call" title={t('common.call')} onPress={() => callPhone(centerPhone)} />
+      </EmptyState>
     );
   }
+
+  const times = isExpanded ? shownDay.times : shownDay.times.slice(0, COLLAPSED_TIME_COUNT);
   return (
     <>
       <SectionTitle title={t('bookings.form.day')} />
@@ -41,7 +55,16 @@ export function SlotPicker({ days, value, onChange }: SlotPickerProps) {
         ))}
       </ChipRow>
       <SectionTitle title={t('bookings.form.time')} />
-      <ChoiceChips layout="grid" options={shownDay.times} value={value} getLabel={formatTime} onChange={onChange} />
+      <ChoiceChips layout="grid" options={times} value={value} getLabel={formatTime} onChange={onChange} />
+      {times.length < shownDay.times.length && (
+        <Button
+          isCompact
+          variant="text"
+          icon="chevron-down"
+          title={t('bookings.form.moreTimes')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </>
   );
 }

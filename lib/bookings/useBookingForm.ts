@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
-import { useIsOnline } from '@/lib/api/connectivity';
 import { getErrorResponse } from '@/lib/api/errors';
 import { showFormError } from '@/lib/api/formErrors';
 import { type BookingInput, createBooking, type MedicalServiceOut } from '@/lib/api/generated';
@@ -13,14 +12,13 @@ import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { usePhotoUploads } from '@/lib/media/usePhotoUploads';
 
-type BookingBlocker = 'offline' | 'address' | 'range' | 'slot' | 'photo';
+type BookingBlocker = 'address' | 'range' | 'slot';
 
 export type BookingFormState = ReturnType<typeof useBookingForm>;
 
 export function useBookingForm(vendorId: string, service: MedicalServiceOut) {
   const form = useForm({ defaultValues: { symptoms: '', notes: '' } });
   const uploads = usePhotoUploads('booking', 1);
-  const isOnline = useIsOnline();
   const [prefersHome, setPrefersHome] = useState(false);
   const [chosenAddressId, setAddressId] = useState<string>();
   const [chosenSlotAt, setSlotAt] = useState<string>();
@@ -46,11 +44,9 @@ export function useBookingForm(vendorId: string, service: MedicalServiceOut) {
   const slotAt = isSlotFree || mayHoldSlot ? chosenSlotAt : undefined;
 
   function findBlocker(): BookingBlocker | undefined {
-    if (!isOnline) return 'offline';
     if (isAtHome && !address) return 'address';
     if (isOutOfRange) return 'range';
-    if (!slotAt) return 'slot';
-    return uploads.isComplete ? undefined : 'photo';
+    return slotAt ? undefined : 'slot';
   }
 
   function submitBooking(onSuccess: () => void): Promise<void> {

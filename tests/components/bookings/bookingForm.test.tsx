@@ -105,3 +105,15 @@ test('a consultation asks for symptoms at their field', async () => {
 
   expect(await screen.findByRole('alert', { name: 'This is required.' })).toBeOnTheScreen();
 });
+
+test('times after the first 12 appear on request', async () => {
+  const times = Array.from({ length: 13 }, (_, index) =>
+    new Date(Date.parse(NINE_AM) + index * 1_800_000).toISOString(),
+  );
+  await selectFirstSlot({ [AVAILABILITY_ROUTE]: createAvailability(times) });
+  expect(screen.queryByRole('checkbox', { name: /3:00/ })).toBeNull();
+
+  await fireEvent.press(screen.getByRole('button', { name: /Show later times/ }));
+
+  expect(screen.getByRole('checkbox', { name: /3:00/ })).toBeOnTheScreen();
+});
