@@ -12,7 +12,9 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { InquirySummary } from '@/lib/api/generated';
-import { useFormatter } from '@/lib/i18n/format';
+import { getServerTime } from '@/lib/api/serverTime';
+import { getCairoDate, useFormatter } from '@/lib/i18n/format';
+import { isolateLines } from '@/lib/text';
 
 const COVER_SIZE = 68;
 
@@ -40,8 +42,9 @@ export function InquiryList({ query, emptyMessage, emptyActions }: InquiryListPr
 
 function InquiryCard({ inquiry }: { inquiry: InquirySummary }) {
   const { t } = useTranslation();
-  const { pickName, formatDay } = useFormatter();
+  const { pickName, formatDay, formatTime } = useFormatter();
   const { text, request_status, created_at } = inquiry.last_message;
+  const isFromToday = getCairoDate(created_at) === getCairoDate(getServerTime());
   const isUnread = inquiry.unread_count > 0;
   return (
     <Touchable
@@ -55,7 +58,7 @@ function InquiryCard({ inquiry }: { inquiry: InquirySummary }) {
             {pickName(inquiry.counterpart)}
           </Text>
           <Text variant="caption" color="muted">
-            {formatDay(created_at)}
+            {isFromToday ? formatTime(created_at) : formatDay(created_at)}
           </Text>
         </View>
         <Text variant="caption" weight="bold" color="ink-soft" numberOfLines={1}>
@@ -63,11 +66,15 @@ function InquiryCard({ inquiry }: { inquiry: InquirySummary }) {
         </Text>
         <View className="flex-row items-center gap-2">
           <Text variant="caption" color={isUnread ? 'ink' : 'muted'} numberOfLines={1} className="flex-1">
-            {request_status ? t(`listings.request.events.${request_status}`) : text}
+            {request_status ? t(`listings.request.events.${request_status}`) : isolateLines(text)}
           </Text>
-          {inquiry.has_pending_request && <Badge tone="brand" label={t('listings.request.statuses.pending')} />}
           {isUnread && <CountBadge count={inquiry.unread_count} />}
         </View>
+        {inquiry.has_pending_request && (
+          <View className="items-start pt-1">
+            <Badge tone="brand" label={t('listings.request.statuses.pending')} />
+          </View>
+        )}
       </View>
     </Touchable>
   );

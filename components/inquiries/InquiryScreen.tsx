@@ -10,8 +10,9 @@ import { ModerationButton } from '@/components/moderation/ModerationButton';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
-import { Screen, ScrollScreen } from '@/components/ui/Screen';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
+import { Screen } from '@/components/ui/Screen';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { blockInquiryCounterpart, type InquiryDetail, reportListing } from '@/lib/api/generated';
 import { getInquiryOptions, unblockInquiryCounterpartMutation } from '@/lib/api/queries';
 import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
@@ -21,7 +22,7 @@ import { useFormatter } from '@/lib/i18n/format';
 import { BLOCK_TOPICS } from '@/lib/moderation/topics';
 
 import { MessageComposer } from './MessageComposer';
-import { MessageList } from './MessageList';
+import { MessageList, MessagesSkeleton } from './MessageList';
 
 export function InquiryScreen() {
   const { t } = useTranslation();
@@ -33,11 +34,13 @@ export function InquiryScreen() {
   });
   const inquiry = query.data;
   if (!inquiry) {
-    return (
-      <ScrollScreen header={<Header title={t('listings.inquiry.inbox')} />}>
-        <QueryPlaceholder query={query} />
-      </ScrollScreen>
+    const skeleton = (
+      <>
+        <ListSkeleton rowCount={1} />
+        <MessagesSkeleton />
+      </>
     );
+    return <PlaceholderScreen title={t('listings.inquiry.inbox')} query={query} skeleton={skeleton} />;
   }
 
   const openListing = () => router.navigate(`/listings/${inquiry.listing.id}`);
@@ -66,11 +69,13 @@ function InquiryHeader({ inquiry }: { inquiry: InquiryDetail }) {
       {phone !== null && (
         <IconButton variant="primary" icon="call" label={t('common.call')} onPress={() => callPhone(phone)} />
       )}
-      <ModerationButton
-        authorName={name}
-        sendReport={inquiry.side === 'customer' ? (body) => reportListing({ path: listingPath, body }) : undefined}
-        blockAuthor={() => blockInquiryCounterpart({ path: { inquiry_id: inquiry.id } })}
-      />
+      {!inquiry.is_blocked_by_me && (
+        <ModerationButton
+          authorName={name}
+          sendReport={inquiry.side === 'customer' ? (body) => reportListing({ path: listingPath, body }) : undefined}
+          blockAuthor={() => blockInquiryCounterpart({ path: { inquiry_id: inquiry.id } })}
+        />
+      )}
     </>
   );
   return <Header title={name} action={actions} />;

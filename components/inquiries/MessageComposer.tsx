@@ -28,10 +28,11 @@ export function MessageComposer({ inquiry }: { inquiry: InquiryDetail }) {
         sendInquiryMessage({ path, body: { text }, headers }),
       ),
     invalidates: ['listings'],
-    // Whatever was typed while the message was on its way stays.
+    // Whatever was typed while the message was being sent stays.
     onSuccess: (_, text) => setDraft((current) => (current.startsWith(text) ? current.slice(text.length) : current)),
   });
-  const hasSuggestions = inquiry.side === 'customer' && inquiry.counterpart_phone === null && draft === '';
+  const isFirstContact = inquiry.counterpart_phone === null && inquiry.open_requests.length === 0;
+  const hasSuggestions = inquiry.side === 'customer' && isFirstContact && draft === '';
 
   return (
     <>

@@ -1,26 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { sizes } from '@/constants/theme';
-import type { InquiryDetail, InquiryMessageOut } from '@/lib/api/generated';
-import { useFormatter } from '@/lib/i18n/format';
+import { radii, sizes } from '@/constants/theme';
+import type { InquiryDetail } from '@/lib/api/generated';
 import { useInquiryMessages } from '@/lib/listings/useInquiryMessages';
-import { isolateLines } from '@/lib/listings/userText';
 
-import { RequestCard } from './RequestCard';
+import { ListingRequestCard } from './ListingRequestCard';
+import { MessageRow } from './MessageRow';
 
-/** The list is inverted, so its header, which holds the open requests, is at the bottom. */
+/** The list is inverted, so its header is at the bottom and its footer at the top. */
 export function MessageList({ inquiry }: { inquiry: InquiryDetail }) {
   const { t } = useTranslation();
   const { query, messages } = useInquiryMessages(inquiry);
   if (!messages) {
     return (
       <View className="flex-1 overflow-hidden px-gutter">
-        <QueryPlaceholder query={query} />
+        <QueryPlaceholder query={query} skeleton={<MessagesSkeleton />} />
       </View>
     );
   }
@@ -30,17 +32,14 @@ export function MessageList({ inquiry }: { inquiry: InquiryDetail }) {
       inverted
       data={messages}
       keyExtractor={({ number }) => String(number)}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
-      renderItem={({ item }) => <Message message={item} isOwn={item.side === inquiry.side} />}
-      ListHeaderComponent={
-        <View className="gap-2">
-          {inquiry.open_requests.map((request) => (
-            <RequestCard key={request.id} inquiry={inquiry} request={request} />
-          ))}
-        </View>
-      }
+      renderItem={({ item, index }) => (
+        <MessageRow message={item} previousMessage={messages[index + 1]} isOwn={item.side === inquiry.side} />
+      )}
+      ListHeaderComponent={<OpenRequests inquiry={inquiry} />}
       ListFooterComponent={
         query.hasNextPage ? (
           <Button
@@ -50,35 +49,48 @@ export function MessageList({ inquiry }: { inquiry: InquiryDetail }) {
             onPress={query.fetchNextPage}
           />
         ) : (
-          <Text variant="caption" color="muted" align="center" className="px-4 py-2">
-            {t('listings.inquiry.phoneHint')}
-          </Text>
+          <InquiryHints inquiry={inquiry} />
         )
       }
     />
   );
 }
 
-function Message({ message, isOwn }: { message: InquiryMessageOut; isOwn: boolean }) {
-  const { t } = useTranslation();
-  const time = useFormatter().formatDayAndTime(message.created_at);
-  if (message.request_status) {
-    return (
-      <View className="mb-2 self-center rounded-full bg-border px-3 py-0.5">
-        <Text variant="caption" color="ink-soft" align="center">
-          {`${t(`listings.request.events.${message.request_status}`)} · ${time}`}
-        </Text>
-      </View>
-    );
-  }
+/** Hidden while the keyboard is open, because a card would fill the space that is left for the messages. */
+function OpenRequests({ inquiry }: { inquiry: InquiryDetail }) {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) return null;
   return (
-    <View
-      className={`mb-2 max-w-[82%] rounded-row px-3 py-1.5 ${isOwn ? 'self-end bg-brand-soft' : 'self-start bg-surface'}`}
-    >
-      <Text selectable>{isolateLines(message.text)}</Text>
-      <Text variant="caption" color="ink-soft" align="end">
-        {time}
-      </Text>
+    <View className="gap-2">
+      {inquiry.open_requests.map((request) => (
+        <ListingRequestCard key={request.id} inquiry={inquiry} request={request} />
+      ))}
     </View>
+  );
+}
+
+function InquiryHints({ inquiry }: { inquiry: InquiryDetail }) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2 pb-2">
+      {inquiry.side === 'customer' && <Notice icon="shield-checkmark" message={t('listings.detail.safety')} />}
+      {inquiry.can_send && inquiry.counterpart_phone === null && (
+        <Text variant="caption" color="muted" align="center">
+          {t(`listings.inquiry.phoneHints.${inquiry.side}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function MessagesSkeleton() {
+  return (
+    <SkeletonGroup className="flex-1 justify-end gap-2">
+      {(['55%', '70%', '45%', '60%'] as const).map((width, index) => (
+        <View key={width} className={index % 2 === 0 ? 'items-end' : 'items-start'}>
+          <Skeleton height={58} width={width} radius={radii.row} />
+        </View>
+      ))}
+    </SkeletonGroup>
   );
 }

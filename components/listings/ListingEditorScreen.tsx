@@ -9,6 +9,7 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Header } from '@/components/ui/Header';
 import { PhotoField } from '@/components/ui/PhotoField';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { FormSkeleton } from '@/components/ui/Skeleton';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
@@ -16,6 +17,7 @@ import { getEditableListingOptions } from '@/lib/api/queries';
 import { RENTAL_KINDS, RENTAL_PERIODS } from '@/lib/listings/kinds';
 import { type ListingFormTarget, useListingForm } from '@/lib/listings/useListingForm';
 import { goBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
 
 import { OptionChips } from './OptionChips';
 
@@ -29,7 +31,7 @@ function NewListingEditor({ vendorId }: { vendorId?: string }) {
   const { t } = useTranslation();
   const query = useAddressesQuery();
   return (
-    <QueryScreen title={t('listings.add')} query={{ ...query, isFetching: false }}>
+    <QueryScreen title={t('listings.add')} query={{ ...query, isFetching: false }} skeleton={<FormSkeleton hasPhoto />}>
       {() => <ListingEditor vendorId={vendorId} />}
     </QueryScreen>
   );
@@ -39,7 +41,7 @@ function ExistingListingEditor({ listingId }: { listingId: string }) {
   const { t } = useTranslation();
   const query = useQuery(getEditableListingOptions({ path: { listing_id: listingId } }));
   return (
-    <QueryScreen title={t('listings.form.editTitle')} query={query}>
+    <QueryScreen title={t('listings.form.editTitle')} query={query} skeleton={<FormSkeleton hasPhoto />}>
       {(listing) => <ListingEditor listing={listing} />}
     </QueryScreen>
   );
@@ -55,6 +57,7 @@ function ListingEditor({ listing, vendorId }: ListingFormTarget) {
 
   function leaveEditor(listingId: string): void {
     allowLeaving();
+    showToast(t(listing ? 'common.saved' : 'listings.form.published'));
     if (listing) goBack();
     else router.replace(`/listings/${listingId}`);
   }
@@ -101,7 +104,11 @@ function ListingEditor({ listing, vendorId }: ListingFormTarget) {
         control={control}
         name="price_egp"
         label={t('listings.form.price')}
-        suffix={t('units.currency')}
+        suffix={
+          period.value === 'once'
+            ? t('units.currency')
+            : `${t('units.currency')} ${t(`listings.perPeriod.${period.value}`)}`
+        }
         keyboardType="decimal-pad"
         isRequired
       />
@@ -116,7 +123,7 @@ function ListingEditor({ listing, vendorId }: ListingFormTarget) {
         control={control}
         name="description"
         label={t('listings.form.description')}
-        hint={t('listings.form.descriptionHint')}
+        hint={t(`listings.form.descriptionHints.${kind.value}`)}
         multiline
       />
       {discardSheet}

@@ -5,17 +5,23 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
+import { GridSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { ProductGridSkeleton } from '@/components/vendors/ProductGrid';
 import { radii } from '@/constants/theme';
 import type { ListingSummary } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { getListingStatus } from '@/lib/listings/kinds';
+import { isolateLines } from '@/lib/text';
 
 import { ListingCover, ListingPrice, ListingStatusBadge } from './ListingParts';
 
+const COVER_HEIGHT = 132;
+
+export type ListingsQuery = UseInfiniteQueryResult<InfiniteData<{ items: ListingSummary[] }>, unknown>;
+
 type ListingGridProps = {
-  query: UseInfiniteQueryResult<InfiniteData<{ items: ListingSummary[] }>, unknown>;
+  query: ListingsQuery;
   empty: ReactElement;
   header?: ReactNode;
 };
@@ -25,7 +31,7 @@ export function ListingGrid(props: ListingGridProps) {
     <PagedList
       {...props}
       numColumns={2}
-      skeleton={<ProductGridSkeleton />}
+      skeleton={<GridSkeleton pictureHeight={COVER_HEIGHT} />}
       renderItem={(listing) => <ListingCard listing={listing} />}
     />
   );
@@ -36,11 +42,11 @@ function ListingCard({ listing }: { listing: ListingSummary }) {
   return (
     <Touchable flex={1} className="rounded-card bg-surface p-2" onPress={() => router.push(`/listings/${listing.id}`)}>
       <View className={listing.status === 'closed' ? 'opacity-40' : ''}>
-        <ListingCover listing={listing} size={132} isFullWidth radius={radii.row} />
+        <ListingCover listing={listing} size={COVER_HEIGHT} isFullWidth radius={radii.row} />
       </View>
       <View className="grow px-1 pt-1.5">
         <Text weight="bold" numberOfLines={2} className="grow">
-          {listing.title}
+          {isolateLines(listing.title)}
         </Text>
         <ListingPrice listing={listing} />
         <View className="flex-row items-center gap-1">
@@ -50,7 +56,7 @@ function ListingCard({ listing }: { listing: ListingSummary }) {
           </Text>
         </View>
       </View>
-      {(listing.status !== 'active' || listing.is_hidden) && (
+      {getListingStatus(listing) !== 'active' && (
         <View className="absolute start-4 top-4">
           <ListingStatusBadge listing={listing} />
         </View>

@@ -5,7 +5,7 @@ import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import type { ListingSummary } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
-import { KIND_ILLUSTRATIONS } from '@/lib/listings/kinds';
+import { getListingStatus, KIND_ILLUSTRATIONS } from '@/lib/listings/kinds';
 
 type ListingProps = { listing: ListingSummary };
 
@@ -33,6 +33,6 @@ export function ListingPrice({ listing, variant = 'button' }: ListingProps & { v
 
 export function ListingStatusBadge({ listing }: ListingProps) {
   const { t } = useTranslation();
-  const status = listing.is_hidden ? 'hidden' : listing.status;
+  const status = getListingStatus(listing);
   return <Badge tone={STATUS_TONES[status]} label={t(`listings.statuses.${status}`)} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import type { ListingSummary } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { getListingStatus } from '@/lib/listings/kinds';
 
 import { ListingCover, ListingStatusBadge } from './ListingParts';
 
@@ -15,9 +16,7 @@ export function ListingRow({ listing, onPress }: { listing: ListingSummary; onPr
       leading={<ListingCover listing={listing} size={48} />}
       title={listing.title}
       subtitle={formatMoney(listing.price_egp) + unit}
-      trailing={
-        listing.status === 'active' && !listing.is_hidden ? undefined : <ListingStatusBadge listing={listing} />
-      }
+      trailing={getListingStatus(listing) === 'active' ? undefined : <ListingStatusBadge listing={listing} />}
       onPress={onPress}
     />
   );

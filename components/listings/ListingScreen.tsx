@@ -1,38 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ModerationButton } from '@/components/moderation/ModerationButton';
 import { Card } from '@/components/ui/Card';
-import { Header } from '@/components/ui/Header';
+import { CoverScreen } from '@/components/ui/CoverScreen';
 import { Notice } from '@/components/ui/Notice';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { ScrollScreen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { radii } from '@/constants/theme';
 import { blockListingOwner, reportListing } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { useRouteListingQuery } from '@/lib/listings/queries';
-import { isolateLines } from '@/lib/listings/userText';
 import { goBack } from '@/lib/navigation';
+import { isolateLines } from '@/lib/text';
 
 import { CustomerActions } from './CustomerActions';
 import { ListingGallery } from './ListingGallery';
 import { ListingPrice, ListingStatusBadge } from './ListingParts';
 import { OwnerActions } from './OwnerActions';
 
+const GALLERY_HEIGHT_RATIO = 0.85;
+
 export function ListingScreen() {
   const { t } = useTranslation();
   const { pickName, pickText, formatDay } = useFormatter();
+  const { width } = useWindowDimensions();
   const query = useRouteListingQuery();
   const listing = query.data;
   if (!listing) {
-    return (
-      <ScrollScreen header={<Header title={t('listings.detail.title')} />}>
-        <QueryPlaceholder query={query} skeleton={<ListingSkeleton />} />
-      </ScrollScreen>
-    );
+    const skeleton = <DetailSkeleton top="photo" rowCount={2} />;
+    return <PlaceholderScreen title={t('listings.detail.title')} query={query} skeleton={skeleton} />;
   }
 
   const path = { listing_id: listing.id };
@@ -46,8 +44,11 @@ export function ListingScreen() {
     />
   );
   return (
-    <ScrollScreen
-      hero={<ListingGallery listing={listing} action={moderationButton} />}
+    <CoverScreen
+      title={listing.title}
+      action={moderationButton}
+      coverHeight={width * GALLERY_HEIGHT_RATIO}
+      renderCover={(height) => <ListingGallery listing={listing} height={height} />}
       footer={listing.can_manage ? <OwnerActions listing={listing} /> : <CustomerActions listing={listing} />}
       onRefresh={query.refetch}
     >
@@ -57,7 +58,7 @@ export function ListingScreen() {
           <ListingStatusBadge listing={listing} />
         </View>
         <Text role="heading" variant="section">
-          {listing.title}
+          {isolateLines(listing.title)}
         </Text>
       </View>
       {listing.is_hidden && <Notice tone="danger" icon="eye-off" message={t('listings.detail.hidden')} />}
@@ -80,18 +81,6 @@ export function ListingScreen() {
         </Card>
       )}
       {!listing.can_manage && <Notice message={t('listings.detail.safety')} />}
-    </ScrollScreen>
-  );
-}
-
-function ListingSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <View role="progressbar" aria-label={t('common.loading')} className="gap-4">
-      <Skeleton height={260} radius={radii.card} />
-      <Skeleton height={28} width="40%" />
-      <Skeleton height={18} width="75%" />
-      <Skeleton height={136} radius={radii.card} />
-    </View>
+    </CoverScreen>
   );
 }

@@ -2,17 +2,15 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackButton } from '@/components/ui/Header';
-import { Hero } from '@/components/ui/Hero';
-import { Illustration } from '@/components/ui/Illustration';
+import { Hero, HeroTitle } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { Text } from '@/components/ui/Text';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import type { ListingSort } from '@/lib/api/generated';
@@ -20,6 +18,7 @@ import { listListingsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import type { ListingFilters } from '@/lib/listings/filters';
 import { RENTAL_KINDS } from '@/lib/listings/kinds';
+import { SEARCH_CACHE_OPTIONS } from '@/lib/vendors/queries';
 
 import { ListingFilterChip } from './ListingFilterChip';
 import { ListingGrid } from './ListingGrid';
@@ -36,9 +35,9 @@ export function ListingsScreen() {
   const query = useInfiniteQuery({
     ...listListingsInfiniteOptions({ query: { group, q, sort, ...filters, ...origin } }),
     ...CURSOR_PAGINATION,
+    ...SEARCH_CACHE_OPTIONS,
   });
   const isFiltered = q !== '' || Object.values(filters).some(Boolean);
-  const illustration = group === 'used' ? 'sofa' : 'car';
   const sorts: ListingSort[] = address ? ['newest', 'cheapest', 'nearest'] : ['newest', 'cheapest'];
 
   function clearFilters(): void {
@@ -46,20 +45,15 @@ export function ListingsScreen() {
     setFilters({});
   }
 
-  const filterBar = (
+  const listHeader = (
     <>
       {group === 'rentals' && (
-        <View className="flex-row gap-2">
-          {[undefined, ...RENTAL_KINDS].map((kind) => (
-            <Chip
-              key={kind ?? 'all'}
-              flex={1}
-              label={t(kind ? `listings.kinds.${kind}` : 'listings.browse.all')}
-              isSelected={kind === filters.kind}
-              onPress={() => setFilters({ ...filters, kind })}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          options={[undefined, ...RENTAL_KINDS]}
+          value={filters.kind}
+          getLabel={(kind) => t(kind ? `listings.kinds.${kind}` : 'listings.browse.all')}
+          onChange={(kind) => setFilters({ ...filters, kind })}
+        />
       )}
       <ChipRow>
         <ListingFilterChip group={group} filters={filters} onChange={setFilters} />
@@ -72,34 +66,27 @@ export function ListingsScreen() {
           />
         ))}
       </ChipRow>
+      {group === 'used' && !isFiltered && (
+        <Banner
+          illustration="camera"
+          title={t('listings.sell.title')}
+          subtitle={t('listings.sell.message')}
+          onPress={() => router.push('/listings/edit')}
+        />
+      )}
     </>
   );
 
   return (
     <Screen>
       <Hero>
-        <View className="flex-row items-center gap-3">
-          <BackButton />
-          <View className="flex-1">
-            <Text role="heading" variant="headline" numberOfLines={1}>
-              {t(`listings.browse.${group}.title`)}
-            </Text>
-            <Text variant="caption" weight="bold" className="-mt-2">
-              {t(`listings.browse.${group}.subtitle`)}
-            </Text>
-          </View>
-          {group === 'used' ? (
-            <Button
-              isCompact
-              variant="dark"
-              icon="add"
-              title={t('listings.sell')}
-              onPress={() => router.push('/listings/edit')}
-            />
-          ) : (
-            <Illustration name={illustration} size={64} />
-          )}
-        </View>
+        <HeroTitle title={t(`listings.browse.${group}.title`)} subtitle={t(`listings.browse.${group}.subtitle`)}>
+          <IconButton
+            icon="chatbubbles-outline"
+            label={t('listings.activity')}
+            onPress={() => router.push('/listings/mine')}
+          />
+        </HeroTitle>
         <SearchField
           placeholder={t(`listings.browse.${group}.search`)}
           value={searchText}
@@ -108,10 +95,10 @@ export function ListingsScreen() {
       </Hero>
       <ListingGrid
         query={query}
-        header={filterBar}
+        header={listHeader}
         empty={
           <EmptyState
-            illustration={illustration}
+            illustration={group === 'used' ? 'sofa' : 'car'}
             title={t('listings.browse.emptyTitle')}
             message={t(isFiltered ? 'listings.browse.noMatchMessage' : 'listings.browse.emptyMessage')}
           >

@@ -11,8 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { listInquiriesInfiniteOptions, listOwnListingsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION, POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 
-import { ListingGrid } from './ListingGrid';
-import { NoOwnListings } from './NoOwnListings';
+import { OwnListingGrid } from './OwnListingGrid';
 
 const SECTIONS = [
   { titleKey: 'listings.inquiry.inbox', Content: PersonalInbox },
@@ -55,25 +54,13 @@ function PersonalInbox() {
       key={group}
       variant={group === 'rentals' ? 'primary' : 'secondary'}
       title={t(`listings.browse.${group}.title`)}
-      onPress={() => router.push({ pathname: '/listings', params: { group } })}
+      onPress={() => router.navigate({ pathname: '/listings', params: { group } })}
     />
   ));
   return <InquiryList query={query} emptyMessage={t('listings.inquiry.emptyMessage')} emptyActions={emptyActions} />;
 }
 
-function openEditor(): void {
-  router.push('/listings/edit');
-}
-
 function OwnListings() {
-  const { t } = useTranslation();
   const query = useInfiniteQuery({ ...listOwnListingsInfiniteOptions(), ...CURSOR_PAGINATION });
-  const hasListings = Boolean(query.data?.pages[0]?.items.length);
-  return (
-    <ListingGrid
-      query={query}
-      header={hasListings && <Button icon="add" title={t('listings.add')} onPress={openEditor} />}
-      empty={<NoOwnListings onAdd={openEditor} />}
-    />
-  );
+  return <OwnListingGrid query={query} />;
 }

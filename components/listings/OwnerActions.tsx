@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { ChoiceRow, RowGroup } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -36,6 +37,7 @@ function StatusForm({ listing, onSaved }: { listing: ListingDetail; onSaved(): v
   const { t } = useTranslation();
   const [status, setStatus] = useState(listing.status);
   const saving = useApiMutation({ ...setListingStatusMutation(), invalidates: ['listings'], onSuccess: onSaved });
+  const mayCancelReservation = listing.kind === 'used' && listing.status !== 'active' && status === 'active';
   return (
     <>
       <RowGroup>
@@ -49,6 +51,7 @@ function StatusForm({ listing, onSaved }: { listing: ListingDetail; onSaved(): v
           />
         ))}
       </RowGroup>
+      {mayCancelReservation && <Notice icon="warning" message={t('listings.owner.reservationWarning')} />}
       <Button
         title={t('common.save')}
         isDisabled={status === listing.status}

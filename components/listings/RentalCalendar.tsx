@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { ColorName } from '@/constants/theme';
 import type { ListingDetail } from '@/lib/api/generated';
 import { getServerTime } from '@/lib/api/serverTime';
 import { useLanguage } from '@/lib/i18n';
@@ -19,6 +20,11 @@ import {
   REFERENCE_WEEK,
 } from '@/lib/listings/calendar';
 
+function getDayColor(isDayBooked: boolean, isDisabled: boolean): ColorName {
+  if (isDayBooked) return 'danger';
+  return isDisabled ? 'muted-on-dark' : 'ink';
+}
+
 type RentalCalendarProps = {
   listing: ListingDetail;
   startsOn?: string;
@@ -26,7 +32,7 @@ type RentalCalendarProps = {
   onSelect(day: string): void;
 };
 
-/** A month grid for choosing a rental's first day. Booked days are struck through. */
+/** A month grid for choosing a rental's days. Booked days are struck through. */
 export function RentalCalendar({ listing, startsOn, endsOn, onSelect }: RentalCalendarProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
@@ -35,8 +41,8 @@ export function RentalCalendar({ listing, startsOn, endsOn, onSelect }: RentalCa
   const [month, setMonth] = useState(getMonth(today));
 
   function getFill(day: string): string {
-    if (day === startsOn) return 'bg-brand';
-    return startsOn && endsOn && startsOn < day && day <= endsOn ? 'bg-brand-faint' : '';
+    if (day === startsOn || day === endsOn) return 'bg-brand';
+    return startsOn && endsOn && startsOn < day && day < endsOn ? 'bg-brand-faint' : '';
   }
 
   function renderDay(day: string) {
@@ -55,7 +61,7 @@ export function RentalCalendar({ listing, startsOn, endsOn, onSelect }: RentalCa
       >
         <Text
           weight={isDisabled ? 'regular' : 'bold'}
-          color={isDisabled ? 'muted-on-dark' : 'ink'}
+          color={getDayColor(isDayBooked, isDisabled)}
           style={isDayBooked && { textDecorationLine: 'line-through' }}
         >
           {Number(day.slice(-2))}

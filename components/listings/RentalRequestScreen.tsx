@@ -4,18 +4,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/forms/QueryScreen';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { ListSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/lib/api/connectivity';
-import { translateError } from '@/lib/api/errors';
+import { radii } from '@/constants/theme';
 import type { ListingDetail } from '@/lib/api/generated';
 import { getListingQuoteOptions } from '@/lib/api/queries';
 import { useFormatter } from '@/lib/i18n/format';
+import { EMPTY_SELECTION, selectDay } from '@/lib/listings/calendar';
 import { useCreateRequest, useRouteListingQuery } from '@/lib/listings/queries';
 
 import { ListingRow } from './ListingRow';
@@ -23,8 +24,14 @@ import { RentalCalendar } from './RentalCalendar';
 
 export function RentalRequestScreen() {
   const { t } = useTranslation();
+  const skeleton = (
+    <>
+      <ListSkeleton rowCount={1} />
+      <Skeleton height={340} radius={radii.card} />
+    </>
+  );
   return (
-    <QueryScreen title={t('listings.request.title')} query={useRouteListingQuery()}>
+    <QueryScreen title={t('listings.request.title')} query={useRouteListingQuery()} skeleton={skeleton}>
       {(listing) => <RentalRequestForm listing={listing} />}
     </QueryScreen>
   );
@@ -33,31 +40,30 @@ export function RentalRequestScreen() {
 function RentalRequestForm({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatter();
-  const isOnline = useIsOnline();
-  const [startsOn, setStartsOn] = useState<string>();
-  const [count, setCount] = useState(1);
-  const dates = { starts_on: startsOn, period_count: count };
+  const [selection, setSelection] = useState(EMPTY_SELECTION);
+  const { startsOn, periodCount } = selection;
+  const dates = { starts_on: startsOn, period_count: periodCount };
   const quoteQuery = useQuery({
     ...getListingQuoteOptions({ path: { listing_id: listing.id }, query: dates }),
     enabled: startsOn !== undefined,
   });
   const quote = quoteQuery.isError ? undefined : quoteQuery.data;
   const creation = useCreateRequest(listing.id, (inquiryId) => router.replace(`/inquiries/${inquiryId}`));
-  const onlineTitle = t(startsOn ? 'listings.request.submit' : 'listings.request.chooseDay');
 
   const footer = (
     <>
       {quoteQuery.isError ? (
-        <Notice tone="danger" icon="alert-circle" message={translateError(quoteQuery.error)} />
+        <ErrorNotice error={quoteQuery.error} />
       ) : (
         <Text variant="caption" color="ink-soft" align="center">
-          {t('listings.request.paymentNote')}
+          {t(selection.isAwaitingEndDay ? 'listings.request.chooseEndDay' : 'listings.request.paymentNote')}
         </Text>
       )}
-      <Button
-        title={isOnline ? onlineTitle : t('vendorSettings.submit.offline')}
+      <SubmitButton
+        title={t('listings.request.submit')}
+        blocker={startsOn ? undefined : t('listings.request.chooseDay')}
         trailingText={quote && formatMoney(quote.total_egp)}
-        isDisabled={!quote || !isOnline}
+        isDisabled={quoteQuery.isError}
         isLoading={creation.isPending || quoteQuery.isLoading}
         onPress={() => quote && creation.mutate({ ...dates, expected_total_egp: quote.total_egp })}
       />
@@ -67,10 +73,15 @@ function RentalRequestForm({ listing }: { listing: ListingDetail }) {
   return (
     <ScrollScreen header={<Header title={t('listings.request.title')} />} footer={footer}>
       <ListingRow listing={listing} />
-      <RentalCalendar listing={listing} startsOn={startsOn} endsOn={quote?.ends_on} onSelect={setStartsOn} />
+      <RentalCalendar
+        listing={listing}
+        startsOn={startsOn}
+        endsOn={quote?.ends_on}
+        onSelect={(day) => setSelection(selectDay(selection, day, listing))}
+      />
       <Row
         icon="time"
-        title={t(listing.period === 'month' ? 'listings.months' : 'listings.days', { count })}
+        title={t(listing.period === 'month' ? 'listings.months' : 'listings.days', { count: periodCount })}
         subtitle={
           quote?.ends_on
             ? t('listings.request.endsOn', { day: formatDate(quote.ends_on) })
@@ -79,10 +90,10 @@ function RentalRequestForm({ listing }: { listing: ListingDetail }) {
         trailing={
           <Stepper
             label={t('listings.request.duration')}
-            value={count}
+            value={periodCount}
             min={1}
             max={listing.max_period_count}
-            onChange={setCount}
+            onChange={(count) => setSelection({ startsOn, periodCount: count, isAwaitingEndDay: false })}
           />
         }
       />

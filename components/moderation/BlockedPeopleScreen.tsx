@@ -7,6 +7,7 @@ import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { BlockOut } from '@/lib/api/generated';
 import { deleteBlockMutation, listBlocksInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
@@ -21,6 +22,7 @@ export function BlockedPeopleScreen() {
     <Screen header={<Header title={t('moderation.blockedPeople')} />}>
       <PagedList
         query={query}
+        skeleton={<ListSkeleton pictureSize={40} />}
         renderItem={(block) => <BlockRow key={block.id} block={block} />}
         empty={
           <EmptyState illustration="lock" title={t('moderation.emptyTitle')} message={t('moderation.emptyMessage')} />

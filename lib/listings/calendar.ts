@@ -1,7 +1,12 @@
 // Days are YYYY-MM-DD and months are YYYY-MM, so both compare as strings.
-import type { BookedRange, Locale } from '@/lib/api/generated';
+import type { BookedRange, ListingDetail, Locale } from '@/lib/api/generated';
 
 const DAYS_PER_WEEK = 7;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export type RentalSelection = { startsOn?: string; periodCount: number; isAwaitingEndDay: boolean };
+
+export const EMPTY_SELECTION: RentalSelection = { periodCount: 1, isAwaitingEndDay: false };
 
 /** A Saturday, the first day of the Egyptian week, and the six days after it. */
 export const REFERENCE_WEEK = Array.from({ length: DAYS_PER_WEEK }, (_, index) => `2000-01-0${index + 1}`);
@@ -40,4 +45,17 @@ export function formatWeekdayInitial(day: string, language: Locale): string {
 
 export function isBooked(day: string, ranges: BookedRange[]): boolean {
   return ranges.some(({ starts_on, ends_on }) => starts_on <= day && day < ends_on);
+}
+
+/** Applies a tap on `day`. For a daily rental, a later day after the first tap is the return day. */
+export function selectDay(
+  { startsOn, periodCount, isAwaitingEndDay }: RentalSelection,
+  day: string,
+  { period, max_period_count }: Pick<ListingDetail, 'period' | 'max_period_count'>,
+): RentalSelection {
+  if (period !== 'day') return { startsOn: day, periodCount, isAwaitingEndDay: false };
+  if (!isAwaitingEndDay || !startsOn || day <= startsOn)
+    return { startsOn: day, periodCount: 1, isAwaitingEndDay: true };
+  const dayCount = (Date.parse(day) - Date.parse(startsOn)) / DAY_MS;
+  return { startsOn, periodCount: Math.min(dayCount, max_period_count), isAwaitingEndDay: false };
 }

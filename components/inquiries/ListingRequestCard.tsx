@@ -12,7 +12,7 @@ import { decideListingRequestMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useFormatter } from '@/lib/i18n/format';
 
-export function RequestCard({ inquiry, request }: { inquiry: InquiryDetail; request: OpenListingRequest }) {
+export function ListingRequestCard({ inquiry, request }: { inquiry: InquiryDetail; request: OpenListingRequest }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatter();
   const endSheet = useDisclosure();

@@ -1,0 +1,1 @@
+export { ListingActivityScreen as default } from '@/components/listings/ListingActivityScreen';
