@@ -14,6 +14,7 @@ import { sizes } from '@/constants/theme';
 const HERO_HEIGHT_FRACTION = 0.44;
 const MIN_HERO_HEIGHT = 250;
 const MARK_AND_NAME_HEIGHT = 215;
+const MIN_HEADLINE_WIDTH = 360;
 /** Keeps the button below the focused field above the keyboard too. */
 const KEYBOARD_OFFSET = 130;
 
@@ -23,7 +24,8 @@ type AuthScreenProps = { title: string; message: string; hasBackButton?: boolean
 export function AuthScreen({ title, message, hasBackButton, children }: AuthScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const heroHeight = Math.max(useWindowDimensions().height * HERO_HEIGHT_FRACTION, MIN_HERO_HEIGHT);
+  const { width, height } = useWindowDimensions();
+  const heroHeight = Math.max(height * HERO_HEIGHT_FRACTION, MIN_HERO_HEIGHT);
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
@@ -36,7 +38,9 @@ export function AuthScreen({ title, message, hasBackButton, children }: AuthScre
         <View>
           <BasketMark ropeLength={heroHeight - MARK_AND_NAME_HEIGHT} />
         </View>
-        <Text variant="figure">{t('common.appName')}</Text>
+        <Text variant="figure" allowFontScaling={false}>
+          {t('common.appName')}
+        </Text>
         <View className="absolute inset-x-6 bottom-14 top-[30%] justify-between">
           <View className="flex-row justify-between">
             <Illustration name="pill" size={56} />
@@ -58,7 +62,7 @@ export function AuthScreen({ title, message, hasBackButton, children }: AuthScre
         style={{ paddingBottom: insets.bottom + sizes.gutter }}
       >
         <View>
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant={width < MIN_HEADLINE_WIDTH ? 'title' : 'headline'}>
             {title}
           </Text>
           <Text color="muted">{message}</Text>

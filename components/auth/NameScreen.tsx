@@ -1,37 +1,29 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/TextField';
-import { showFormError } from '@/lib/api/formErrors';
-import { updateProfileMutation } from '@/lib/api/queries';
-import { useApiMutation } from '@/lib/api/useApiMutation';
+import { useNameForm } from '@/lib/account/useNameForm';
 import { signOut } from '@/lib/session/session';
 
 import { AuthScreen } from './AuthScreen';
 
 export function NameScreen() {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { name: '' } });
-  const profileUpdate = useApiMutation({
-    ...updateProfileMutation(),
-    invalidates: ['account'],
-    onError: (error) => showFormError(form, error),
-  });
-  const submitName = form.handleSubmit((body) => profileUpdate.mutate({ body }));
+  const { control, saveName, isSaving } = useNameForm('');
 
   return (
     <AuthScreen title={t('auth.nameTitle')} message={t('auth.nameMessage')}>
       <FormField
-        control={form.control}
+        control={control}
         name="name"
         label={t('auth.name')}
         isRequired
         autoFocus
         autoComplete="name"
-        onSubmitEditing={() => submitName()}
+        onSubmitEditing={saveName}
       />
-      <Button title={t('auth.start')} isLoading={profileUpdate.isPending} onPress={submitName} />
+      <SubmitButton title={t('auth.start')} isLoading={isSaving} onPress={saveName} />
       <Button variant="text" title={t('auth.useAnotherNumber')} onPress={signOut} />
     </AuthScreen>
   );

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
@@ -10,7 +11,7 @@ import { showFormError } from '@/lib/api/formErrors';
 import type { CodeRequest } from '@/lib/api/generated';
 import { requestCodeMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { recordCodeRequest } from '@/lib/auth/pendingCode';
+import { isResendBlocked, recordCodeRequest } from '@/lib/auth/pendingCode';
 import { setLanguage, useLanguage } from '@/lib/i18n';
 import { isolateLeftToRight } from '@/lib/i18n/format';
 
@@ -28,7 +29,17 @@ export function SignInScreen() {
     },
     onError: (error) => showFormError(form, error),
   });
-  const submitPhone = form.handleSubmit((body) => codeRequest.mutate({ body }));
+  const submitPhone = form.handleSubmit((body) => {
+    const isSamePhone = codeRequest.isSuccess && codeRequest.variables.body.phone === body.phone;
+    if (isSamePhone && isResendBlocked()) router.push('/verify');
+    else codeRequest.mutate({ body });
+  });
+
+  function switchLanguage(): void {
+    // The form holds its errors as translated text.
+    form.clearErrors();
+    void setLanguage(otherLanguage);
+  }
 
   return (
     <AuthScreen title={t('auth.signInTitle')} message={t('auth.signInMessage')}>
@@ -49,14 +60,14 @@ export function SignInScreen() {
           </>
         }
       />
-      <Button title={t('auth.sendCode')} isLoading={codeRequest.isPending} onPress={submitPhone} />
+      <SubmitButton title={t('auth.sendCode')} isLoading={codeRequest.isPending} onPress={submitPhone} />
       <View className="grow items-center justify-end">
         <Button
           isCompact
           variant="secondary"
           icon="globe-outline"
           title={t(`languages.${otherLanguage}`)}
-          onPress={() => setLanguage(otherLanguage)}
+          onPress={switchLanguage}
         />
       </View>
     </AuthScreen>

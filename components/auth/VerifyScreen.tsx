@@ -25,12 +25,12 @@ export function VerifyScreen() {
 function CodeForm({ phone, resendAt }: PendingCode) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
   const secondsUntilResend = useRemainingSeconds(resendAt);
   const verification = useApiMutation({
     ...verifyCodeMutation(),
     onSuccess: startSession,
-    onError: (error) => setErrorMessage(translateError(error)),
+    // The field shows the error.
+    onError() {},
   });
   const codeRequest = useApiMutation({
     ...requestCodeMutation(),
@@ -43,7 +43,7 @@ function CodeForm({ phone, resendAt }: PendingCode) {
   function changeCode(newCode: string): void {
     if (newCode === code) return;
     setCode(newCode);
-    setErrorMessage(undefined);
+    verification.reset();
     if (newCode.length === CODE_LENGTH) verification.mutate({ body: { phone, code: newCode } });
   }
 
@@ -53,7 +53,7 @@ function CodeForm({ phone, resendAt }: PendingCode) {
       title={t('auth.verifyTitle')}
       message={t('auth.verifyMessage', { phone: formatPhone(phone) })}
     >
-      <CodeField error={errorMessage} onChange={changeCode} />
+      <CodeField error={verification.error ? translateError(verification.error, t) : undefined} onChange={changeCode} />
       <Button
         title={t('auth.confirm')}
         isDisabled={code.length < CODE_LENGTH}

@@ -29,6 +29,27 @@ test('an invalid phone is explained at its field', async () => {
   expect(await screen.findByText(/Enter an Egyptian mobile number/)).toBeOnTheScreen();
 });
 
+test('switching the language removes the error in the previous language', async () => {
+  await renderApp('/sign-in', { isSignedIn: false });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send code' }));
+  await screen.findByText('This is required.');
+
+  await fireEvent.press(screen.getByRole('button', { name: /العربية/ }));
+
+  await screen.findByLabelText('رقم الموبايل');
+  expect(screen.queryByText('This is required.')).not.toBeOnTheScreen();
+});
+
+test('the same phone, submitted again within the resend delay, reuses its code', async () => {
+  const { requests } = await submitPhone({});
+  await fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send code' }));
+
+  expect(await screen.findByText('Enter the code')).toBeOnTheScreen();
+  expect(requests.filter(({ route }) => route === 'POST /auth/otp/request')).toHaveLength(1);
+});
+
 test('a code pasted in Arabic digits is sent in ASCII digits', async () => {
   const { requests } = await submitPhone({ 'POST /auth/otp/verify': TOKENS, 'GET /me': createProfile({ name: '' }) });
 
