@@ -3,15 +3,12 @@ import type { Page } from '@playwright/test';
 import { createAddress, listAddresses } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
+import { clickButton, confirmLocation } from './support/forms';
 import { captureScreen } from './support/screenshots';
 
 const NEW_PHONE = '+201001234567';
 const HOME = { label: 'Home', text: 'Brazil Street', lat: 30.0609, lng: 31.2197, building: '12', floor: '4', apt: '8' };
 const WORK = { label: 'Work', text: 'Road 9', lat: 29.9602, lng: 31.2569, building: '40' };
-
-async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).click();
-}
 
 async function dragMap(page: Page, distance: number): Promise<void> {
   await page.mouse.move(100, 300);
@@ -54,7 +51,7 @@ test('with location denied, an address is found by search and becomes the select
   await createAddress({ client: user.client, body: HOME });
   const page = await openApp('/', { user });
   await page.evaluate(() => (globalThis.sabatDeniedPermissions = ['location']));
-  await clickButton(page, 'Home · Zamalek');
+  await clickButton(page, /Home · Zamalek/);
   await captureScreen(page, 'address-sheet');
   await clickButton(page, 'Add a new address');
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
@@ -96,7 +93,7 @@ test('an edit saves a dragged pin and a recipient, and keeps the typed street', 
   await clickButton(page, 'Move pin');
   await page.getByRole('button', { name: 'Confirm location' }).hover();
   await dragMap(page, 50);
-  await clickButton(page, 'Confirm location');
+  await confirmLocation(page);
   await page.getByRole('switch').click();
   await page.getByLabel('Recipient’s name').fill('Parent');
   await page.getByLabel('Recipient’s mobile').fill('٠١١٢٣٤٥٦٧٨٩');

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { FormField } from '@/components/ui/TextField';
@@ -10,7 +10,6 @@ import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { type AddressDraft, toAddressInput, toFormValues } from '@/lib/addresses/addressForm';
 import { reportNewAddress } from '@/lib/addresses/newAddress';
 import { selectAddress } from '@/lib/addresses/selectedAddress';
-import { useIsOnline } from '@/lib/api/connectivity';
 import { showFormError } from '@/lib/api/formErrors';
 import { type AddressInput, createAddress, updateAddress } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -24,7 +23,6 @@ import { RecipientFields } from './RecipientFields';
 /** Updates `draft` if it has an id, and otherwise creates an address and selects it. */
 export function AddressForm({ draft }: { draft: AddressDraft }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const form = useForm({ defaultValues: toFormValues(draft) });
   const { control } = form;
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -48,9 +46,8 @@ export function AddressForm({ draft }: { draft: AddressDraft }) {
     <ScrollScreen
       header={<Header title={draft.id ? t('addresses.editTitle') : t('addresses.newTitle')} />}
       footer={
-        <Button
-          title={isOnline ? t('addresses.save') : t('addresses.saveOffline')}
-          isDisabled={!isOnline}
+        <SubmitButton
+          title={t('addresses.save')}
           isLoading={addressSave.isPending}
           onPress={form.handleSubmit((values) => addressSave.mutate(toAddressInput(values)))}
         />

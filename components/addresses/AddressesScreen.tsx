@@ -18,7 +18,9 @@ export function AddressesScreen() {
   return (
     <ScrollScreen
       header={<Header title={t('addresses.title')} />}
-      footer={<Button icon="add" title={t('addresses.add')} onPress={() => openNewAddressScreen()} />}
+      footer={
+        addressesQuery.data && <Button icon="add" title={t('addresses.add')} onPress={() => openNewAddressScreen()} />
+      }
       onRefresh={addressesQuery.refetch}
     >
       <QueryContent query={addressesQuery} skeleton={<ListSkeleton rowCount={3} pictureSize={56} />}>

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { FormSkeleton } from '@/components/ui/Skeleton';
 import { useLabelTranslator } from '@/lib/addresses/labels';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import type { PickedLocation } from '@/lib/addresses/useLocationPicker';
@@ -41,7 +42,7 @@ function SavedAddressEditor({ addressId }: { addressId: string }) {
   if (address) return <AddressForm draft={{ ...address, label: translateLabel(address.label) }} />;
   return (
     <ScrollScreen header={<Header title={t('addresses.editTitle')} />}>
-      <QueryContent query={addressesQuery}>
+      <QueryContent query={addressesQuery} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState illustration="map" title={t('common.notFoundTitle')} message={t('addresses.missingMessage')}>
             <Button title={t('addresses.title')} onPress={() => router.dismissTo('/addresses')} />

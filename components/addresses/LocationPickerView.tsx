@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { CenterPin } from '@/components/map/CenterPin';
-import { IconButton } from '@/components/ui/Button';
+import { BackButton } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { SearchField } from '@/components/ui/SearchField';
 import { type PickedLocation, useLocationPicker } from '@/lib/addresses/useLocationPicker';
@@ -48,7 +48,7 @@ export function LocationPickerView({
       <View className="z-10">
         <Hero>
           <View className="flex-row items-center gap-2">
-            <IconButton icon="chevron-back" label={t('common.back')} onPress={isSearching ? closeSearch : onClose} />
+            <BackButton onPress={isSearching ? closeSearch : onClose} />
             <View className="flex-1">
               <SearchField placeholder={t('addresses.picker.search')} value={searchText} onChangeText={setSearchText} />
             </View>

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Row, RowGroup } from '@/components/ui/Row';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { sizes } from '@/constants/theme';
 import { useLocationSearch } from '@/lib/addresses/geocoding';
 import type { PickedLocation } from '@/lib/addresses/useLocationPicker';
@@ -36,7 +37,7 @@ export function LocationSearchResults({ searchText, origin, onSelect, onCancel }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
     >
-      <QueryContent query={searchQuery}>
+      <QueryContent query={searchQuery} skeleton={<RowsSkeleton rowCount={6} />}>
         {({ items }) =>
           items.length > 0 ? (
             <RowGroup>

@@ -3,13 +3,12 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row } from '@/components/ui/Row';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { colors, shadows } from '@/constants/theme';
 import type { PickedLocation, useLocationPicker } from '@/lib/addresses/useLocationPicker';
-import { translateError } from '@/lib/api/errors';
 
 type Picker = ReturnType<typeof useLocationPicker>;
 
@@ -50,8 +49,8 @@ function PinLabel({ picker: { pickedLocation, labelQuery } }: { picker: Picker }
   if (labelQuery.isPaused) return <Notice icon="cloud-offline" message={t('common.noConnection')} />;
   if (!labelQuery.error) return <ListSkeleton rowCount={1} pictureSize={40} />;
   return (
-    <Notice tone="danger" icon="alert-circle" message={translateError(labelQuery.error)}>
+    <ErrorNotice error={labelQuery.error}>
       <Button isCompact variant="secondary" title={t('common.retry')} onPress={labelQuery.refetch} />
-    </Notice>
+    </ErrorNotice>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AddressOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 import { useLabelTranslator } from './labels';
 
@@ -27,7 +28,7 @@ export function useAddressFormatter() {
   /** Returns the label and the district, such as "Home · Zamalek". */
   function formatAddressTitle(address: Pick<AddressOut, 'label' | 'district_ar' | 'district_en'>): string {
     const district = pickText(address.district_ar, address.district_en);
-    return [translateLabel(address.label), district].filter(Boolean).join(' · ');
+    return joinParts(translateLabel(address.label), district);
   }
 
   return { formatAddressDetails, formatAddressTitle };

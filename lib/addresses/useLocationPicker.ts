@@ -1,13 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { queryClient } from '@/lib/api/queryClient';
-import { useLanguage } from '@/lib/i18n';
+import { reverseGeocode } from '@/lib/api/generated';
 import { CAIRO_CENTER } from '@/lib/map/region';
 import { useServices } from '@/lib/services';
 import type { Coordinates } from '@/lib/services/map';
 
-import { getReverseGeocodeOptions } from './geocoding';
+import { useReverseGeocoding } from './geocoding';
 
 export type PickedLocation = Coordinates & { label: string };
 type LocateFailure = 'denied' | 'unavailable' | 'outsideEgypt';
@@ -15,10 +14,9 @@ type LocateFailure = 'denied' | 'unavailable' | 'outsideEgypt';
 /** The pin of a location picker, its label, and the lookup of the current position. */
 export function useLocationPicker(initialLocation: PickedLocation | null | undefined, shouldLocateOnOpen: boolean) {
   const { location } = useServices();
-  const language = useLanguage();
   const [pin, setPin] = useState<Coordinates & { label?: string }>(initialLocation ?? CAIRO_CENTER);
   const positionLookup = useMutation({ mutationFn: findCurrentPosition });
-  const labelQuery = useQuery({ ...getReverseGeocodeOptions(pin, language), enabled: !pin.label });
+  const labelQuery = useReverseGeocoding(pin, !pin.label);
 
   /** A pin without a `label` is named by reverse geocoding. */
   function movePin({ lat, lng, label }: typeof pin): void {
@@ -31,9 +29,9 @@ export function useLocationPicker(initialLocation: PickedLocation | null | undef
     if ((await location.permission.request()) !== 'granted') return 'denied';
     const position = await location.getCurrentPosition().catch(() => undefined);
     if (!position) return 'unavailable';
-    // A geocoding failure is shown by `labelQuery` once the pin has moved.
-    const place = await queryClient.fetchQuery(getReverseGeocodeOptions(position, language)).catch(() => undefined);
-    return place?.is_in_egypt === false ? 'outsideEgypt' : position;
+    // A query would pause while offline. A failure is shown by `labelQuery` once the pin has moved.
+    const place = await reverseGeocode({ query: { lat: position.lat, lng: position.lng } }).catch(() => undefined);
+    return place?.data.is_in_egypt === false ? 'outsideEgypt' : position;
   }
 
   function locateUser(): void {

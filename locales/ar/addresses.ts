@@ -11,7 +11,7 @@ export const addresses = {
   editNamed: 'عدّل {{label}}',
   deleteNamed: 'احذف {{label}}',
   deleteTitle: 'تحذف «{{label}}»؟',
-  deleteMessage: 'الطلبات اللي طلبتها خلاص هتوصل على العنوان ده عادي.',
+  deleteMessage: 'لو فيه طلب في السكة، هيوصل على العنوان ده عادي.',
   deleteConfirm: 'احذف العنوان',
   deleted: 'العنوان اتحذف',
 
@@ -28,8 +28,8 @@ export const addresses = {
   building: 'العمارة',
   floor: 'الدور',
   apt: 'الشقة',
-  notes: 'ملاحظات للكابتن',
-  notesPlaceholder: 'علامة مميزة، أو يرن أنهي جرس',
+  notes: 'ملاحظات للكابتن (اختياري)',
+  notesPlaceholder: 'علامة مميزة، أو أنهي جرس يرنّه',
   label: 'اسم العنوان',
   labels: { home: 'البيت', work: 'الشغل', family: 'العيلة' },
   otherRecipient: 'حد تاني هيستلم هنا',
@@ -37,7 +37,6 @@ export const addresses = {
   recipientName: 'اسم المستلم',
   recipientPhone: 'موبايل المستلم',
   save: 'احفظ العنوان',
-  saveOffline: 'محتاج نت عشان تحفظ',
   saved: 'العنوان اتحفظ',
 
   picker: {
@@ -49,7 +48,7 @@ export const addresses = {
     locate: 'استخدم مكاني الحالي',
     hint: 'حرّك الخريطة لحد ما الدبوس يبقى على الباب',
     confirm: 'أكّد المكان',
-    denied: 'سَبَت مش شايف مكانك. اسمح بيه من الإعدادات، أو دوّر وحرّك الخريطة.',
+    denied: 'سَبَت مش شايف مكانك. اسمح بالموقع من الإعدادات، أو دوّر وحرّك الخريطة.',
     unavailable: 'معرفناش نحدد مكانك. اتأكد إن الموقع شغّال، أو دوّر بالاسم.',
     outsideEgypt: 'شكلك برّه مصر. اختار منطقة من فوق أو دوّر على عنوان في مصر.',
   },

@@ -28,16 +28,15 @@ export const addresses = {
   building: 'Building',
   floor: 'Floor',
   apt: 'Apartment',
-  notes: 'Notes for the captain',
+  notes: 'Notes for the captain (optional)',
   notesPlaceholder: 'A landmark, or which bell to ring',
   label: 'Address name',
   labels: { home: 'Home', work: 'Work', family: 'Family' },
-  otherRecipient: 'Someone else receives here',
+  otherRecipient: 'Someone else will receive it',
   otherRecipientHint: 'The captain will contact them instead',
   recipientName: 'Recipient’s name',
   recipientPhone: 'Recipient’s mobile',
   save: 'Save address',
-  saveOffline: 'Connect to save',
   saved: 'Address saved',
 
   picker: {

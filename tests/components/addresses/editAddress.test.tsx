@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { location } from '@/dev/standIns/location';
 import type { Coordinates } from '@/lib/services/map';
 import { createAddress } from '@/tests/support/factories';
-import { createErrorResponse, type RecordedRequest, type Routes } from '@/tests/support/mockApi';
+import { createErrorResponse, NETWORK_FAILURE, type RecordedRequest, type Routes } from '@/tests/support/mockApi';
 import { renderApp } from '@/tests/support/renderApp';
 
 const ZAMALEK = { name_ar: 'الزمالك', name_en: 'Zamalek', lat: 30.06, lng: 31.22 };
@@ -45,6 +45,16 @@ test('an unavailable position is explained', async () => {
   await openPicker(() => Promise.reject(new Error('Location services are disabled')));
 
   expect(await screen.findByText(/We couldn’t find your location/)).toBeOnTheScreen();
+});
+
+test('the position lookup ends without a connection', async () => {
+  await renderApp('/addresses/edit', {
+    routes: { 'GET /geo/reverse': NETWORK_FAILURE, 'GET /health': NETWORK_FAILURE, 'GET /addresses': NETWORK_FAILURE },
+  });
+
+  await screen.findByText(/We can’t connect/);
+
+  expect(await screen.findByRole('button', { name: 'Use my current location' })).toBeOnTheScreen();
 });
 
 test('a late position does not move a pin that the user has set', async () => {
