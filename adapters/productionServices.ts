@@ -25,6 +25,7 @@ export function createProductionServices(apiUrl: string): Services {
     photos,
     push,
     sound,
+    supportPhone: process.env.EXPO_PUBLIC_SUPPORT_PHONE,
     tokenStorage,
   };
 }

@@ -11,18 +11,25 @@ import { formatPhone } from '@/lib/i18n/format';
 
 import { NameSheet } from './NameSheet';
 
+export function AccountTitle({ variant }: { variant: 'headline' | 'title' }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text role="heading" variant={variant} className="flex-1">
+        {t('tabs.account')}
+      </Text>
+      <NotificationBell />
+    </View>
+  );
+}
+
 export function ProfileHero({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const nameSheet = useDisclosure();
   const [initial] = profile.name;
   return (
     <Hero>
-      <View className="flex-row items-center gap-2">
-        <Text role="heading" variant="headline" className="flex-1">
-          {t('tabs.account')}
-        </Text>
-        <NotificationBell />
-      </View>
+      <AccountTitle variant="headline" />
       <View className="flex-row items-center gap-3 rounded-card bg-surface p-3">
         <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-ink">
           <Text variant="title" color="brand" allowFontScaling={false}>
@@ -35,7 +42,7 @@ export function ProfileHero({ profile }: { profile: Profile }) {
           </Text>
           <Text color="muted">{formatPhone(profile.phone ?? '')}</Text>
         </View>
-        <IconButton variant="subtle" icon="pencil" label={t('account.editName')} onPress={nameSheet.open} />
+        <IconButton variant="subtle" icon="create-outline" label={t('account.editName')} onPress={nameSheet.open} />
       </View>
       <NameSheet name={profile.name} isOpen={nameSheet.isOpen} onClose={nameSheet.close} />
     </Hero>

@@ -6,6 +6,7 @@ import { Header } from '@/components/ui/Header';
 import { Picture } from '@/components/ui/Illustration';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { RowsSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
 import { checkAccountDeletionOptions } from '@/lib/api/queries';
@@ -23,7 +24,7 @@ export function DeleteAccountScreen() {
       footer={checkQuery.data && <DeleteAccountButton check={checkQuery.data} />}
       onRefresh={checkQuery.refetch}
     >
-      <QueryContent query={checkQuery}>
+      <QueryContent query={checkQuery} skeleton={<DeletionSkeleton />}>
         {(check) => (
           <>
             <Introduction isBlocked={check.blockers.length > 0} />
@@ -48,5 +49,18 @@ function Introduction({ isBlocked }: { isBlocked: boolean }) {
         {t(isBlocked ? 'privacy.blockedMessage' : 'privacy.message')}
       </Text>
     </View>
+  );
+}
+
+function DeletionSkeleton() {
+  return (
+    <>
+      <View className="items-center gap-4 pb-4">
+        <Skeleton height={80} width={80} radius={radii.card} />
+        <Skeleton height={20} width="50%" />
+        <Skeleton height={14} width="80%" />
+      </View>
+      <RowsSkeleton rowCount={3} />
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { SupportRow } from '@/components/settings/SupportRow';
 import type { IconName } from '@/components/ui/Icon';
 import { Row, RowGroup } from '@/components/ui/Row';
 import type { DeletionBlocker } from '@/lib/api/generated';
@@ -20,6 +21,14 @@ function openOrders(): void {
   router.navigate('/orders');
 }
 
+/** The screens on which the user can clear a blocker. */
+const ACTIONS: Partial<Record<DeletionBlocker, () => void>> = {
+  active_order: openOrders,
+  active_job: () => switchMode({ role: 'captain' }),
+};
+
+const SUPPORT_BLOCKERS: DeletionBlocker[] = ['open_dispute', 'captain_balance', 'vendor_balance'];
+
 export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }) {
   const { t } = useTranslation();
   if (blockers.length === 0) return null;
@@ -31,9 +40,10 @@ export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }) 
           icon={ICONS[blocker]}
           title={t(`privacy.blockers.${blocker}`)}
           subtitle={t(`privacy.blockerHints.${blocker}`)}
-          onPress={blocker === 'active_order' ? openOrders : undefined}
+          onPress={ACTIONS[blocker]}
         />
       ))}
+      {blockers.some((blocker) => SUPPORT_BLOCKERS.includes(blocker)) && <SupportRow />}
     </RowGroup>
   );
 }

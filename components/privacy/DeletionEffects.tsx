@@ -7,7 +7,7 @@ import { Row, RowGroup } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import type { DeletionCheck } from '@/lib/api/generated';
-import { formatNumber, useFormatter } from '@/lib/i18n/format';
+import { useFormatter } from '@/lib/i18n/format';
 
 const ERASED_GROUPS = [
   { name: 'profile', icon: 'person-outline' },
@@ -42,7 +42,12 @@ export function DeletionEffects({ check }: { check: DeletionCheck }) {
           />
         ))}
         {check.points > 0 && (
-          <Row icon="star-outline" tone="neutral" title={t('privacy.points')} subtitle={formatNumber(check.points)} />
+          <Row
+            icon="star-outline"
+            tone="neutral"
+            title={t('privacy.points')}
+            subtitle={t('units.points', { count: check.points })}
+          />
         )}
       </RowGroup>
       <Text variant="caption" color="muted">

@@ -7,6 +7,7 @@ import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup, SwitchRow } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { OptionalCategory } from '@/lib/api/generated';
 import { getNotificationPreferencesOptions, updateNotificationPreferenceMutation } from '@/lib/api/queries';
@@ -20,10 +21,10 @@ export function NotificationSettingsScreen() {
   return (
     <ScrollScreen header={<Header title={t('settings.notifications')} />}>
       <NotificationPermissionPrompt />
-      <QueryContent query={preferencesQuery}>
+      <Text color="ink-soft">{t('settings.notificationsIntro')}</Text>
+      <QueryContent query={preferencesQuery} skeleton={<RowsSkeleton rowCount={CATEGORIES.length} />}>
         {({ muted_categories }) => (
           <>
-            <Text color="ink-soft">{t('settings.notificationsIntro')}</Text>
             <RowGroup>
               {CATEGORIES.map((category) => (
                 <CategorySwitch key={category} category={category} isMuted={muted_categories.includes(category)} />

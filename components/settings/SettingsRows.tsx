@@ -7,6 +7,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useLanguage } from '@/lib/i18n';
 
 import { LanguageSheet } from './LanguageSheet';
+import { SupportRow } from './SupportRow';
 
 export function SettingsRows() {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function SettingsRows() {
           title={t('moderation.blockedPeople')}
           onPress={() => router.push('/settings/blocked')}
         />
+        <SupportRow />
       </RowGroup>
       <LanguageSheet isOpen={languageSheet.isOpen} onClose={languageSheet.close} />
     </>

@@ -25,6 +25,7 @@ export function createStandInServices(apiUrl: string): Services {
     photos,
     push,
     sound,
+    supportPhone: '+201000000008',
     tokenStorage,
   };
 }

@@ -25,6 +25,8 @@ export type Services = {
   photos: PhotoService;
   push: PushService;
   sound: SoundService;
+  /** An E.164 number. */
+  supportPhone: string | undefined;
   tokenStorage: TokenStorage;
 };
 

@@ -1,7 +1,7 @@
 export const account = {
   editName: 'تعديل الاسم',
   nameHint: 'الاسم ده بيظهر للمحل والكابتن على طلباتك.',
-  modeTitle: 'استخدم سَبَت بصفتك',
+  modeTitle: 'بتستخدم سَبَت إزاي دلوقتي؟',
   customerMode: 'عميل',
   customerModeHint: 'اطلب واحجز وابعت',
   captainMode: 'كابتن',

@@ -1,6 +1,7 @@
 export const settings = {
   title: 'الإعدادات',
   language: 'اللغة',
+  callSupport: 'كلّم الدعم',
   notifications: 'إعدادات الإشعارات',
   notificationsIntro: 'اختار إيه اللي ننبّهك بيه. كل حاجة هتفضل توصلك في صفحة الإشعارات.',
   requiredNotifications: 'تنبيهات حسابك، وتنبيهات شغلك لو عندك نشاط أو كابتن، شغّالة على طول.',

@@ -1,6 +1,7 @@
 export const settings = {
   title: 'Settings',
   language: 'Language',
+  callSupport: 'Call support',
   notifications: 'Notification settings',
   notificationsIntro: 'Choose what alerts you. Everything still arrives in your inbox.',
   requiredNotifications: 'Alerts about your account, and about your work as a business or captain, are always on.',

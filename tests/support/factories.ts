@@ -1,4 +1,4 @@
-import type { AddressOut, Profile, TokenPair } from '@/lib/api/generated';
+import type { AddressOut, Profile, TokenPair, VendorMembership } from '@/lib/api/generated';
 
 export const TOKENS: TokenPair = { user_id: 'user-1', access_token: 'access-1', refresh_token: 'refresh-1' };
 
@@ -33,6 +33,19 @@ export function createAddress(values: Partial<AddressOut> = {}): AddressOut {
     notes: '',
     recipient_name: '',
     recipient_phone: null,
+    ...values,
+  };
+}
+
+export function createMembership(values: Partial<VendorMembership> = {}): VendorMembership {
+  return {
+    id: 'vendor-1',
+    owner_id: 'user-1',
+    category: 'grocery',
+    name_ar: 'ماركت التحرير',
+    name_en: 'Tahrir Market',
+    status: 'approved',
+    status_reason: '',
     ...values,
   };
 }

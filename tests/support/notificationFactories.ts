@@ -1,4 +1,4 @@
-import type { NotificationOut, VendorMembership } from '@/lib/api/generated';
+import type { NotificationOut } from '@/lib/api/generated';
 
 export function createNotification(values: Partial<NotificationOut> = {}): NotificationOut {
   return {
@@ -13,19 +13,6 @@ export function createNotification(values: Partial<NotificationOut> = {}): Notif
     body_en: 'The captain has your order',
     is_read: false,
     created_at: '2027-01-11T10:00:00Z',
-    ...values,
-  };
-}
-
-export function createMembership(values: Partial<VendorMembership> = {}): VendorMembership {
-  return {
-    id: 'vendor-1',
-    owner_id: 'user-1',
-    category: 'grocery',
-    name_ar: 'ماركت التحرير',
-    name_en: 'Tahrir Market',
-    status: 'approved',
-    status_reason: '',
     ...values,
   };
 }

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import type { Profile } from '@/lib/api/generated';
 import { getTokens } from '@/lib/session/sessionStore';
 import { en } from '@/locales/en';
-import { createProfile, TOKENS } from '@/tests/support/factories';
+import { createMembership, createProfile, TOKENS } from '@/tests/support/factories';
 import { createErrorResponse, NETWORK_FAILURE, type Routes } from '@/tests/support/mockApi';
-import { createMembership } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 const CAPTAIN: Partial<Profile> = { roles: ['customer', 'captain'] };
@@ -54,6 +54,15 @@ test('a chosen language is saved to the account', async () => {
   await fireEvent.press(await screen.findByRole('radio', { name: /العربية/ }));
 
   await waitFor(() => expect(requests.find(({ route }) => route === 'PATCH /me')?.body).toEqual({ locale: 'ar' }));
+});
+
+test('the support row dials the support number', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await renderApp('/account', { services: { supportPhone: '+201112345678' } });
+
+  await fireEvent.press(await screen.findByRole('button', { name: /Call support/ }));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+201112345678');
 });
 
 test('a rejected name is explained at its field', async () => {

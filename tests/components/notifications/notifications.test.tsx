@@ -5,11 +5,11 @@ import { emitPushMessage, push } from '@/dev/standIns/push';
 import type { NotificationOut } from '@/lib/api/generated';
 import type { Services } from '@/lib/services';
 import type { NotificationLink } from '@/lib/services/localNotifications';
-import { createProfile } from '@/tests/support/factories';
+import { createMembership, createProfile } from '@/tests/support/factories';
 import { FakeWebSocket } from '@/tests/support/FakeWebSocket';
 import { getCurrentPathname } from '@/tests/support/getCurrentPathname';
 import { NETWORK_FAILURE } from '@/tests/support/mockApi';
-import { createMembership, createNotification } from '@/tests/support/notificationFactories';
+import { createNotification } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 const STAFF_PROFILE = createProfile({ roles: ['customer', 'vendor'], vendors: [createMembership()] });
