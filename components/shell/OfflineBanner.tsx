@@ -8,11 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { BannerInsetContext } from '@/components/ui/screenHooks';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/lib/api/connectivity';
+import { useSessionStore } from '@/lib/session/sessionStore';
 
 /** While offline, shows a banner that takes over the top inset and moves `children` down. */
 export function OfflineBanner({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isSignedIn = useSessionStore((state) => state.tokens !== null);
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background">
@@ -25,7 +27,7 @@ export function OfflineBanner({ children }: { children: ReactNode }) {
         >
           <Icon name="cloud-offline-outline" size={16} color="brand" />
           <Text variant="caption" weight="bold" color="surface" className="shrink">
-            {t('common.offlineBanner')}
+            {t(isSignedIn ? 'common.offlineBanner' : 'common.offlineTitle')}
           </Text>
         </View>
       )}

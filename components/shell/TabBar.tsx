@@ -15,6 +15,9 @@ import { useDirection } from '@/lib/i18n';
 
 const BOTTOM_GAP = 10;
 const PADDING = 4;
+/** In a narrower tab, a caption reaches the indicator's curved edge. */
+const MIN_WIDE_TAB_WIDTH = 64;
+const NARROW_LABEL_STYLE = { fontSize: 10.5, marginTop: -2 };
 const FADE_COLORS = [`${colors.background}00`, colors.background, colors.background] as const;
 
 type OutlinedIconName = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];
@@ -89,7 +92,14 @@ function TabBar({ state, navigateToTab, insets, tabs, accessory }: BottomTabBarP
                 <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} color={color} />
                 <CornerBadge count={tab.badgeCount} className="-top-1.5 start-3.5" />
               </View>
-              <Text variant="caption" weight="bold" color={color} numberOfLines={1} allowFontScaling={false}>
+              <Text
+                variant="caption"
+                weight="bold"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={tabWidth < MIN_WIDE_TAB_WIDTH && NARROW_LABEL_STYLE}
+              >
                 {tab.label}
               </Text>
             </Pressable>

@@ -17,6 +17,8 @@ const VARIANTS = {
   /** Inside a white card. */
   subtle: { className: 'bg-background', color: 'ink' },
   danger: { className: 'bg-danger-fill', color: 'danger' },
+  /** The confirmation of a destructive action. */
+  destructive: { className: 'bg-danger', color: 'surface' },
   text: { className: '', color: 'ink' },
   dangerText: { className: '', color: 'danger' },
 } satisfies Record<string, VariantStyle>;

@@ -22,7 +22,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
       <Text color="ink-soft">{message}</Text>
       {children}
       <Button
-        variant={isDestructive ? 'danger' : 'primary'}
+        variant={isDestructive ? 'destructive' : 'primary'}
         title={confirmTitle}
         isLoading={isLoading}
         // A second tap while the sheet slides away must not confirm again.

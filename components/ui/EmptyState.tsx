@@ -28,7 +28,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       <Text color="muted" align="center">
         {message}
       </Text>
-      <View className="mt-5 min-w-52 gap-2">{children}</View>
+      {Boolean(children) && <View className="mt-5 min-w-52 gap-2">{children}</View>}
     </View>
   );
 }

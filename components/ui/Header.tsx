@@ -32,6 +32,7 @@ export function Header({ title, action, isTabRoot, onBack }: HeaderProps) {
         variant={isTabRoot ? 'headline' : 'title'}
         align={isTabRoot ? 'start' : 'center'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         className="flex-1"
       >
         {title}

@@ -19,6 +19,7 @@ import { Text } from './Text';
 
 /** Keeps the field's label in view. */
 const FOCUSED_INPUT_TOP_MARGIN = 64;
+const DRAG_THRESHOLD = 8;
 
 export type SheetProps = {
   title: string;
@@ -84,6 +85,8 @@ function PresentedSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      // Leaves horizontal drags to a `ChipRow` in the content.
+      activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
       topInset={topInset + sizes.gutter}
       onDismiss={() => {
         if (isOpen) onClose();

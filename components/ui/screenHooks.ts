@@ -1,8 +1,8 @@
-import { onlineManager } from '@tanstack/react-query';
 import { createContext, use, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from '@/constants/theme';
+import { useIsOnline } from '@/lib/api/connectivity';
 
 /** The height that the floating tab bar covers; zero outside the tabs. */
 export const TabBarSpaceContext = createContext(0);
@@ -21,14 +21,15 @@ export function useContentBottomPadding(): number {
 
 export function usePullToRefresh(refetch: (() => Promise<unknown>) | undefined) {
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // A refetch that is or goes offline does not settle until the connection returns.
+  const isOnline = useIsOnline();
 
   async function refresh(): Promise<void> {
-    // An offline refetch does not settle until the connection returns.
-    if (!onlineManager.isOnline()) return;
+    if (!isOnline) return;
     setIsRefreshing(true);
     await refetch?.();
     setIsRefreshing(false);
   }
 
-  return { refreshing: isRefreshing, onRefresh: refresh };
+  return { refreshing: isRefreshing && isOnline, onRefresh: refresh };
 }

@@ -42,6 +42,8 @@ async function respondInState(route: Route, state: ScreenState, screenPath: stri
 /** Discards every response but the profile, and waits until each query has succeeded, failed or paused. */
 async function reloadQueries(page: Page): Promise<void> {
   await page.evaluate(() => {
+    // Makes the app probe the server, so that a screen without queries notices when it is unreachable.
+    window.dispatchEvent(new Event('online'));
     void globalThis.sabatQueryClient.resetQueries({
       predicate: ({ queryKey }) => (queryKey[0] as { _id?: string })._id !== 'getProfile',
     });
