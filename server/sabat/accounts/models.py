@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field, SQLModel
+from sqlmodel import CheckConstraint, Field, Index, SQLModel, text
 
 from sabat.core.types import Locale
 
@@ -11,6 +11,7 @@ class User(SQLModel, table=True):
     __table_args__ = (
         CheckConstraint("points >= 0", name="points_not_negative"),
         CheckConstraint("deleted = (phone IS NULL)", name="phone_erased_on_deletion"),
+        Index("ix_users_admin", "phone", postgresql_where=text("is_admin")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

@@ -46,11 +46,11 @@ class Movement:
 async def list_balances(context: AdminContext, params: BalanceFilter) -> Page[AccountBalance]:
     """Return the accounts that are not zero, the largest amount owed in either direction first."""
     owner_id, balance = col(LedgerAccount.owner_id), col(LedgerAccount.balance)
-    statement = (
-        select(owner_id, func.coalesce(Vendor.name_ar, User.name, ""), balance)
-        .outerjoin(User, col(User.id) == owner_id)
-        .outerjoin(Vendor, col(Vendor.id) == owner_id)
-        .where(LedgerAccount.kind == params.account_kind, balance != 0)
+    # As subqueries, the names are read only for the rows of the page.
+    vendor_name = select(Vendor.name_ar).where(Vendor.id == owner_id).scalar_subquery()
+    user_name = select(User.name).where(User.id == owner_id).scalar_subquery()
+    statement = select(owner_id, func.coalesce(vendor_name, user_name, ""), balance).where(
+        LedgerAccount.kind == params.account_kind, balance != 0
     )
     if params.owner_id:
         statement = statement.where(owner_id == params.owner_id)

@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from pydantic import BaseModel, TypeAdapter
-from sqlalchemy import URL, ColumnElement, Dialect, Text, TypeDecorator, cast, make_url, type_coerce
+from sqlalchemy import URL, Dialect, TypeDecorator, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlmodel import SQLModel
@@ -49,6 +49,8 @@ class Database:
             max_overflow=0,
             pool_timeout=settings.database_pool_timeout_seconds,
             hide_parameters=True,
+            # Every JSON column is a PydanticJson, which parses and validates the bytes in one pass.
+            json_deserializer=bytes,
             # Most requests only read, and any level but the default is set and reset at each checkout.
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
@@ -85,10 +87,6 @@ class PydanticJson(TypeDecorator[Any]):
 
     def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
         return None if value is None else self._adapter.dump_python(value, mode="json")
-
-    def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
-        """Select the JSON as text, which Pydantic parses and validates in one pass."""
-        return type_coerce(cast(column, Text), self)
 
     def process_result_value(self, value: Any, dialect: Dialect) -> Any:
         return None if value is None else self._adapter.validate_json(value)

@@ -5,16 +5,16 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlmodel import col, func, or_, select, tuple_
+from sqlmodel import Float, any_, col, func, literal_column, or_, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.clock import get_cairo_date
-from sabat.core.coordinates import Point, build_distance_km_expression
+from sabat.core.coordinates import Point
 from sabat.core.database import select_fields
 from sabat.core.pagination import CREATION_KEY_ADAPTER, Page, PageParams, decode_cursor, split_page
 from sabat.core.text_search import fetch_matches, match_words, split_query
 from sabat.listings import access, terms
-from sabat.listings.models import Listing, ListingKind, ListingPhoto, ListingStatus
+from sabat.listings.models import LONGITUDE_SCALE, PROJECTED_POINT_SQL, Listing, ListingPhoto, ListingStatus
 from sabat.listings.schemas import (
     EditableListing,
     ListingDetail,
@@ -36,10 +36,12 @@ PHOTO_IDS = func.array(
     .correlate(Listing)
     .scalar_subquery()
 ).label("photo_ids")
+# As an array, the matches come from the word index. A filter would test every listing for a rare word.
+MATCHING_IDS = func.array(select(Listing.id).where(match_words(Listing.search_text)).correlate(None).scalar_subquery())
 
 
 def build_filters(params: ListingParams) -> list[Any]:
-    is_used = col(Listing.kind) == ListingKind.USED
+    is_used = col(Listing.vendor_id).is_(None)
     filters = [is_used if params.group is ListingGroup.USED else ~is_used, col(Listing.status) != ListingStatus.CLOSED]
     if params.kind:
         filters.append(col(Listing.kind) == params.kind)
@@ -57,8 +59,8 @@ def choose_ascending_key(params: ListingParams) -> tuple[Any, TypeAdapter[Any]] 
     if params.sort is ListingSort.CHEAPEST:
         return col(Listing.price_egp), PRICE_KEY_ADAPTER
     if params.sort is ListingSort.NEAREST and params.lat is not None and params.lng is not None:
-        origin = Point(lat=params.lat, lng=params.lng)
-        return build_distance_km_expression(Listing.lat, Listing.lng, origin), DISTANCE_KEY_ADAPTER
+        origin = func.point(params.lat, params.lng * LONGITUDE_SCALE)
+        return literal_column(PROJECTED_POINT_SQL).op("<->", return_type=Float)(origin), DISTANCE_KEY_ADAPTER
     return None
 
 
@@ -71,13 +73,18 @@ async def fetch_page(
 ) -> Page[ListingSummary]:
     column, adapter = ascending_key or (col(Listing.created_at), CREATION_KEY_ADAPTER)
     order = (column, col(Listing.id)) if ascending_key else (column.desc(), col(Listing.id).desc())
-    statement = select_fields(Listing, ListingFields, PHOTO_IDS, column.label("sort_value"))
-    statement = statement.where(*conditions).order_by(*order).limit(params.limit + 1)
+    # The index of points cannot order by id too, so it supplies the page together with the rows that tie with its end.
+    leading_ids = select(Listing.id).where(*conditions).order_by(order[0]).fetch(params.limit + 1, with_ties=True)
     if params.cursor:
         sort_key, cursor = tuple_(column, col(Listing.id)), decode_cursor(params.cursor, adapter)
-        statement = statement.where(sort_key > cursor if ascending_key else sort_key < cursor)
+        leading_ids = leading_ids.where(sort_key > cursor if ascending_key else sort_key < cursor)
     if words:
-        statement = statement.where(match_words(Listing.search_text))
+        leading_ids = leading_ids.where(col(Listing.id) == any_(MATCHING_IDS))
+    statement = select_fields(Listing, ListingFields, PHOTO_IDS, column.label("sort_value"))
+    statement = (
+        statement.where(col(Listing.id).in_(leading_ids.correlate(None))).order_by(*order).limit(params.limit + 1)
+    )
+    if words:
         rows = await fetch_matches(await session.connection(), statement, words, {})
     else:
         rows = (await session.exec(statement)).all()

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, delete, or_, select
+from sqlmodel import col, delete, select, union_all
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.listings.models import Inquiry, Listing, ListingKind, ListingRequest, ListingStatus
@@ -13,7 +13,10 @@ async def erase_personal_data(session: AsyncSession, user_id: UUID, now: datetim
     """Delete the listings of the user and of their vendors, and their inquiries. Items reserved for them reopen."""
     is_owned = col(Listing.owner_id) == user_id
     is_customer = col(Inquiry.customer_id) == user_id
-    is_affected = or_(is_owned, col(Listing.id).in_(select(Inquiry.listing_id).where(is_customer)))
+    # A union reads two indexes, where OR would scan every listing.
+    is_affected = col(Listing.id).in_(
+        union_all(select(Listing.id).where(is_owned), select(Inquiry.listing_id).where(is_customer))
+    )
     listings = (
         await session.exec(select(Listing).where(is_affected).order_by(col(Listing.id)).with_for_update())
     ).all()
@@ -26,7 +29,7 @@ async def erase_personal_data(session: AsyncSession, user_id: UUID, now: datetim
             listing.status = ListingStatus.ACTIVE
 
     # The other side's notifications quote the listing's title and open the inquiry.
-    inquiry_ids = select(Inquiry.id).join(Listing).where(or_(is_owned, is_customer))
+    inquiry_ids = union_all(select(Inquiry.id).join(Listing).where(is_owned), select(Inquiry.id).where(is_customer))
     await session.exec(delete(Notification).where(col(Notification.target_id).in_(inquiry_ids)))
     await session.exec(delete(Inquiry).where(is_customer))
     await session.exec(delete(Listing).where(is_owned))

@@ -10,6 +10,11 @@ from sqlmodel import CheckConstraint, Field, Index, SQLModel, UniqueConstraint, 
 from sabat.core.money import Money
 from sabat.core.text_search import build_word_index
 
+# The length of a degree of longitude in Cairo, relative to one of latitude. It is 7% more in Aswan.
+LONGITUDE_SCALE = 0.87
+# Distances between these points order listings by nearness, and an index can serve them.
+PROJECTED_POINT_SQL = f"point(lat, lng * {LONGITUDE_SCALE}::double precision)"
+
 
 class ListingKind(StrEnum):
     CAR = auto()
@@ -50,6 +55,7 @@ class Listing(SQLModel, table=True):
         CheckConstraint("(kind = 'USED') = (period = 'ONCE')", name="rental_has_period"),
         Index(None, "created_at", "id"),
         Index(None, "price_egp", "id"),
+        Index("ix_listings_point", text(PROJECTED_POINT_SQL), postgresql_using="gist"),
         build_word_index("ix_listings_search_words"),
     )
 

@@ -26,7 +26,7 @@ def write_image_files(media_directory: Path, image_id: UUID, source: BinaryIO) -
     for size, max_edge in MAX_EDGE_PIXELS.items():
         path = get_image_path(media_directory, image_id, size)
         path.parent.mkdir(parents=True, exist_ok=True)
-        image.thumbnail((max_edge, max_edge))
+        image.thumbnail((max_edge, max_edge), reducing_gap=1)
         image.save(path, "JPEG", quality=JPEG_QUALITY)
     return width, height
 
@@ -38,14 +38,15 @@ def decode_image(source: BinaryIO) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise too_large_error
         image.thumbnail((MAX_EDGE_PIXELS[ImageSize.FULL],) * 2)
-        upright = ImageOps.exif_transpose(image).convert("RGBA")
+        ImageOps.exif_transpose(image, in_place=True)
+        upright = image.convert("RGBA" if image.has_transparency_data else "RGB")
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise UnsupportedImageError("file must be a JPEG, PNG or WebP image") from error
     # A new image has no metadata, and gives transparent pixels a white background.
     flattened = Image.new("RGB", upright.size, "white")
-    flattened.paste(upright, mask=upright)
+    flattened.paste(upright, mask=upright if upright.has_transparency_data else None)
     return flattened
 
 

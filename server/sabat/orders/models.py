@@ -48,6 +48,7 @@ class Order(SQLModel, table=True):
         Index(None, "captain_id", "closed_at", postgresql_where=text("captain_earning IS NOT NULL")),
         Index("ix_orders_active_job", "captain_id", unique=True, postgresql_where=text("is_job_active")),
         Index("ix_orders_open", "vendor_id", postgresql_where=text("closed_at IS NULL")),
+        Index("ix_orders_open_by_creation", "created_at", "id", postgresql_where=text("closed_at IS NULL")),
         Index("ix_orders_deadline", "deadline_at", postgresql_where=text("deadline_at IS NOT NULL")),
     )
 

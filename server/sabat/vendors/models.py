@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import CheckConstraint, Field, SQLModel, String
+from sqlmodel import CheckConstraint, Field, Index, SQLModel, String
 
 from sabat.core.database import PydanticJson
 from sabat.core.illustrations import Illustration
@@ -62,6 +62,7 @@ class Vendor(SQLModel, table=True):
     __table_args__ = (
         CheckConstraint("radius_km > 0", name="radius_positive"),
         CheckConstraint("commission_rate BETWEEN 0 AND 1", name="commission_rate_range"),
+        Index(None, "created_at", "id"),
         build_word_index("ix_vendors_search_words"),
     )
 
