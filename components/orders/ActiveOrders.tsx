@@ -67,7 +67,7 @@ function ActiveOrderCard({ order }: { order: CustomerOrderSummary }) {
 
 function RemainingTime({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
-  const etaMinutes = useOrderTracking(orderId)?.eta_min;
+  const etaMinutes = useOrderTracking(orderId, 'eta_min');
   if (!etaMinutes) return null;
   return (
     <Text variant="section" color="brand">

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useAddressFormatter } from '@/lib/addresses/format';
 import type { CustomerOrder, OrderLine, OrderStop } from '@/lib/api/generated';
 import { callPhone } from '@/lib/externalApps';
-import { formatPhone, useFormatter } from '@/lib/i18n/format';
+import { formatNumber, formatPhone, useFormatter } from '@/lib/i18n/format';
 import { getOrderIllustration, useOrderTitle } from '@/lib/orders/presentation';
 import { isOrderOpen } from '@/lib/orders/queries';
 import { joinParts } from '@/lib/text';
@@ -56,8 +56,8 @@ export function OrderContents({ order }: { order: CustomerOrder }) {
             <Text>{parcel.description}</Text>
             <Text variant="caption" color="muted">
               {t('orders.tracking.parcelFacts', {
-                size: t(`orders.tracking.parcelSizes.${parcel.size}`),
-                weight: parcel.weight_kg,
+                size: t(`parcels.sizes.${parcel.size}`),
+                weight: formatNumber(parcel.weight_kg),
               })}
             </Text>
           </View>

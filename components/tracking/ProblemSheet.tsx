@@ -1,7 +1,7 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormField } from '@/components/ui/TextField';
@@ -40,9 +40,9 @@ export function ProblemSheet({ orderId, isOpen, onClose }: ProblemSheetProps) {
         onChange={reasonField.onChange}
       />
       <FormField multiline control={form.control} name="description" label={t('orders.problem.description')} />
-      <Button
-        title={t(reasonField.value ? 'orders.problem.submit' : 'orders.problem.chooseReason')}
-        isDisabled={!reasonField.value}
+      <SubmitButton
+        title={t('orders.problem.submit')}
+        blocker={reasonField.value ? undefined : t('orders.problem.chooseReason')}
         isLoading={report.isPending}
         onPress={form.handleSubmit((body) => report.mutate({ path: { order_id: orderId }, body }))}
       />

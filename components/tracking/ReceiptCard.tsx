@@ -62,7 +62,7 @@ function ReceiptPhoto({ path }: { path: string }) {
   return (
     <View>
       <Touchable aria-label={t('orders.receipt.view')} onPress={viewer.open}>
-        <PrivateImage alt="" path={`${path}?size=thumbnail`} style={THUMBNAIL_STYLE} />
+        <PrivateImage path={`${path}?size=thumbnail`} style={THUMBNAIL_STYLE} />
       </Touchable>
       {viewer.isOpen && <PhotoViewer title={t('orders.receipt.title')} paths={[path]} onClose={viewer.close} />}
     </View>
@@ -73,6 +73,8 @@ function ReceiptDecision({ orderId, imageId, amount }: { orderId: string; imageI
   const { t } = useTranslation();
   const declineSheet = useDisclosure();
   const decision = useApiMutation({ ...decideReceiptMutation(), invalidates: ['orders'] });
+  const isApproving = decision.isPending && decision.variables.body.is_approved;
+  const isDeclining = decision.isPending && !isApproving;
 
   function sendDecision(isApproved: boolean): void {
     declineSheet.close();
@@ -84,14 +86,16 @@ function ReceiptDecision({ orderId, imageId, amount }: { orderId: string; imageI
       <Button
         flex={3}
         title={t('orders.receipt.approve')}
-        isLoading={decision.isPending}
+        isLoading={isApproving}
+        isDisabled={isDeclining}
         onPress={() => sendDecision(true)}
       />
       <Button
         flex={2}
         variant="danger"
         title={t('orders.receipt.decline')}
-        isDisabled={decision.isPending}
+        isLoading={isDeclining}
+        isDisabled={isApproving}
         onPress={declineSheet.open}
       />
       <ConfirmSheet

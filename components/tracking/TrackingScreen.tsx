@@ -9,9 +9,7 @@ import { CompactBar, useScrollThreshold } from '@/components/ui/CompactBar';
 import { BackButton, Header } from '@/components/ui/Header';
 import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { ListSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { radii } from '@/constants/theme';
 import type { CustomerOrder, OrderStage } from '@/lib/api/generated';
 import { invalidateTopics } from '@/lib/api/queryClient';
 import { isOrderOpen, useOrder } from '@/lib/orders/queries';
@@ -26,6 +24,7 @@ import { ReceiptCard } from './ReceiptCard';
 import { StageCard } from './StageCard';
 import { Timeline } from './Timeline';
 import { TrackingMap } from './TrackingMap';
+import { TrackingSkeleton } from './TrackingSkeleton';
 
 const STAGES_WITHOUT_MAP: OrderStage[] = ['awaiting_payment', 'scheduled', 'under_review', 'delivered', 'cancelled'];
 const COMPACT_BAR_OFFSET = 160;
@@ -35,14 +34,8 @@ export function TrackingScreen() {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const query = useOrder(orderId);
   if (query.data) return <OrderView order={query.data} />;
-
-  const skeleton = (
-    <>
-      <Skeleton height={220} radius={radii.card} />
-      <ListSkeleton rowCount={3} />
-    </>
-  );
-  return <PlaceholderScreen title={t('orders.tracking.title')} query={query} skeleton={skeleton} />;
+  if (query.isLoading) return <TrackingSkeleton />;
+  return <PlaceholderScreen title={t('orders.tracking.title')} query={query} />;
 }
 
 function OrderView({ order }: { order: CustomerOrder }) {

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import type { CustomerOrder, CustomerOrderSummary } from '@/lib/api/generated';
+import type { CustomerOrder, CustomerOrderSummary, OrderTracking } from '@/lib/api/generated';
 import { getOrderOptions, listOrdersInfiniteOptions, trackOrderOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION, POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 
@@ -33,10 +33,11 @@ export function useOrder(orderId: string) {
   });
 }
 
-/** Call this in the smallest component that shows a position or an ETA: it re-renders on every position. */
-export function useOrderTracking(orderId: string) {
+/** Selects one field, so that a component re-renders only when that field changes. */
+export function useOrderTracking<Field extends keyof OrderTracking>(orderId: string, field: Field) {
   return useQuery({
     ...trackOrderOptions({ path: { order_id: orderId } }),
+    select: (tracking) => tracking[field],
     refetchInterval: POLL_INTERVAL_MS,
     // A position from an earlier visit would show as delayed until the refetch.
     gcTime: 0,

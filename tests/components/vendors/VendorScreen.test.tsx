@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as ProductBadgesModule from '@/components/vendors/ProductBadges';
+import * as TextModule from '@/components/ui/Text';
+import * as AddButtonModule from '@/components/vendors/AddButton';
 import type { ProductOut, VendorDetail } from '@/lib/api/generated';
 import { replaceCart, useCartStore } from '@/lib/cart/cartStore';
 import { createLine } from '@/lib/cart/lines';
@@ -17,16 +18,19 @@ async function renderVendor(vendorValues: Partial<VendorDetail> = {}, items: Pro
   await screen.findByText('Rice');
 }
 
-test('adding a product re-renders no product card', async () => {
-  const renderBadges = jest.spyOn(ProductBadgesModule, 'ProductBadges');
+test('adding a product re-renders only its add button and the cart bar', async () => {
+  const renderText = jest.spyOn(TextModule, 'Text');
+  const renderAddButton = jest.spyOn(AddButtonModule, 'AddButton');
   await renderVendor({}, [createProduct(), createProduct({ id: 'product-2', name_en: 'Milk' })]);
-  expect(renderBadges).toHaveBeenCalled();
-  renderBadges.mockClear();
+  renderText.mockClear();
+  renderAddButton.mockClear();
 
   await fireEvent.press(screen.getByRole('button', { name: 'Add Rice' }));
 
-  expect(screen.getByRole('button', { name: /View cart/ })).toHaveTextContent(/EGP 100/);
-  expect(renderBadges).not.toHaveBeenCalled();
+  expect(renderAddButton.mock.calls.map(([{ product }]) => product.name_en)).toEqual(['Rice']);
+  expect(new Set(renderText.mock.calls.map(([{ children }]) => children))).toEqual(
+    new Set([1, 'View cart', 'EGP 100']),
+  );
 });
 
 test('declining to switch vendor keeps the cart', async () => {
