@@ -9,7 +9,7 @@ import NativeMapView, {
   type Region as NativeRegion,
 } from 'react-native-maps';
 
-import { colors } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 import { calculateRegion, isSamePoint, type Region } from '@/lib/map/region';
 import {
   type Coordinates,
@@ -23,6 +23,9 @@ const CAMERA_DURATION_MS = 400;
 // Apple Maps rounds a marker animation down to whole seconds.
 const MARKER_DURATION_MS = 1000;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+// A screen's rounded panel covers the bottom edge, where Google and Apple require their logo to stay visible.
+// The same padding at the top keeps the camera's centre under `CenterPin`.
+const MAP_PADDING = { top: radii.sheet, bottom: radii.sheet, left: 0, right: 0 };
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -81,6 +84,7 @@ function MapView({ focus, markers = [], route = [], onCenterChange, isInteractiv
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         initialRegion={toNativeRegion({ lat, lng, latSpan, lngSpan })}
+        mapPadding={MAP_PADDING}
         userInterfaceStyle="light"
         rotateEnabled={false}
         pitchEnabled={false}

@@ -82,6 +82,12 @@ test('the zoom is kept when the reported centre becomes the focus', async () => 
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
 });
 
+test('the padding lifts the logo above a panel without moving the centre', async () => {
+  await renderMap();
+
+  expect(screen.getByTestId('map')).toHaveProp('mapPadding', { top: 28, bottom: 28, left: 0, right: 0 });
+});
+
 test('a marker is animated to its new position', async () => {
   const marker = { id: 'captain', label: 'Captain', content: null };
   await render(<MapView focus={[START]} markers={[{ ...marker, position: START }]} />);
