@@ -24,6 +24,7 @@ const MAX_LENGTHS = {
   bookings: 100_000,
   captain: 100_000,
   catalog: 600_000,
+  listings: 200_000,
   notifications: 100_000,
   orders: 300_000,
   points: 50_000,

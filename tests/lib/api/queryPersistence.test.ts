@@ -1,8 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryKey } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import type { Topic } from '@/lib/api/generated';
-import { getProfileOptions } from '@/lib/api/queries';
+import {
+  getProfileOptions,
+  listBookingsInfiniteQueryKey,
+  listOrdersInfiniteQueryKey,
+  listOwnListingsInfiniteQueryKey,
+  listProductsInfiniteQueryKey,
+  listVendorsInfiniteQueryKey,
+  listWalletTransactionsInfiniteQueryKey,
+} from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/queryClient';
 import { restoreQueryCache } from '@/lib/api/queryPersistence';
 import { createProfile, TOKENS } from '@/tests/support/factories';
@@ -42,13 +51,21 @@ function cacheLargeCatalogs() {
 
 beforeEach(() => startTestApp());
 
-test.each(['vendors', 'catalog', 'orders', 'wallet'] as const)('%s data survives a restart', async (topic) => {
-  queryClient.setQueryData(buildKey(topic, 'query-1'), ['value']);
-  await waitForSave(topic, 'query-1');
+test.each<[Topic, QueryKey]>([
+  ['vendors', listVendorsInfiniteQueryKey({ query: { category: 'food', lat: 30, lng: 31 } })],
+  ['catalog', listProductsInfiniteQueryKey({ path: { vendor_id: 'vendor-1' } })],
+  ['orders', listOrdersInfiniteQueryKey()],
+  ['wallet', listWalletTransactionsInfiniteQueryKey()],
+  ['bookings', listBookingsInfiniteQueryKey()],
+  ['listings', listOwnListingsInfiniteQueryKey()],
+])('the %s list survives a restart', async (topic, queryKey) => {
+  const list = { pages: [{ items: ['item-1'], next_cursor: null }], pageParams: [''] };
+  queryClient.setQueryData(queryKey, list);
+  await waitForSave(topic, 'item-1');
 
   await restartCache();
 
-  expect(queryClient.getQueryData(buildKey(topic, 'query-1'))).toEqual(['value']);
+  expect(queryClient.getQueryData(queryKey)).toEqual(list);
 });
 
 test('another account restores nothing', async () => {
