@@ -1,6 +1,6 @@
 export type LocalFile = { uri: string; name: string };
 
-export type FileContent = { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> };
+type FileContent = { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> };
 
 export type FileService = {
   /** Opens the system file picker, which needs no permission. Resolves to null when the user cancels. */
