@@ -26,7 +26,7 @@ export function TrackingMap({ order }: { order: CustomerOrder }) {
     id: 'dropoff',
     position: order.dropoff,
     label: t('orders.tracking.dropoffMarker'),
-    content: <MapPin icon={order.type === 'parcel' ? 'flag' : 'home'} />,
+    content: <MapPin icon={order.type === 'parcel' ? 'location' : 'home'} />,
   };
   const captain = {
     id: 'captain',
