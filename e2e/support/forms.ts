@@ -4,6 +4,11 @@ import type { FileChooser, Locator, Page } from '@playwright/test';
 
 export const PHOTO_PATH = path.join(__dirname, '../../assets/illustrations/memo.webp');
 
+/** Matches a part of the name, where `clickButton` matches all of it. */
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name });
+}
+
 export async function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
   await scope.getByRole('button', { name, exact: true }).click();
 }

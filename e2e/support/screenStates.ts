@@ -5,7 +5,7 @@ export const SCREEN_STATES = ['loading', 'error', 'empty', 'offline'] as const;
 type ScreenState = (typeof SCREEN_STATES)[number];
 
 /** The profile and images, without which no screen renders. */
-const ALWAYS_REAL_PATHS = /^\/me$|\/images?\b/;
+const ALWAYS_REAL_PATHS = /^\/me$|\/(images?|receipt)\b/;
 /** The delivery addresses, the cart's products and an order's lines, which are inputs of a screen and not its list. */
 const NEVER_EMPTY_PATHS = /^\/(addresses|products)$|\/orders\/[\da-f-]{36}$/;
 const EMPTY_FIELDS = {
