@@ -59,11 +59,12 @@ export function BarcodeScanner({ onScan, isLoading = false, error, viewfinderHei
       </Viewfinder>
       <TextField
         label={t('camera.typeBarcode')}
-        placeholder="6223000000014"
+        hint={t('camera.barcodeHint')}
         error={error}
         value={typedText}
         isLeftToRight
         keyboardType="number-pad"
+        returnKeyType="done"
         onChangeText={setTypedText}
         onSubmitEditing={submitTypedCode}
       />

@@ -12,7 +12,7 @@ export function Illustration({ name, size, onDisplay }: IllustrationProps) {
 }
 
 /** Returns the same fill for an illustration wherever it appears. */
-export function getIllustrationFill(name: IllustrationName): ColorName {
+function getIllustrationFill(name: IllustrationName): ColorName {
   const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return ILLUSTRATION_FILLS[checksum % ILLUSTRATION_FILLS.length] ?? 'cream';
 }

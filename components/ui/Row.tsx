@@ -96,9 +96,9 @@ export function SwitchRow({ isSelected, ...props }: Omit<SelectableRowProps, 'tr
 export function SwitchTrack({ isOn }: { isOn: boolean }) {
   return (
     <View
-      className={`h-8 w-[52px] justify-center rounded-full px-1 ${isOn ? 'items-end bg-ink' : 'items-start bg-muted-on-dark'}`}
+      className={`h-8 w-[52px] justify-center rounded-full border-2 px-0.5 ${isOn ? 'items-end border-ink bg-ink' : 'items-start border-muted bg-background'}`}
     >
-      <View className={`h-6 w-6 rounded-full ${isOn ? 'bg-brand' : 'bg-surface'}`} />
+      <View className={`rounded-full ${isOn ? 'h-6 w-6 bg-brand' : 'mx-1 h-4 w-4 bg-muted'}`} />
     </View>
   );
 }

@@ -17,7 +17,7 @@ const DEFAULT_WEIGHTS: Record<Variant, Weight> = {
   caption: 'regular',
 };
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: Variant;
   weight?: Weight;
   color?: ColorName;

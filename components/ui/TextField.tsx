@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
@@ -24,7 +24,7 @@ export function getInputStyle(direction: Direction): TextStyle {
 
 export type TextFieldProps = FieldFrameProps &
   Omit<TextInputProps, 'style'> & {
-    ref?: Ref<React.ComponentRef<typeof TextInput>>;
+    ref?: Ref<ComponentRef<typeof TextInput>>;
     prefix?: ReactNode;
     /** A unit after the value, such as a currency. */
     suffix?: string;

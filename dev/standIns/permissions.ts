@@ -1,6 +1,6 @@
 import type { Permission } from '@/lib/services/permissions';
 
-export type PermissionName = 'camera' | 'location' | 'notifications';
+type PermissionName = 'camera' | 'location' | 'notifications';
 
 declare global {
   /** Set by a test, or in the browser console, to try the screens for a denied permission. */

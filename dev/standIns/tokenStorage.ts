@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { TokenStorage } from '@/lib/services/tokenStorage';
 
-export const TOKEN_STORAGE_KEY = 'dev:tokens';
+const TOKEN_STORAGE_KEY = 'dev:tokens';
 
 export const tokenStorage: TokenStorage = {
   read: () => AsyncStorage.getItem(TOKEN_STORAGE_KEY),

@@ -7,7 +7,7 @@ import { joinParts } from '@/lib/text';
 import { useLabelTranslator } from './labels';
 
 /** The parts that a saved address and an order's snapshot share. */
-export type AddressDetails = { text: string; building?: string; floor?: string; apt?: string };
+type AddressDetails = { text: string; building?: string; floor?: string; apt?: string };
 
 export function useAddressFormatter() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ export const settings = {
   callSupport: 'كلّم الدعم',
   notifications: 'إعدادات الإشعارات',
   notificationsIntro: 'اختار إيه اللي ننبّهك بيه. كل حاجة هتفضل توصلك في صفحة الإشعارات.',
-  requiredNotifications: 'تنبيهات حسابك، وتنبيهات شغلك لو عندك نشاط أو كابتن، شغّالة على طول.',
+  requiredNotifications: 'تنبيهات حسابك، وتنبيهات شغلك لو إنت صاحب نشاط أو كابتن، شغّالة على طول.',
   categories: {
     orders: 'الطلبات',
     prescriptions: 'الروشتات',

@@ -5,5 +5,6 @@ export const camera = {
   scannerHint: 'Point the camera at the barcode',
   scannerDenied: 'Sabat needs the camera to scan a barcode. Allow it in settings, or type the number below.',
   typeBarcode: 'Or type the barcode number',
+  barcodeHint: 'The digits under the bars on the pack.',
   useBarcode: 'Use this number',
 };
