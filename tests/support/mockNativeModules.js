@@ -23,4 +23,7 @@ jest.mock('expo-linking', () => ({
 const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
+// The test renderer has no native views, and the bottom sheet warns about a scroll view without a handle.
+Object.defineProperty(require('react-native'), 'findNodeHandle', { value: () => 1 });
+
 globalThis.WebSocket = require('./FakeWebSocket').FakeWebSocket;

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup } from '@testing-library/react-native';
-import { act } from 'react';
 
 import { localNotifications } from '@/dev/standIns/localNotifications';
 import { reportServerReachable } from '@/lib/api/connectivity';
@@ -24,8 +23,11 @@ declare global {
   var IS_REACT_ACT_ENVIRONMENT: boolean | undefined;
 }
 
-// A response can arrive between two steps of a test. `waitFor` turns the flag off, and `act` then warns.
-notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
+// With real timers, responses, permissions and animations update state between the steps of a test, as they do on a
+// phone. React schedules those updates itself; `render` and `fireEvent` still turn the flag on while they run.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, retryDelay: 0 } });
