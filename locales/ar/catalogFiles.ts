@@ -80,6 +80,7 @@ export const catalogFiles = {
     total_row: 'ده إجمالي مش منتج. امسح الصف.',
     duplicate_row: 'صف {{firstRow}} فيه نفس المنتج أو الباركود. سيب واحد منهم بس.',
     ambiguous_name: 'فيه أكتر من منتج بالاسم ده. زوّد الباركود أو القسم.',
+    prescription_not_allowed: 'الروشتة للصيدليات بس. غيّر الخانة دي لـ«لا».',
   },
 };
 

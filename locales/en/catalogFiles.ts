@@ -70,6 +70,7 @@ export const catalogFiles = {
     total_row: 'This is a total, not a product. Delete the row.',
     duplicate_row: 'Row {{firstRow}} has the same product or barcode. Keep one of them.',
     ambiguous_name: 'Several products have this name. Add the barcode or the section.',
+    prescription_not_allowed: 'Only a pharmacy can ask for a prescription. Change that cell to “no”.',
   } satisfies Record<RejectionReason, string>,
 };
 

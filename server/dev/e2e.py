@@ -3,13 +3,13 @@
 import asyncio
 import os
 import shutil
-import socket
 from contextlib import suppress
 from pathlib import Path
 
 import typer
 from psycopg import sql
 
+from dev.processes import HOST, find_free_port
 from dev.server import create_dev_app, prepare_data, serve
 from dev.settings import DEFAULT_SERVER_URL, DevSettings
 from sabat.core.provisioning import (
@@ -26,10 +26,8 @@ app = typer.Typer(pretty_exceptions_enable=False)
 
 
 def create_settings(database_name: str) -> DevSettings:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        free_port = listener.getsockname()[1]
     database_url = replace_database_name(os.environ.get("DATABASE_URL", DEFAULT_SERVER_URL), database_name)
-    return DevSettings(database_url=database_url, host="127.0.0.1", port=free_port, osm_file=None)
+    return DevSettings(database_url=database_url, host=HOST, port=find_free_port(), osm_file=None)
 
 
 @app.command("create-template")

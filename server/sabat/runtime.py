@@ -45,6 +45,14 @@ class Job:
     interval: timedelta
 
 
+async def repeat_step(step: Callable[[AsyncSession, datetime], Awaitable[bool]], runtime: Runtime) -> None:
+    """Run `step`, each time in its own transaction, until it returns False because no row is left."""
+    has_processed_row = True
+    while has_processed_row:
+        async with runtime.database.begin() as session:
+            has_processed_row = await step(session, runtime.clock.now())
+
+
 def get_runtime(connection: HTTPConnection) -> Runtime:
     runtime: Runtime = connection.app.state.runtime
     return runtime

@@ -4,9 +4,11 @@ from datetime import UTC, datetime
 import httpx
 import psycopg
 import pytest
+from aiosmtpd.controller import Controller
 from psycopg import sql
 
 from dev.card_gateway import FakeCardGateway
+from dev.processes import HOST, find_free_port
 from dev.senders import FakePushSender, FakeSmsSender
 from dev.settings import DEFAULT_SERVER_URL, DEV_SECRET_KEY
 from sabat.app import create_app
@@ -18,6 +20,7 @@ from sabat.schema import metadata
 from tests.support.clock import FrozenClock
 from tests.support.factory import Factory
 from tests.support.marketplace import Marketplace
+from tests.support.sms_inbox import SmsInbox
 
 PUBLIC_URL = "http://sabat.test"
 # Monday, 12:00 in Cairo.
@@ -113,3 +116,16 @@ def factory(app, runtime):
 @pytest.fixture
 async def marketplace(factory):
     return await Marketplace.create(factory)
+
+
+@pytest.fixture
+def sms_inbox():
+    return SmsInbox()
+
+
+@pytest.fixture
+def smtp_server(sms_inbox):
+    controller = Controller(sms_inbox, hostname=HOST, port=find_free_port(), ready_timeout=30)
+    controller.start()
+    yield controller
+    controller.stop()

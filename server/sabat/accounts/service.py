@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.models import Login, User
 from sabat.accounts.tokens import REFRESH_TOKEN_LIFETIME, TokenClaims
+from sabat.core.errors import UnauthorizedError
 from sabat.core.types import Locale
 
 # A client that lost the response to a refresh can repeat the request for this long.
@@ -24,6 +25,14 @@ async def get_or_create_user(session: AsyncSession, phone: str, locale: Locale, 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Lock the row against other writers, while other transactions can still insert rows that reference it."""
     return await session.get_one(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+
+
+async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
+    """Call this before storing personal data: the lock excludes a concurrent deletion of the account."""
+    user = await lock_user(session, user_id)
+    if user.deleted:
+        raise UnauthorizedError(f"User {user_id} is deleted")
+    return user
 
 
 def create_login(session: AsyncSession, user: User, now: datetime) -> Login:

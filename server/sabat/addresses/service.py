@@ -6,13 +6,13 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.accounts.service import lock_user
-from sabat.addresses.errors import AddressOutsideEgyptError, TooManyAddressesError
+from sabat.accounts.service import lock_active_user
+from sabat.addresses.districts import resolve_district
+from sabat.addresses.errors import TooManyAddressesError
 from sabat.addresses.models import Address
 from sabat.addresses.schemas import AddressInput
 from sabat.core.errors import NotFoundError
 from sabat.core.events import Topic, publish_event
-from sabat.geo.service import find_district
 
 MAX_ADDRESS_COUNT = 20
 
@@ -31,8 +31,8 @@ async def get_own_address(session: AsyncSession, user_id: UUID, address_id: UUID
 
 async def create_address(session: AsyncSession, user_id: UUID, body: AddressInput, now: datetime) -> Address:
     """Return an identical saved address if there is one, so that a retried request adds no duplicate."""
-    values = await build_column_values(session, body)
-    await lock_user(session, user_id)
+    values: dict[str, Any] = body.model_dump() | await resolve_district(session, body)
+    await lock_active_user(session, user_id)
     addresses = await list_addresses(session, user_id)
     for address in addresses:
         if address.model_dump(include=set(values)) == values:
@@ -47,21 +47,14 @@ async def create_address(session: AsyncSession, user_id: UUID, body: AddressInpu
 
 
 async def update_address(session: AsyncSession, user_id: UUID, address_id: UUID, body: AddressInput) -> Address:
-    await lock_user(session, user_id)
+    await lock_active_user(session, user_id)
     address = await get_own_address(session, user_id, address_id)
-    address.sqlmodel_update(await build_column_values(session, body))
+    address.sqlmodel_update(body.model_dump() | await resolve_district(session, body))
     await publish_event(session, [user_id], Topic.ADDRESSES)
     return address
 
 
 async def delete_address(session: AsyncSession, user_id: UUID, address_id: UUID) -> None:
-    await lock_user(session, user_id)
+    await lock_active_user(session, user_id)
     await session.delete(await get_own_address(session, user_id, address_id))
     await publish_event(session, [user_id], Topic.ADDRESSES)
-
-
-async def build_column_values(session: AsyncSession, body: AddressInput) -> dict[str, Any]:
-    district = await find_district(session, body)
-    if not district.name_en:
-        raise AddressOutsideEgyptError(f"lat={body.lat}, lng={body.lng} is outside Egypt")
-    return body.model_dump() | {"district_ar": district.name_ar, "district_en": district.name_en}

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from sqlmodel import select
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.models import User
 from sabat.admin import messages
@@ -11,7 +10,7 @@ from sabat.admin.models import AuditAction
 from sabat.admin.schemas import AdminCaptain, ApprovalDecision, ApprovalFilter, AuditEntryOut
 from sabat.admin.users import fetch_users
 from sabat.captains.models import Captain
-from sabat.core.errors import NotFoundError
+from sabat.captains.service import lock_captain
 from sabat.core.events import Topic, publish_event
 from sabat.core.pagination import Page, fetch_newest_first
 from sabat.core.types import ApprovalStatus
@@ -63,10 +62,3 @@ async def end_active_job(context: AdminContext, captain_id: UUID) -> UUID | None
     else:
         await unassign_captain(session, order, context.actor, context.now)
     return order.id
-
-
-async def lock_captain(session: AsyncSession, captain_id: UUID) -> Captain:
-    captain = await session.get(Captain, captain_id, with_for_update={"key_share": True})
-    if captain is None:
-        raise NotFoundError(f"Captain {captain_id} not found")
-    return captain

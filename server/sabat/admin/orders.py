@@ -6,7 +6,6 @@ from sqlmodel import col, func, literal_column, select
 
 from sabat.admin import messages
 from sabat.admin.audit import AdminContext, record_action
-from sabat.admin.captains import lock_captain
 from sabat.admin.errors import CaptainUnavailableError, OrderDisputedError
 from sabat.admin.models import AuditAction
 from sabat.admin.schemas import (
@@ -21,11 +20,11 @@ from sabat.admin.schemas import (
     Reassignment,
 )
 from sabat.admin.users import fetch_users
-from sabat.captains.models import Captain
+from sabat.captains.service import lock_captain
 from sabat.core.errors import NotFoundError
 from sabat.core.pagination import Page, PageParams, fetch_newest_first
 from sabat.dispatch.models import JobOffer, JobOfferStatus
-from sabat.dispatch.offers import IS_CAPTAIN_AVAILABLE, close_offers
+from sabat.dispatch.offers import close_offers, is_captain_available
 from sabat.errands.models import Errand
 from sabat.fulfillment import closing, disputes
 from sabat.fulfillment.deadlines import lock_current_order
@@ -125,6 +124,5 @@ async def lock_undisputed_order(context: AdminContext, order_id: UUID) -> Order:
 
 async def require_available_captain(context: AdminContext, captain_id: UUID, order: Order) -> None:
     await lock_captain(context.session, captain_id)
-    available_ids = await context.session.exec(select(Captain.id).where(Captain.id == captain_id, IS_CAPTAIN_AVAILABLE))
-    if available_ids.first() is None or captain_id == order.customer_id:
+    if captain_id == order.customer_id or not await is_captain_available(context.session, captain_id):
         raise CaptainUnavailableError(f"Captain {captain_id} must be approved, online, free, and not the customer")

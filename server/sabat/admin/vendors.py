@@ -11,7 +11,6 @@ from sabat.admin.audit import AdminContext, record_action
 from sabat.admin.models import AuditAction
 from sabat.admin.schemas import AdminVendor, ApprovalDecision, ApprovalFilter, AuditEntryOut, CommissionInput
 from sabat.admin.users import fetch_users
-from sabat.core.errors import NotFoundError
 from sabat.core.events import Topic
 from sabat.core.pagination import Page, fetch_newest_first
 from sabat.core.types import ApprovalStatus
@@ -21,7 +20,7 @@ from sabat.orders.enums import TransitionReason
 from sabat.orders.models import Order
 from sabat.orders.transitions import is_cancellable
 from sabat.vendors.models import Vendor
-from sabat.vendors.service import list_staff_user_ids
+from sabat.vendors.service import list_staff_user_ids, lock_vendor
 from sabat.vendors.settings import publish_staff_event
 
 
@@ -65,13 +64,6 @@ async def set_commission(context: AdminContext, vendor_id: UUID, commission: Com
     return record_action(
         context, AuditAction.SET_COMMISSION, vendor_id, previous_rate=previous_rate, rate=vendor.commission_rate
     )
-
-
-async def lock_vendor(session: AsyncSession, vendor_id: UUID) -> Vendor:
-    vendor = await session.get(Vendor, vendor_id, with_for_update={"key_share": True})
-    if vendor is None:
-        raise NotFoundError(f"Vendor {vendor_id} not found")
-    return vendor
 
 
 async def lock_cancellable_orders(session: AsyncSession, vendor_id: UUID) -> list[Order]:

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.accounts.service import lock_active_user
 from sabat.addresses.service import get_own_address
 from sabat.bookings import messages
 from sabat.bookings.errors import (
@@ -34,6 +35,7 @@ async def create_booking(
     if claim.is_replay:
         return await session.get_one(Booking, claim.resource_id)
 
+    await lock_active_user(session, customer_id)
     await consume_rate_limit(session, BOOKING_LIMIT, customer_id, now)
     service = await get_requested_service(session, request)
     vendor = await get_approved_vendor(session, service.vendor_id)

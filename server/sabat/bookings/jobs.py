@@ -1,4 +1,3 @@
-from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 from functools import partial
 
@@ -13,21 +12,11 @@ from sabat.bookings.slots import regenerate_slots
 from sabat.bookings.transitions import apply_cancellation, publish_change
 from sabat.core.clock import get_cairo_date
 from sabat.core.types import ApprovalStatus
-from sabat.runtime import Job, Runtime
+from sabat.runtime import Job, repeat_step
 from sabat.vendors.models import Vendor
 
 REMINDER_LEAD_TIME = timedelta(hours=2)
 JOB_INTERVAL = timedelta(seconds=30)
-
-type Step = Callable[[AsyncSession, datetime], Awaitable[bool]]
-
-
-async def repeat_step(step: Step, runtime: Runtime) -> None:
-    """Run `step`, each time in its own transaction, until it returns False because no row is left."""
-    has_processed_row = True
-    while has_processed_row:
-        async with runtime.database.begin() as session:
-            has_processed_row = await step(session, runtime.clock.now())
 
 
 async def lock_next_booking(session: AsyncSession, *conditions: ColumnElement[bool]) -> Booking | None:

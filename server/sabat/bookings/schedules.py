@@ -7,15 +7,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.bookings.errors import DayHasBookingsError
+from sabat.bookings.errors import DayHasBookingsError, OverlappingSlotHoursError
 from sabat.bookings.models import Booking, BookingCancellationCause, Slot, SlotSchedule
 from sabat.bookings.queries import build_day_condition, build_upcoming_condition
 from sabat.bookings.schemas import SlotScheduleInput, SlotScheduleOut
-from sabat.bookings.slot_times import BOOKABLE_DAY_COUNT, list_bookable_days, require_disjoint_hours
+from sabat.bookings.slot_times import BOOKABLE_DAY_COUNT, list_bookable_days
 from sabat.bookings.slots import build_free_slot_condition, regenerate_slots
 from sabat.bookings.transitions import apply_cancellation
 from sabat.core.clock import get_cairo_date
 from sabat.core.errors import InvalidInputError
+from sabat.vendors.intervals import has_overlap
 
 
 async def get_schedule(session: AsyncSession, vendor_id: UUID, now: datetime) -> SlotSchedule:
@@ -40,7 +41,8 @@ async def describe_schedule(session: AsyncSession, vendor_id: UUID, now: datetim
 
 
 async def save_schedule(session: AsyncSession, vendor_id: UUID, pattern: SlotScheduleInput, now: datetime) -> None:
-    require_disjoint_hours(pattern.hours)
+    if has_overlap(pattern.hours):
+        raise OverlappingSlotHoursError("hours must not contain overlapping intervals")
     schedule = await lock_schedule(session, vendor_id, now)
     schedule.sqlmodel_update(dict(pattern))
     await regenerate_slots(session, schedule, now)

@@ -12,6 +12,7 @@ from sabat.core.money import Money, MoneyInput
 from sabat.core.pagination import PageParams
 from sabat.core.types import Instant, Latitude, Longitude, LongText, Name, Note, RequiredNote, Schema, ShortText
 from sabat.vendors.hours import OpeningInterval
+from sabat.vendors.intervals import MAX_INTERVAL_COUNT
 
 SPECIALTY_KINDS = (BookingKind.CLINIC, BookingKind.CONSULTATION)
 
@@ -166,7 +167,7 @@ class BookingCancellation(Schema):
 
 
 class SlotScheduleInput(Schema):
-    hours: list[OpeningInterval] = Field(max_length=28)
+    hours: list[OpeningInterval] = Field(max_length=MAX_INTERVAL_COUNT)
     slot_minutes: int = Field(ge=10, le=240)
     capacity: int = Field(ge=1, le=50)
 

@@ -1,42 +1,17 @@
 """Converts a weekly pattern in Cairo wall-clock time to slot start times."""
 
-from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
-from itertools import pairwise
 
-from sabat.bookings.errors import OverlappingSlotHoursError
 from sabat.bookings.models import SlotSchedule
 from sabat.core.clock import CAIRO, get_cairo_date
-from sabat.vendors.hours import OpeningInterval
+from sabat.vendors.intervals import calculate_minute_range
 
 BOOKABLE_DAY_COUNT = 28
-DAY_MINUTES = 24 * 60
-WEEK_MINUTES = 7 * DAY_MINUTES
 
 
 def list_bookable_days(now: datetime) -> list[date]:
     today = get_cairo_date(now)
     return [today + timedelta(days=offset) for offset in range(BOOKABLE_DAY_COUNT)]
-
-
-def parse_minutes(clock_time: str) -> int:
-    parsed = time.fromisoformat(clock_time)
-    return parsed.hour * 60 + parsed.minute
-
-
-def calculate_minute_range(interval: OpeningInterval) -> tuple[int, int]:
-    """Return the start and end in minutes after the midnight that begins the interval's weekday."""
-    start, end = parse_minutes(interval.opens), parse_minutes(interval.closes)
-    return start, end if end > start else end + DAY_MINUTES
-
-
-def require_disjoint_hours(hours: Sequence[OpeningInterval]) -> None:
-    ranges = sorted(
-        [interval.weekday * DAY_MINUTES + minute for minute in calculate_minute_range(interval)] for interval in hours
-    )
-    next_week_ranges = [[start + WEEK_MINUTES, end + WEEK_MINUTES] for start, end in ranges]
-    if any(end > next_start for (_, end), (next_start, _) in pairwise(ranges + next_week_ranges)):
-        raise OverlappingSlotHoursError("hours must not contain overlapping intervals")
 
 
 def calculate_day_slot_times(schedule: SlotSchedule, day: date) -> list[datetime]:

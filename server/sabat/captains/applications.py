@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.accounts.service import lock_user
+from sabat.accounts.service import lock_active_user
 from sabat.captains.errors import CaptainApplicationLockedError
 from sabat.captains.models import Captain
 from sabat.captains.schemas import CaptainApplicationInput
@@ -18,7 +18,7 @@ async def submit_application(
     session: AsyncSession, user_id: UUID, application: CaptainApplicationInput, now: datetime
 ) -> Captain:
     """Create the application, or replace a rejected one."""
-    await lock_user(session, user_id)
+    await lock_active_user(session, user_id)
     await require_own_images(session, [application.id_image_id], user_id, ImagePurpose.DOCUMENT)
     captain = await session.get(Captain, user_id, with_for_update={"key_share": True})
     if captain and captain.status is not ApprovalStatus.REJECTED:

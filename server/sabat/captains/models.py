@@ -1,10 +1,13 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
 from sabat.core.types import ApprovalStatus
+
+# An older position no longer says where the captain is.
+MAX_POSITION_AGE = timedelta(minutes=2)
 
 
 class Vehicle(StrEnum):

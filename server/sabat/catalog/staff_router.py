@@ -16,12 +16,12 @@ from sabat.catalog.staff_schemas import (
     StaffProductParams,
     StaffSection,
 )
-from sabat.core.errors import ForbiddenError
 from sabat.core.events import Topic
 from sabat.core.pagination import Page
 from sabat.runtime import Now, Session
 from sabat.vendors.dependencies import StaffVendor
-from sabat.vendors.models import Vendor, VendorCategory
+from sabat.vendors.models import Vendor
+from sabat.vendors.service import lock_vendor, require_catalog
 from sabat.vendors.settings import publish_staff_event
 
 router = APIRouter(prefix="/staff/vendors/{vendor_id}", tags=[Topic.CATALOG])
@@ -29,9 +29,8 @@ router = APIRouter(prefix="/staff/vendors/{vendor_id}", tags=[Topic.CATALOG])
 
 async def begin_catalog_edit(vendor: StaffVendor, session: Session) -> Vendor:
     """Serialize the vendor's catalog edits, and refresh its staff's screens if this one commits."""
-    if vendor.category in (VendorCategory.MEDICAL, VendorCategory.RENTAL):
-        raise ForbiddenError(f"A vendor of category {vendor.category} has no catalog")
-    await session.refresh(vendor, with_for_update={"key_share": True})
+    require_catalog(vendor)
+    await lock_vendor(session, vendor.id)
     await publish_staff_event(session, vendor.id, Topic.CATALOG)
     return vendor
 

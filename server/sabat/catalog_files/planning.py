@@ -13,6 +13,7 @@ from sabat.catalog_files.rejections import RejectedRow, RejectionReason
 from sabat.catalog_files.rows import ParsedRows, ProductRow, normalize_name
 from sabat.catalog_files.schemas import CatalogImportReport, PlannedChange
 from sabat.core.search_text import build_search_text
+from sabat.vendors.models import Vendor, VendorCategory
 
 DEFAULT_SECTION_NAMES = ("منتجات أخرى", "Other products")
 PRODUCT_FIELDS = [column.value for column in HEADER_ALIASES if column is not CatalogColumn.SECTION]
@@ -41,8 +42,8 @@ class ImportPlan:
 
 
 class ImportPlanner:
-    def __init__(self, vendor_id: UUID, sections: Sequence[Section], products: Sequence[StoredProduct]) -> None:
-        self._vendor_id = vendor_id
+    def __init__(self, vendor: Vendor, sections: Sequence[Section], products: Sequence[StoredProduct]) -> None:
+        self._vendor = vendor
         self._products = products
         self._plan = ImportPlan()
         self._section_ids = {
@@ -55,7 +56,11 @@ class ImportPlanner:
         self._plan.rejected_rows.extend(parsed.rejected_rows)
         matches = match_rows(parsed.rows, self._products)
         for row in parsed.rows:
-            if product := matches.products_by_row_number.get(row.row_number):
+            product = matches.products_by_row_number.get(row.row_number)
+            sets_prescription = row.requires_prescription and not (product and product.requires_prescription)
+            if sets_prescription and self._vendor.category is not VendorCategory.PHARMACY:
+                self._plan.rejected_rows.append(row.reject(RejectionReason.PRESCRIPTION_NOT_ALLOWED))
+            elif product:
                 self._plan_update(row, product)
             elif row.row_number in matches.ambiguous_row_numbers:
                 self._plan.rejected_rows.append(row.reject(RejectionReason.AMBIGUOUS_NAME))
@@ -100,7 +105,7 @@ class ImportPlanner:
             key = normalize_name(name)
             if key not in self._section_ids:
                 section = Section(
-                    vendor_id=self._vendor_id,
+                    vendor_id=self._vendor.id,
                     name_ar=name,
                     name_en=name_en if ARABIC_LETTER_PATTERN.search(name) else name,
                     sort_index=next(self._section_indexes),

@@ -21,6 +21,7 @@ class RejectionReason(StrEnum):
     TOTAL_ROW = auto()
     DUPLICATE_ROW = auto()
     AMBIGUOUS_NAME = auto()
+    PRESCRIPTION_NOT_ALLOWED = auto()
 
 
 # For the command line. The app translates the reason.
@@ -39,6 +40,7 @@ FIXES = {
     RejectionReason.TOTAL_ROW: "a total is not a product; delete the row",
     RejectionReason.DUPLICATE_ROW: "first_row_number has the same barcode, or the same names and section; keep one",
     RejectionReason.AMBIGUOUS_NAME: "several products or rows have this name; add the barcode or the section",
+    RejectionReason.PRESCRIPTION_NOT_ALLOWED: "only a pharmacy can set requires_prescription; enter no",
 }
 
 

@@ -13,6 +13,8 @@ from sabat.catalog_files.rejections import MAX_SHOWN_LENGTH
 from sabat.catalog_files.rows import ParsedRows, check_mapping, parse_rows
 from sabat.catalog_files.schemas import CatalogFileColumn, CatalogImportPreview, CatalogImportReport
 from sabat.catalog_files.table import Table, read_table
+from sabat.vendors.models import Vendor
+from sabat.vendors.service import lock_vendor, require_catalog
 
 SAMPLE_COUNT = 2
 
@@ -50,13 +52,15 @@ def list_distinct_samples(table: Table, index: int) -> list[str]:
 
 
 async def plan_import(session: AsyncSession, vendor_id: UUID, parsed: ParsedRows) -> ImportPlan:
+    vendor = await session.get_one(Vendor, vendor_id)
+    require_catalog(vendor)
     sections = await storage.list_sections(session, vendor_id)
     products = await storage.list_products(session, vendor_id)
-    return await to_thread.run_sync(ImportPlanner(vendor_id, sections, products).build_plan, parsed)
+    return await to_thread.run_sync(ImportPlanner(vendor, sections, products).build_plan, parsed)
 
 
 async def import_rows(session: AsyncSession, vendor_id: UUID, parsed: ParsedRows, now: datetime) -> CatalogImportReport:
-    await storage.lock_catalog(session, vendor_id)
+    await lock_vendor(session, vendor_id)
     plan = await plan_import(session, vendor_id, parsed)
     session.add_all(plan.new_sections)
     await session.flush()

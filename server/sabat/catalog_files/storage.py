@@ -15,19 +15,9 @@ from sqlmodel.sql.expression import Select
 
 from sabat.catalog.models import Product, Section
 from sabat.catalog_files.matching import StoredProduct
-from sabat.core.errors import ForbiddenError
-from sabat.vendors.models import Vendor, VendorCategory
 
 # Other requests run between batches.
 BATCH_SIZE = 500
-
-
-async def lock_catalog(session: AsyncSession, vendor_id: UUID) -> None:
-    """Take the lock that the catalog editor takes, so that the catalog does not change during an import."""
-    statement = select(Vendor.category).where(Vendor.id == vendor_id).with_for_update(key_share=True)
-    category = (await session.exec(statement)).one()
-    if category in (VendorCategory.MEDICAL, VendorCategory.RENTAL):
-        raise ForbiddenError(f"A vendor of category {category} has no catalog")
 
 
 async def list_sections(session: AsyncSession, vendor_id: UUID) -> Sequence[Section]:

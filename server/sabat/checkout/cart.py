@@ -16,11 +16,9 @@ from sabat.core.types import Note, Schema
 from sabat.integrations.road_router import RoadRouter
 from sabat.orders.drafts import OrderDraft
 from sabat.orders.enums import OrderType
+from sabat.orders.limits import MAX_LINE_COUNT, MAX_QUANTITY
 from sabat.orders.snapshots import OrderLine, OrderLineChoice, OrderStop
 from sabat.vendors.service import get_approved_vendor
-
-MAX_LINE_COUNT = 100
-MAX_QUANTITY = 99
 
 
 class CartLineInput(Schema):

@@ -8,10 +8,9 @@ from sabat.checkout.contents import OrderContent
 from sabat.core.money import Money, MoneyInput
 from sabat.core.types import Note, Schema
 from sabat.orders.enums import PaymentMethod
+from sabat.orders.limits import MAX_PRESCRIPTION_PAGE_COUNT
 from sabat.orders.pricing import Totals
 from sabat.orders.snapshots import OrderLine, OrderStop, OrderVendor
-
-MAX_PRESCRIPTION_PAGE_COUNT = 3
 
 
 class QuoteRequest(Schema):

@@ -6,12 +6,12 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.models import User
-from sabat.accounts.service import lock_user
+from sabat.accounts.service import lock_active_user
 from sabat.checkout.contents import build_draft, save_content
 from sabat.checkout.errors import PrescriptionRequiredError, PriceChangedError
 from sabat.checkout.scheduling import choose_release_time
 from sabat.checkout.schemas import OrderRequest, Quote
-from sabat.core.errors import InvalidInputError, UnauthorizedError
+from sabat.core.errors import InvalidInputError
 from sabat.core.money import MAX_AMOUNT
 from sabat.integrations.road_router import RoadRouter
 from sabat.media.models import ImagePurpose
@@ -60,10 +60,8 @@ async def place_order(
     road_router: RoadRouter,
     now: datetime,
 ) -> Order:
-    # The lock keeps the points balance steady, and excludes a concurrent deletion of the account.
-    customer = await lock_user(session, customer_id)
-    if customer.deleted:
-        raise UnauthorizedError(f"User {customer_id} is deleted")
+    # The lock also keeps the points balance steady.
+    customer = await lock_active_user(session, customer_id)
     draft = await build_draft(session, request.content, customer, road_router, now)
     release_at = choose_release_time(draft, request.scheduled_at, now)
     quote = build_quote(draft, customer, request.points, now)

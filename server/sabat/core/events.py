@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from enum import StrEnum, auto
+from itertools import batched
 from uuid import UUID
 
 from sqlalchemy import String, bindparam
@@ -11,6 +12,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sabat.core.types import Schema
 
 EVENT_CHANNEL = "sabat_events"
+# A NOTIFY payload holds 8,000 bytes, which is about 200 user ids.
+RECIPIENT_BATCH_SIZE = 100
 NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload", type_=String)))
 
 
@@ -58,5 +61,6 @@ async def publish_event(
     session: AsyncSession, user_ids: Iterable[UUID], *topics: Topic, record_id: UUID | None = None
 ) -> None:
     """Send an event to the users' open WebSockets, in every API process, when the transaction commits."""
-    payload = AddressedEvent(user_ids=set(user_ids), event=Event(topics=list(topics), id=record_id))
-    await session.exec(NOTIFY_STATEMENT, params={"payload": payload.model_dump_json()})
+    for batch in batched(user_ids, RECIPIENT_BATCH_SIZE):
+        payload = AddressedEvent(user_ids=set(batch), event=Event(topics=list(topics), id=record_id))
+        await session.exec(NOTIFY_STATEMENT, params={"payload": payload.model_dump_json()})

@@ -7,6 +7,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.captains.models import Captain, CaptainLocation
+from sabat.captains.service import lock_captain
 from sabat.core.events import Topic, publish_event
 from sabat.dispatch.errors import CaptainHasActiveJobError
 from sabat.dispatch.models import JobOffer, JobOfferStatus
@@ -28,7 +29,7 @@ async def start_shift(session: AsyncSession, captain: Captain, position: Captain
 
 
 async def end_shift(session: AsyncSession, captain: Captain) -> None:
-    await session.refresh(captain, with_for_update={"key_share": True})
+    await lock_captain(session, captain.id)
     if order := await find_active_order(session, captain.id):
         raise CaptainHasActiveJobError(f"Captain {captain.id} cannot go offline during order {order.id}")
     captain.is_online = False

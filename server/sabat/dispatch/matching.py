@@ -10,19 +10,19 @@ from uuid import UUID
 from sqlmodel import col, exists, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.captains.models import Captain, CaptainLocation
+from sabat.captains.models import MAX_POSITION_AGE, Captain, CaptainLocation
 from sabat.core.coordinates import calculate_straight_distance_km
+from sabat.core.events import Topic, publish_event
 from sabat.core.money import ZERO
 from sabat.dispatch.cash_limit import exceeds_cash_limit
 from sabat.dispatch.models import JobOffer, JobOfferStatus
-from sabat.dispatch.offers import IS_CAPTAIN_AVAILABLE, IS_PENDING, announce_offer_changes, close_stale_offers
+from sabat.dispatch.offers import IS_CAPTAIN_AVAILABLE, IS_PENDING, close_stale_offers
 from sabat.integrations.road_router import RoadRouter
 from sabat.ledger.models import AccountKind, LedgerAccount
 from sabat.orders.models import Order
 
 OFFER_DURATION = timedelta(seconds=30)
 REPEAT_OFFER_DELAY = timedelta(minutes=2)
-MAX_POSITION_AGE = timedelta(minutes=2)
 MAX_APPROACH_DISTANCE_KM = 10
 DISPATCH_LOCK_KEY = 2
 
@@ -52,7 +52,7 @@ async def dispatch_orders(session: AsyncSession, road_router: RoadRouter, now: d
             offers.append(build_offer(order, candidate, road_router, now))
     session.add_all(offers)
     await session.flush()
-    await announce_offer_changes(session, [offer.captain_id for offer in offers])
+    await publish_event(session, [offer.captain_id for offer in offers], Topic.CAPTAIN)
 
 
 async def list_waiting_orders(session: AsyncSession, now: datetime) -> Sequence[Order]:

@@ -62,8 +62,10 @@ async def receive_position(
     if status is not ApprovalStatus.APPROVED:
         raise CaptainNotApprovedError(f"User {captain_id} is not an approved captain")
 
+    if not is_online and order_id is None:
+        return PositionAcknowledgement(is_online=False, offer=None)
     await save_position(session, captain_id, position, now)
     if order_id:
         await announce_position(session, order_id, customer_id)
     offer = await find_pending_offer(session, captain_id, now) if has_offer else None
-    return PositionAcknowledgement(is_online=is_online or order_id is not None, offer=offer)
+    return PositionAcknowledgement(is_online=True, offer=offer)

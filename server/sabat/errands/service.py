@@ -3,10 +3,10 @@ from decimal import Decimal
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.models import User
+from sabat.addresses.districts import resolve_district
 from sabat.addresses.service import get_own_address
 from sabat.errands.models import Errand
 from sabat.errands.schemas import ErrandContent
-from sabat.geo.service import find_district
 from sabat.integrations.road_router import RoadRouter
 from sabat.orders.drafts import OrderDraft, measure_captain_distance
 from sabat.orders.enums import OrderType
@@ -22,13 +22,8 @@ async def build_errand_draft(
     dropoff = OrderStop.from_address(await get_own_address(session, customer.id, content.address_id), customer)
     pickup = None
     if content.store_location:
-        district = await find_district(session, content.store_location)
-        pickup = OrderStop(
-            **content.store_location.model_dump(),
-            text=content.store_text,
-            district_ar=district.name_ar,
-            district_en=district.name_en,
-        )
+        district = await resolve_district(session, content.store_location)
+        pickup = OrderStop(**content.store_location.model_dump(), **district, text=content.store_text)
     return OrderDraft(
         type=OrderType.ERRAND,
         pickup=pickup,

@@ -4,6 +4,7 @@ from pydantic import Field
 
 from sabat.core.types import Note, RequiredNote, Schema
 from sabat.orders.enums import DisputeReason, OrderStatus
+from sabat.vendors.staff_schemas import MAX_PREPARATION_MINUTES
 
 
 class CustomerCancellation(Schema):
@@ -16,7 +17,7 @@ class VendorCancellation(Schema):
 
 
 class OrderAcceptance(Schema):
-    preparation_minutes: int = Field(ge=1, le=180)
+    preparation_minutes: int = Field(ge=1, le=MAX_PREPARATION_MINUTES)
 
 
 class LineReduction(Schema):

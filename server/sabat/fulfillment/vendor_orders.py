@@ -1,7 +1,7 @@
 """Reads the orders that have been released to a vendor."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from sabat.accounts.models import User
-from sabat.captains.models import Captain, CaptainLocation
+from sabat.captains.models import MAX_POSITION_AGE, Captain, CaptainLocation
 from sabat.core.errors import NotFoundError
 from sabat.core.pagination import Page, PageParams, fetch_newest_first
 from sabat.fulfillment.vendor_schemas import VendorOrderCaptain, VendorOrderOut
@@ -19,7 +19,6 @@ from sabat.orders.enums import ActorRole, OrderStatus
 from sabat.orders.models import Order
 from sabat.vendors.delivery_terms import calculate_travel_minutes
 
-MAX_POSITION_AGE = timedelta(minutes=2)
 AWAITS_PICKUP = col(Order.closed_at).is_(None) & (col(Order.status) != OrderStatus.PICKED_UP)
 
 

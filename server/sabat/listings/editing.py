@@ -5,11 +5,12 @@ from uuid import UUID
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.accounts.service import lock_active_user
+from sabat.addresses.districts import resolve_district
 from sabat.core.coordinates import Point
 from sabat.core.idempotency import claim_idempotency_key
 from sabat.core.rate_limits import RateLimit, consume_rate_limit
 from sabat.core.search_text import build_search_text
-from sabat.geo.service import find_district
 from sabat.listings import requests, threads
 from sabat.listings.browsing import fetch_photo_ids
 from sabat.listings.errors import InvalidListingKindError, NotRentalVendorError
@@ -33,12 +34,10 @@ def validate_kind(request: ListingInput, *, is_rental: bool) -> None:
 
 
 async def resolve_location(session: AsyncSession, point: Point) -> dict[str, Any]:
-    district = await find_district(session, point)
     return {
         "lat": round(point.lat, COORDINATE_DECIMAL_COUNT),
         "lng": round(point.lng, COORDINATE_DECIMAL_COUNT),
-        "district_ar": district.name_ar,
-        "district_en": district.name_en,
+        **await resolve_district(session, point),
     }
 
 
@@ -71,6 +70,7 @@ async def create_listing(
     if claim.is_replay:
         return await session.get_one(Listing, claim.resource_id)
 
+    await lock_active_user(session, user_id)
     if vendor is None:
         await consume_rate_limit(session, SELLER_CREATION_LIMIT, user_id, now)
     listing = Listing(

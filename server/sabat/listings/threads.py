@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.models import User
+from sabat.accounts.service import lock_active_user
 from sabat.core.errors import NotFoundError
 from sabat.core.events import Topic, publish_event
 from sabat.core.rate_limits import RateLimit, consume_rate_limit
@@ -20,8 +21,6 @@ from sabat.notifications.service import NotificationMessage, notify_users
 from sabat.vendors.models import Vendor
 from sabat.vendors.service import list_staff_user_ids
 
-# A NOTIFY payload holds 8,000 bytes.
-MAX_EVENT_USER_COUNT = 100
 INQUIRY_LIMIT = RateLimit("inquiry", 60, timedelta(days=1))
 MESSAGE_LIMIT = RateLimit("inquiry_message", 20, timedelta(minutes=1))
 
@@ -67,13 +66,15 @@ async def get_thread(session: AsyncSession, inquiry_id: UUID, user_id: UUID, *, 
     is_customer = inquiry.customer_id == user_id
     conditions = [] if is_customer else [access.build_manager_condition(user_id)]
     listing = await access.get_listing(session, inquiry.listing_id, *conditions, for_update=for_update)
-    if for_update:
-        await session.refresh(inquiry)
+    # While this waited for the lock, a message can have changed the inquiry, or an account's deletion removed it.
+    if for_update and await session.get(Inquiry, inquiry_id, populate_existing=True) is None:
+        raise NotFoundError(f"Inquiry {inquiry_id} not found")
     return Thread(inquiry, listing, InquirySide.CUSTOMER if is_customer else InquirySide.OWNER)
 
 
 async def open_thread(session: AsyncSession, listing_id: UUID, customer_id: UUID, now: datetime) -> Thread:
     """Lock the listing, and return the customer's inquiry about it, which is created on first use."""
+    await lock_active_user(session, customer_id)
     is_visible = access.build_visible_condition(customer_id)
     listing = await access.get_listing(session, listing_id, is_visible, for_update=True)
     if await access.check_listing(session, listing, access.build_manager_condition(customer_id)):
@@ -110,9 +111,8 @@ async def list_member_ids(session: AsyncSession, thread: Thread) -> Sequence[UUI
 
 
 async def publish_listing_change(session: AsyncSession, listing: Listing) -> None:
-    """Refresh the screens of the customers who wrote about the listing most recently; the others poll."""
-    statement = select(Inquiry.customer_id).where(Inquiry.listing_id == listing.id)
-    customer_ids = await session.exec(statement.order_by(col(Inquiry.updated_at).desc()).limit(MAX_EVENT_USER_COUNT))
+    """Refresh the screens of the customers who wrote about the listing."""
+    customer_ids = await session.exec(select(Inquiry.customer_id).where(Inquiry.listing_id == listing.id))
     await publish_event(session, customer_ids, Topic.LISTINGS, record_id=listing.id)
 
 

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.accounts.service import lock_active_user
 from sabat.core.rate_limits import RateLimit, consume_rate_limit
 from sabat.moderation.errors import OwnContentError
 from sabat.moderation.models import Block, ContentReport, ReportTargetType
@@ -36,6 +37,7 @@ async def report_content(
     now: datetime,
 ) -> None:
     """Record a report. A second report of the same target by the same user replaces and reopens the first."""
+    await lock_active_user(session, reporter_id)
     await consume_rate_limit(session, REPORT_LIMIT, reporter_id, now)
     values = report.model_dump() | {"resolved_at": None, "created_at": now}
     await session.exec(

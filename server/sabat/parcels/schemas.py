@@ -3,10 +3,11 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from sabat.addresses.schemas import Designator
 from sabat.core.coordinates import Point
 from sabat.core.numbers import TypedNumber
 from sabat.core.phone import Phone
-from sabat.core.types import Latitude, Longitude, Name, Note, RequiredNote, Schema, ShortText
+from sabat.core.types import Latitude, Longitude, Name, Note, RequiredNote, Schema
 from sabat.orders.pricing import Totals
 from sabat.parcels.models import ParcelRole, ParcelSize
 
@@ -15,9 +16,9 @@ MAX_WEIGHT_KG = 20
 
 class ParcelStop(Point):
     text: RequiredNote
-    building: ShortText = ""
-    floor: ShortText = ""
-    apt: ShortText = ""
+    building: Designator = ""
+    floor: Designator = ""
+    apt: Designator = ""
     notes: Note = ""
     contact_name: Name
     contact_phone: Phone

@@ -3,9 +3,9 @@ from decimal import Decimal
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sabat.addresses.districts import resolve_district
 from sabat.core.coordinates import Point
 from sabat.core.money import ZERO
-from sabat.geo.service import find_district
 from sabat.integrations.road_router import RoadRouter
 from sabat.notifications.sms_queue import enqueue_sms
 from sabat.orders.drafts import OrderDraft, measure_captain_distance
@@ -41,8 +41,7 @@ async def build_parcel_draft(session: AsyncSession, content: ParcelContent, road
 
 
 async def build_stop(session: AsyncSession, stop: ParcelStop) -> OrderStop:
-    district = await find_district(session, stop)
-    return OrderStop(**stop.model_dump(), district_ar=district.name_ar, district_en=district.name_en)
+    return OrderStop(**stop.model_dump(), **await resolve_district(session, stop))
 
 
 def create_parcel(session: AsyncSession, order: Order, content: ParcelContent) -> None:

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.errors import NotFoundError
 from sabat.core.pagination import Page, PageParams, fetch_newest_first
+from sabat.core.types import ApprovalStatus
 from sabat.orders.models import Order
 from sabat.orders.snapshots import OrderVendor
 from sabat.pharmacy.models import (
@@ -39,9 +40,10 @@ type Answer = tuple[PrescriptionInvitation, Vendor, PrescriptionOffer | None]
 
 def describe_offer(offer: PrescriptionOffer, pharmacy: Vendor, distance_km: Decimal, now: datetime) -> ReceivedOffer:
     line_counts = Counter(line.availability for line in offer.lines)
+    is_withdrawn = offer.is_pending(now) and pharmacy.status is not ApprovalStatus.APPROVED
     return ReceivedOffer(
         **offer.model_dump(exclude={"status"}),
-        status=offer.get_status(now),
+        status=PrescriptionOfferStatus.WITHDRAWN if is_withdrawn else offer.get_status(now),
         pharmacy=OrderVendor.model_validate(pharmacy),
         distance_km=float(distance_km),
         delivery_fee=calculate_delivery_fee(distance_km),

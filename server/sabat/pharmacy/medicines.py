@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.accounts.service import lock_user
+from sabat.accounts.service import lock_active_user, lock_user
 from sabat.catalog.browsing import list_products_by_ids
 from sabat.core.clock import CAIRO, get_cairo_date
 from sabat.core.errors import NotFoundError
@@ -78,7 +78,7 @@ def build_column_values(body: ChronicMedicineInput, now: datetime) -> dict[str, 
 
 async def add_medicine(session: AsyncSession, user_id: UUID, body: ChronicMedicineInput, now: datetime) -> None:
     """Saving a name again updates the existing medicine, so that a retry adds no duplicate."""
-    await lock_user(session, user_id)
+    await lock_active_user(session, user_id)
     medicines = await fetch_medicines(session, user_id)
     for medicine in medicines:
         if build_search_text(medicine.name) == build_search_text(body.name):

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.accounts.service import lock_user
+from sabat.accounts.service import lock_active_user
 from sabat.addresses.service import get_own_address
-from sabat.core.errors import NotFoundError, UnauthorizedError
+from sabat.core.errors import NotFoundError
 from sabat.core.rate_limits import RateLimit, consume_rate_limit
 from sabat.integrations.road_router import RoadRouter
 from sabat.media.models import ImagePurpose
@@ -37,10 +37,7 @@ async def create_request(
     road_router: RoadRouter,
     now: datetime,
 ) -> None:
-    # The lock excludes a concurrent deletion of the account.
-    customer = await lock_user(session, customer_id)
-    if customer.deleted:
-        raise UnauthorizedError(f"User {customer_id} is deleted")
+    customer = await lock_active_user(session, customer_id)
     await consume_rate_limit(session, REQUEST_LIMIT, customer_id, now)
     await require_own_images(session, body.image_ids, customer_id, ImagePurpose.PRESCRIPTION)
     dropoff = OrderStop.from_address(await get_own_address(session, customer_id, body.address_id), customer)

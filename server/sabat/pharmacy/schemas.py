@@ -13,6 +13,7 @@ from sabat.core.money import Money, MoneyInput
 from sabat.core.numbers import TypedNumber
 from sabat.core.pagination import PageParams
 from sabat.core.types import Name, Note, Schema, ShortText
+from sabat.orders.limits import MAX_PRESCRIPTION_PAGE_COUNT, MAX_QUANTITY
 from sabat.orders.snapshots import OrderVendor
 from sabat.pharmacy.models import (
     LineAvailability,
@@ -21,16 +22,14 @@ from sabat.pharmacy.models import (
     PrescriptionRequestStatus,
 )
 
-MAX_PAGE_COUNT = 3
 MAX_OFFER_LINE_COUNT = 30
-MAX_QUANTITY = 99
 MAX_INTERVAL_DAYS = 365
 
 
 class PrescriptionRequestInput(Schema):
     address_id: UUID
     vendor_id: UUID | None = Field(default=None, description="The pharmacy that the customer started from")
-    image_ids: list[UUID] = Field(default=[], max_length=MAX_PAGE_COUNT)
+    image_ids: list[UUID] = Field(default=[], max_length=MAX_PRESCRIPTION_PAGE_COUNT)
     barcode: Barcode | None = None
     medicine_names: Note = Field(default="", validate_default=True)
     note: Note = ""

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.errors import NotFoundError
 from sabat.core.pagination import Page, fetch_newest_first
+from sabat.orders.enums import OrderStatus
 from sabat.orders.models import Order
 from sabat.pharmacy.customer_views import IS_CURRENT_OFFER
 from sabat.pharmacy.models import (
@@ -43,11 +44,13 @@ def describe_invitation(
     request: PrescriptionRequest,
     invitation: PrescriptionInvitation,
     offer: PrescriptionOffer | None,
-    released_order_id: UUID | None,
+    order: Order | None,
     now: datetime,
 ) -> StaffPrescriptionRequest:
+    """`order` is set when this pharmacy's offer was accepted."""
     status = get_invitation_status(request, invitation, offer, now)
-    is_readable = status not in (InvitationStatus.DECLINED, InvitationStatus.CLOSED)
+    is_order_cancelled = order is not None and order.status is OrderStatus.CANCELLED
+    is_readable = status not in (InvitationStatus.DECLINED, InvitationStatus.CLOSED) and not is_order_cancelled
     return StaffPrescriptionRequest(
         id=request.id,
         status=status,
@@ -56,7 +59,7 @@ def describe_invitation(
         district_en=request.dropoff.district_en if request.dropoff else "",
         distance_km=float(invitation.distance_km),
         offer=PrescriptionOfferOut(**offer.model_dump() | {"status": offer.get_status(now)}) if offer else None,
-        order_id=released_order_id,
+        order_id=order.id if order and order.released_at else None,
         created_at=request.created_at,
         expires_at=request.expires_at,
     )
@@ -65,22 +68,18 @@ def describe_invitation(
 async def describe_invitations(
     session: AsyncSession, pharmacy_id: UUID, request_ids: Sequence[UUID], now: datetime
 ) -> list[StaffPrescriptionRequest]:
-    is_released_order = and_(
-        col(Order.id) == PrescriptionRequest.order_id,
-        col(Order.vendor_id) == pharmacy_id,
-        col(Order.released_at).is_not(None),
-    )
+    is_own_order = and_(col(Order.id) == PrescriptionRequest.order_id, col(Order.vendor_id) == pharmacy_id)
     statement = (
-        select(PrescriptionRequest, PrescriptionInvitation, PrescriptionOffer, Order.id)
+        select(PrescriptionRequest, PrescriptionInvitation, PrescriptionOffer, Order)
         .join_from(PrescriptionRequest, PrescriptionInvitation)
         .outerjoin(PrescriptionOffer, IS_CURRENT_OFFER)
-        .outerjoin(Order, is_released_order)
+        .outerjoin(Order, is_own_order)
         .where(PrescriptionInvitation.pharmacy_id == pharmacy_id, col(PrescriptionRequest.id).in_(request_ids))
         .order_by(col(PrescriptionRequest.created_at).desc(), col(PrescriptionRequest.id).desc())
     )
     return [
-        describe_invitation(request, invitation, offer, order_id, now)
-        for request, invitation, offer, order_id in await session.exec(statement)
+        describe_invitation(request, invitation, offer, order, now)
+        for request, invitation, offer, order in await session.exec(statement)
     ]
 
 

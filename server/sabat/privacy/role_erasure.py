@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import literal
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -37,6 +39,7 @@ async def close_vendor(session: AsyncSession, vendor: Vendor) -> None:
     vendor.phone = vendor.address_text = vendor.status_reason = ""
     vendor.lat, vendor.lng = stop.lat, stop.lng
     vendor.licence_image_id = vendor.logo_image_id = vendor.cover_image_id = None
-    await session.exec(update(Order).where(col(Order.vendor_id) == vendor.id).values(pickup=stop))
+    without_logo = col(Order.vendor).op("||")(literal({"logo_image_id": None}, JSONB))
+    await session.exec(update(Order).where(col(Order.vendor_id) == vendor.id).values(pickup=stop, vendor=without_logo))
     await publish_staff_event(session, vendor.id, Topic.ACCOUNT)
     await session.exec(delete(VendorStaff).where(col(VendorStaff.vendor_id) == vendor.id))

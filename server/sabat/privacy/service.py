@@ -56,7 +56,7 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
 
 
 async def lock_orders(session: AsyncSession, user_id: UUID) -> None:
-    """Lock the orders that deletion rewrites. This also excludes a new dispute or rating on them."""
+    """Lock the orders that deletion rewrites. This also excludes a new dispute on them."""
     # A union reads two indexes, where OR with a subquery would scan every order.
     sold_order_ids = select(Order.id).where(col(Order.vendor_id).in_(select_owned_vendor_ids(user_id)))
     is_rewritten = col(Order.id).in_(union_all(select_placed_order_ids(user_id), sold_order_ids))
@@ -78,10 +78,11 @@ async def erase_remarks_about_user(session: AsyncSession, user_id: UUID) -> None
 
 async def erase_user(session: AsyncSession, user: User, phone: str) -> None:
     """Deleting a login also deletes its push token."""
+    # A sign-in holds its code's lock until it commits, so the code goes before the logins.
+    await delete_code(session, phone)
     for model in (Address, Notification, MutedCategory, IdempotencyRecord, Login):
         await session.exec(delete(model).filter_by(user_id=user.id))
     await session.exec(delete(QueuedSms).where(col(QueuedSms.phone) == phone))
-    await delete_code(session, phone)
     user.sqlmodel_update({"phone": None, "name": "", "is_admin": False, "deleted": True})
     # The user's other phones refetch the account, get 401 and sign out.
     await publish_event(session, [user.id], Topic.ACCOUNT)

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from sabat.accounts.dependencies import CurrentUser
+from sabat.accounts.service import lock_active_user
 from sabat.core.events import Topic
 from sabat.profile import service
 from sabat.profile.schemas import Profile, ProfileUpdate
@@ -16,5 +17,6 @@ async def get_profile(user: CurrentUser, session: Session, runtime: AppRuntime) 
 
 @router.patch("")
 async def update_profile(body: ProfileUpdate, user: CurrentUser, session: Session, runtime: AppRuntime) -> Profile:
+    await lock_active_user(session, user.id)
     user.sqlmodel_update(body.model_dump(exclude_none=True))
     return await service.build_profile(session, user, is_card_payment_available=runtime.card_gateway is not None)

@@ -5,10 +5,11 @@ from pydantic import Field
 
 from sabat.core.illustrations import Illustration
 from sabat.core.types import Note, Schema
+from sabat.orders.limits import MAX_LINE_COUNT
 from sabat.ratings.models import RatingTargetType
 
-# An order's 100 lines, its vendor and its captain.
-MAX_RATING_COUNT = 102
+# An order's lines, its vendor and its captain.
+MAX_RATING_COUNT = MAX_LINE_COUNT + 2
 
 
 class RatingInput(Schema):

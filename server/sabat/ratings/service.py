@@ -8,7 +8,9 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.accounts.models import User
+from sabat.accounts.service import lock_active_user
 from sabat.captains.models import Captain
+from sabat.captains.service import lock_captain
 from sabat.catalog.models import Product
 from sabat.core.errors import NotFoundError
 from sabat.core.events import Topic, publish_event
@@ -24,7 +26,7 @@ from sabat.ratings.errors import (
 from sabat.ratings.models import Rating, RatingTargetType
 from sabat.ratings.schemas import OrderRatings, RatingInput, RatingTarget
 from sabat.vendors.models import Vendor
-from sabat.vendors.service import list_staff_user_ids
+from sabat.vendors.service import list_staff_user_ids, lock_vendor
 
 RATING_PERIOD = timedelta(days=7)
 
@@ -82,11 +84,20 @@ async def rate_order(session: AsyncSession, order: Order, inputs: list[RatingInp
         raise RatingPeriodEndedError(f"Order {order.id} was delivered more than {RATING_PERIOD.days} days ago")
 
     ratings = [build_rating(order, rating_input, now) for rating_input in inputs]
-    # Lock the targets in a fixed order to prevent deadlocks between customers.
-    for rating in sorted(ratings, key=lambda rating: (rating.target_type, rating.target_id)):
+    await lock_parties(session, order)
+    for rating in ratings:
         await save_rating(session, rating)
     staff_ids = await list_staff_user_ids(session, order.vendor_id) if order.vendor_id else []
     await publish_event(session, [order.customer_id, *staff_ids], Topic.RATINGS)
+
+
+async def lock_parties(session: AsyncSession, order: Order) -> None:
+    """The vendor's lock comes before any of its products', as in the catalog editor and an import."""
+    if order.captain_id:
+        await lock_captain(session, order.captain_id)
+    await lock_active_user(session, order.customer_id)
+    if order.vendor_id:
+        await lock_vendor(session, order.vendor_id)
 
 
 def build_rating(order: Order, rating_input: RatingInput, now: datetime) -> Rating:

@@ -12,7 +12,7 @@ from sabat.captains.models import CaptainLocation
 from sabat.core.coordinates import Point
 from sabat.core.errors import NotFoundError
 from sabat.integrations.road_router import RoadRouter
-from sabat.orders.enums import OrderStatus
+from sabat.orders.enums import OrderStatus, OrderType
 from sabat.orders.models import Order
 from sabat.orders.transitions import has_captain_taken_goods
 from sabat.tracking.schemas import OrderTracking, TrackedPosition
@@ -73,10 +73,15 @@ def plan_remaining_trip(
 
     approach_minutes = calculate_travel_minutes(approach.distance.distance_km) if approach else 0
     preparation_minutes = calculate_remaining_preparation_minutes(order, now)
-    # A vendor prepares while the captain approaches; on an errand the captain shops after arriving.
-    minutes_until_pickup = (
-        max(approach_minutes, preparation_minutes) if order.vendor_id else approach_minutes + preparation_minutes
-    )
+    match order.type:
+        case OrderType.PARCEL:
+            # A parcel's `preparation_minutes` is the estimate of the approach.
+            minutes_until_pickup = approach_minutes if approach else preparation_minutes
+        case OrderType.ERRAND:
+            minutes_until_pickup = approach_minutes + preparation_minutes
+        case _:
+            # A vendor prepares while the captain approaches.
+            minutes_until_pickup = max(approach_minutes, preparation_minutes)
     eta_min = minutes_until_pickup + calculate_travel_minutes(delivery.distance.distance_km)
     return [*(approach.points if approach else []), *delivery.points], max(eta_min, 1)
 

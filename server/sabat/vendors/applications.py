@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.accounts.service import lock_user
+from sabat.accounts.service import lock_active_user
 from sabat.core.errors import NotFoundError
 from sabat.core.types import ApprovalStatus
 from sabat.media.models import ImagePurpose
@@ -51,7 +51,7 @@ async def resubmit_application(session: AsyncSession, vendor: Vendor, applicatio
 
 async def require_no_pending_application(session: AsyncSession, owner_id: UUID) -> None:
     """The lock makes a repeated request fail here instead of creating a second vendor."""
-    await lock_user(session, owner_id)
+    await lock_active_user(session, owner_id)
     statement = select(Vendor.id).where(Vendor.owner_id == owner_id, Vendor.status == ApprovalStatus.PENDING)
     if pending_id := (await session.exec(statement)).first():
         raise VendorApplicationPendingError(f"Vendor {pending_id} of user {owner_id} is still pending")

@@ -6,11 +6,11 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sabat.core.coordinates import Located, calculate_straight_distance_km
-from sabat.core.errors import NotFoundError
+from sabat.core.errors import ForbiddenError, NotFoundError
 from sabat.core.types import ApprovalStatus
 from sabat.notifications.service import NotificationMessage, notify_users
 from sabat.vendors.hours import is_within_hours
-from sabat.vendors.models import Vendor, VendorStaff
+from sabat.vendors.models import Vendor, VendorCategory, VendorStaff
 
 
 async def get_approved_vendor(session: AsyncSession, vendor_id: UUID) -> Vendor:
@@ -18,6 +18,19 @@ async def get_approved_vendor(session: AsyncSession, vendor_id: UUID) -> Vendor:
     if vendor is None or vendor.status is not ApprovalStatus.APPROVED:
         raise NotFoundError(f"Vendor {vendor_id} not found")
     return vendor
+
+
+async def lock_vendor(session: AsyncSession, vendor_id: UUID) -> Vendor:
+    """The lock also guards the vendor's sections and products."""
+    vendor = await session.get(Vendor, vendor_id, with_for_update={"key_share": True}, populate_existing=True)
+    if vendor is None:
+        raise NotFoundError(f"Vendor {vendor_id} not found")
+    return vendor
+
+
+def require_catalog(vendor: Vendor) -> None:
+    if vendor.category in (VendorCategory.MEDICAL, VendorCategory.RENTAL):
+        raise ForbiddenError(f"A vendor of category {vendor.category} has no catalog")
 
 
 def is_vendor_open(vendor: Vendor, now: datetime) -> bool:

@@ -5,10 +5,9 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sabat.addresses.errors import AddressOutsideEgyptError
+from sabat.addresses.districts import resolve_district
 from sabat.core.events import Topic, publish_event
 from sabat.core.search_text import build_search_text
-from sabat.geo.service import find_district
 from sabat.media.models import ImagePurpose
 from sabat.media.service import require_own_images
 from sabat.vendors.models import Vendor, VendorCategory
@@ -22,12 +21,8 @@ async def build_profile_columns(
 ) -> dict[str, Any]:
     """Return the fields of `profile` and the `Vendor` columns derived from them."""
     require_category_tags(category, profile.tags)
-    district = await find_district(session, profile)
-    if not district.name_en:
-        raise AddressOutsideEgyptError(f"lat={profile.lat}, lng={profile.lng} is outside Egypt")
     return dict(profile) | {
-        "district_ar": district.name_ar,
-        "district_en": district.name_en,
+        **await resolve_district(session, profile),
         "tags": list(dict.fromkeys(profile.tags)),
         "search_text": build_search_text(profile.name_ar, profile.name_en),
     }

@@ -1,5 +1,3 @@
-from datetime import time
-from itertools import pairwise
 from typing import Annotated
 from uuid import UUID
 
@@ -10,35 +8,19 @@ from sabat.core.numbers import TypedNumber
 from sabat.core.phone import Phone
 from sabat.core.types import ApprovalStatus, Latitude, Longitude, Name, RequiredNote, Schema, ShortText
 from sabat.vendors.hours import OpeningInterval
+from sabat.vendors.intervals import MAX_INTERVAL_COUNT, has_overlap
 from sabat.vendors.models import VendorCategory, VendorTag
 
 MAX_TAG_COUNT = 4
-MAX_INTERVAL_COUNT = 28
 MIN_RADIUS_KM = 0.5
 MAX_RADIUS_KM = 30
 MAX_PREPARATION_MINUTES = 180
-MINUTES_PER_DAY = 24 * 60
-MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
-
-
-def calculate_week_minutes(interval: OpeningInterval) -> tuple[int, int]:
-    """Return the start and end of `interval` in minutes since Monday 00:00."""
-    opens, closes = (
-        clock_time.hour * 60 + clock_time.minute
-        for clock_time in map(time.fromisoformat, (interval.opens, interval.closes))
-    )
-    day_start = interval.weekday * MINUTES_PER_DAY
-    return day_start + opens, day_start + closes + (0 if closes > opens else MINUTES_PER_DAY)
 
 
 def sort_disjoint_intervals(intervals: list[OpeningInterval]) -> list[OpeningInterval]:
-    ordered = sorted(intervals, key=calculate_week_minutes)
-    spans = [calculate_week_minutes(interval) for interval in ordered]
-    # Sunday's last interval can run into the first one of the next week.
-    spans.append((spans[0][0] + MINUTES_PER_WEEK, spans[0][1] + MINUTES_PER_WEEK))
-    if any(next_start < end for (_, end), (next_start, _) in pairwise(spans)):
+    if has_overlap(intervals):
         raise PydanticCustomError("overlapping_hours", "Intervals must not overlap")
-    return ordered
+    return sorted(intervals, key=lambda interval: (interval.weekday, interval.opens))
 
 
 class OpeningHoursInput(Schema):

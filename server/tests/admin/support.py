@@ -1,14 +1,13 @@
 from uuid import uuid4
 
 from sabat.notifications.models import Notification
-from sabat.payments.verification import find_ledger_violations
 
 
 async def fetch_items(admin, path, **params):
     return (await admin.client.get(f"/admin/{path}", params=params)).raise_for_status().json()["items"]
 
 
-async def review(admin, collection, record_id, status, reason="Expired licence"):
+async def post_review(admin, collection, record_id, status, reason="Expired licence"):
     body = {"status": status, "reason": reason}
     return await admin.client.post(f"/admin/{collection}/{record_id}/review", json=body)
 
@@ -33,17 +32,6 @@ async def report_as_captain(marketplace, order_id, description=""):
     return await marketplace.captain.client.post(f"/captain/jobs/{order_id}/problem", json=body)
 
 
-async def purchase_errand(marketplace, order_id):
-    await marketplace.assign_captain(order_id)
-    for status in ("preparing", "ready"):
-        (await marketplace.post_job_status(order_id, status)).raise_for_status()
-
-
-async def submit_receipt(marketplace, order_id, amount):
-    body = {"image_id": await marketplace.factory.upload_image(marketplace.captain, "receipt"), "amount": amount}
-    (await marketplace.captain.client.put(f"/captain/jobs/{order_id}/receipt", json=body)).raise_for_status()
-
-
 async def pick_up_parcel(marketplace, order_id):
     await marketplace.assign_captain(order_id)
     (await marketplace.post_job_status(order_id, "picked_up")).raise_for_status()
@@ -52,8 +40,3 @@ async def pick_up_parcel(marketplace, order_id):
 async def fetch_notification_texts(factory, user):
     notifications = await factory.fetch_all(Notification, Notification.user_id == user.id)
     return [(notification.title_en, notification.body_en) for notification in notifications]
-
-
-async def fetch_ledger_violations(factory):
-    async with factory.runtime.database.begin() as session:
-        return await find_ledger_violations(session)

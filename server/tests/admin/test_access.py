@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.admin.support import fetch_items
-from tests.vendors.shop import get_error
+from tests.support.responses import get_error
 
 
 async def collect_admin_route_statuses(app, client):

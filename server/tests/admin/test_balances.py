@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.admin.support import fetch_items, fetch_ledger_violations, fetch_notification_texts, post_movement
-from tests.vendors.shop import get_error
+from tests.admin.support import fetch_items, fetch_notification_texts, post_movement
+from tests.support.responses import get_error
 
 
 async def adjust_wallet(admin, owner_id, amount, **values):
@@ -73,7 +73,7 @@ async def test_deposit_and_payout_settle_a_cash_order(admin, marketplace, factor
     await pay_vendor(admin, marketplace, 200)
 
     assert [await marketplace.fetch_balance(kind) for kind in ("captain", "vendor", "bank")] == [0, 0, -4]
-    assert await fetch_ledger_violations(factory) == []
+    assert await factory.find_ledger_violations() == []
 
 
 async def test_concurrent_payouts_cannot_exceed_the_balance(admin, marketplace):

@@ -3,17 +3,8 @@ import pytest
 from sabat.orders.enums import OrderType
 from sabat.orders.models import Dispute, Order
 from sabat.payments.models import CardRefund
-from tests.admin.support import (
-    fetch_items,
-    fetch_ledger_violations,
-    pick_up_parcel,
-    purchase_errand,
-    report_as_captain,
-    report_as_customer,
-    resolve_dispute,
-    submit_receipt,
-)
-from tests.vendors.shop import get_error
+from tests.admin.support import fetch_items, pick_up_parcel, report_as_captain, report_as_customer, resolve_dispute
+from tests.support.responses import get_error
 
 
 async def create_picked_up_order(marketplace, order_type="vendor", **values):
@@ -23,8 +14,8 @@ async def create_picked_up_order(marketplace, order_type="vendor", **values):
     if order_type == "parcel":
         await pick_up_parcel(marketplace, order_id)
     elif order_type == "errand":
-        await purchase_errand(marketplace, order_id)
-        await submit_receipt(marketplace, order_id, "130")
+        await marketplace.purchase_errand(order_id)
+        await marketplace.submit_receipt(order_id, "130")
     else:
         await marketplace.pick_up_order(order_id)
         await marketplace.factory.update(Order, order_id, type=OrderType(order_type))
@@ -100,7 +91,7 @@ async def test_cancellation_returns_the_prepayment_and_pays_nobody(admin, market
 
     assert (await marketplace.fetch_order(order_id)).status == "cancelled"
     assert await fetch_balances(marketplace) == [300, 0, 0]
-    assert await fetch_ledger_violations(factory) == []
+    assert await factory.find_ledger_violations() == []
 
 
 @pytest.mark.parametrize(
@@ -123,7 +114,7 @@ async def test_completion_settles_and_refunds(admin, marketplace, order_type, pa
 
     assert (await marketplace.fetch_order(order_id)).status == "delivered"
     assert await fetch_balances(marketplace) == expected_balances
-    assert await fetch_ledger_violations(marketplace.factory) == []
+    assert await marketplace.factory.find_ledger_violations() == []
 
 
 async def test_refund_after_delivery_returns_to_the_card(admin, marketplace, factory):
@@ -136,7 +127,7 @@ async def test_refund_after_delivery_returns_to_the_card(admin, marketplace, fac
 
     assert [refund.amount for refund in await factory.fetch_all(CardRefund)] == [100]
     assert await fetch_balances(marketplace) == [0, 200, 25]
-    assert await fetch_ledger_violations(factory) == []
+    assert await factory.find_ledger_violations() == []
 
 
 async def test_refunds_of_two_disputes_cannot_exceed_the_total(admin, marketplace):
@@ -170,7 +161,7 @@ async def test_delivered_order_cannot_be_resolved_as_cancelled(admin, marketplac
 
 async def test_errand_without_a_receipt_cannot_be_completed(admin, marketplace):
     order_id = await marketplace.place_order(marketplace.build_errand())
-    await purchase_errand(marketplace, order_id)
+    await marketplace.purchase_errand(order_id)
     await report_as_captain(marketplace, order_id)
 
     assert get_error(await resolve_dispute(admin, order_id, "completed")) == (409, "receipt_required")

@@ -14,7 +14,7 @@ async def reported_listing(factory):
     return listing
 
 
-async def moderate(admin, target_id, is_hidden):
+async def moderate_content(admin, target_id, is_hidden):
     return await admin.client.post(
         f"/admin/content/{target_id}/moderate", json={"is_hidden": is_hidden, "reason": "Checked"}
     )
@@ -28,7 +28,7 @@ async def test_report_is_listed_with_its_content(admin, reported_listing):
 
 @pytest.mark.parametrize(("is_hidden", "expected_titles"), [(True, []), (False, ["Bicycle"])])
 async def test_decision_closes_the_reports(admin, reported_listing, is_hidden, expected_titles):
-    await moderate(admin, reported_listing["id"], is_hidden)
+    await moderate_content(admin, reported_listing["id"], is_hidden)
 
     assert await list_titles(admin) == expected_titles
     assert await fetch_items(admin, "content-reports") == []
@@ -41,10 +41,10 @@ async def test_hidden_rating_leaves_the_vendors_reviews(admin, marketplace, fact
     await marketplace.customer.client.post(f"/orders/{order_id}/ratings", json=body)
     [rating] = await factory.fetch_all(Rating)
 
-    await moderate(admin, rating.id, True)
+    await moderate_content(admin, rating.id, True)
 
     assert (await admin.client.get(f"/vendors/{marketplace.vendor.id}/ratings")).json()["items"] == []
 
 
 async def test_unknown_content_is_not_found(admin):
-    assert (await moderate(admin, uuid4(), True)).status_code == 404
+    assert (await moderate_content(admin, uuid4(), True)).status_code == 404

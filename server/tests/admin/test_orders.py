@@ -1,6 +1,6 @@
 from tests.admin.support import fetch_items, fetch_notification_texts, report_as_captain
-from tests.dispatch.shift import create_online_captain, fetch_offer, offer_parcel
-from tests.vendors.shop import get_error
+from tests.dispatch.support import create_online_captain, fetch_offer, offer_parcel
+from tests.support.responses import get_error
 
 
 async def post_order_action(admin, order_id, action, **values):

@@ -4,9 +4,9 @@ import pytest
 
 from sabat.captains.models import Captain, CaptainLocation
 from sabat.core.types import ApprovalStatus
-from tests.admin.support import fetch_items, fetch_ledger_violations, fetch_notification_texts, review
-from tests.dispatch.shift import go_online
-from tests.vendors.shop import get_error
+from tests.admin.support import fetch_items, fetch_notification_texts, post_review
+from tests.dispatch.support import go_online
+from tests.support.responses import get_error
 
 
 async def test_pending_vendors_are_listed_with_their_owner(admin, factory):
@@ -32,7 +32,7 @@ async def test_approval_gives_the_role_and_notifies_the_owner(admin, factory):
     owner = await factory.create_user()
     vendor = await factory.create_vendor(owner, status=ApprovalStatus.PENDING)
 
-    await review(admin, "vendors", vendor.id, "approved", "")
+    await post_review(admin, "vendors", vendor.id, "approved", "")
 
     assert "vendor" in (await owner.client.get("/me")).json()["roles"]
     assert [title for title, _ in await fetch_notification_texts(factory, owner)] == ["Tahrir Market is approved"]
@@ -41,14 +41,14 @@ async def test_approval_gives_the_role_and_notifies_the_owner(admin, factory):
 async def test_rejected_captain_reads_the_reason(admin, factory):
     captain = await factory.create_captain(status=ApprovalStatus.PENDING)
 
-    await review(admin, "captains", captain.id, "rejected", "The {ID} is blurred")
+    await post_review(admin, "captains", captain.id, "rejected", "The {ID} is blurred")
 
     assert (await captain.client.get("/captain-application")).json()["status_reason"] == "The {ID} is blurred"
     assert [body for _, body in await fetch_notification_texts(factory, captain)] == ["Reason: The {ID} is blurred"]
 
 
 async def test_suspension_requires_a_reason(admin, marketplace):
-    assert (await review(admin, "vendors", marketplace.vendor.id, "suspended", " ")).status_code == 422
+    assert (await post_review(admin, "vendors", marketplace.vendor.id, "suspended", " ")).status_code == 422
 
 
 @pytest.mark.parametrize(
@@ -57,14 +57,14 @@ async def test_suspension_requires_a_reason(admin, marketplace):
 async def test_refused_review_leaves_no_audit_entry(admin, factory, current_status, status):
     vendor = await factory.create_vendor(status=ApprovalStatus(current_status))
 
-    response = await review(admin, "vendors", vendor.id, status)
+    response = await post_review(admin, "vendors", vendor.id, status)
 
     assert get_error(response) == (409, "review_not_allowed")
     assert await fetch_items(admin, "audit-entries") == []
 
 
 async def test_review_is_audited(admin, marketplace):
-    await review(admin, "vendors", marketplace.vendor.id, "suspended")
+    await post_review(admin, "vendors", marketplace.vendor.id, "suspended")
 
     [entry] = await fetch_items(admin, "audit-entries", admin_id=str(admin.id))
 
@@ -73,9 +73,9 @@ async def test_review_is_audited(admin, marketplace):
 
 
 async def test_approval_lifts_a_suspension(admin, marketplace):
-    await review(admin, "vendors", marketplace.vendor.id, "suspended")
+    await post_review(admin, "vendors", marketplace.vendor.id, "suspended")
 
-    await review(admin, "vendors", marketplace.vendor.id, "approved", "")
+    await post_review(admin, "vendors", marketplace.vendor.id, "approved", "")
 
     assert (await marketplace.request_order()).status_code == 201
 
@@ -85,18 +85,18 @@ async def test_vendor_suspension_cancels_and_refunds_orders_before_pickup(admin,
     order_ids = [await marketplace.place_order(payment_method="wallet") for _ in range(2)]
     await marketplace.prepare_order(order_ids[0])
 
-    await review(admin, "vendors", marketplace.vendor.id, "suspended")
+    await post_review(admin, "vendors", marketplace.vendor.id, "suspended")
 
     assert [(await marketplace.fetch_order(order_id)).status for order_id in order_ids] == ["cancelled", "cancelled"]
     assert await marketplace.fetch_balance("wallet") == 458
-    assert await fetch_ledger_violations(factory) == []
+    assert await factory.find_ledger_violations() == []
 
 
 async def test_picked_up_order_of_a_suspended_vendor_is_still_delivered(admin, marketplace):
     order_id = await marketplace.place_order()
     await marketplace.pick_up_order(order_id)
 
-    await review(admin, "vendors", marketplace.vendor.id, "suspended")
+    await post_review(admin, "vendors", marketplace.vendor.id, "suspended")
 
     assert (await marketplace.post_job_status(order_id, "delivered")).status_code == 204
     assert await marketplace.fetch_balance("vendor") == 200
@@ -105,7 +105,7 @@ async def test_picked_up_order_of_a_suspended_vendor_is_still_delivered(admin, m
 async def test_captain_suspension_ends_the_shift(admin, marketplace, factory):
     await go_online(marketplace.captain)
 
-    await review(admin, "captains", marketplace.captain.id, "suspended")
+    await post_review(admin, "captains", marketplace.captain.id, "suspended")
 
     captain = await factory.fetch(Captain, marketplace.captain.id)
     assert (captain.status, captain.is_online) == ("suspended", False)
@@ -116,7 +116,7 @@ async def test_captain_suspension_returns_a_job_before_pickup_to_dispatch(admin,
     order_id = await marketplace.place_order(marketplace.build_parcel())
     await marketplace.assign_captain(order_id)
 
-    await review(admin, "captains", marketplace.captain.id, "suspended")
+    await post_review(admin, "captains", marketplace.captain.id, "suspended")
 
     order = await marketplace.fetch_order(order_id)
     assert (order.status, order.captain_id, order.dispatch_at) == ("placed", None, factory.now)
@@ -126,7 +126,7 @@ async def test_captain_suspension_after_pickup_opens_a_dispute(admin, marketplac
     order_id = await marketplace.place_order()
     await marketplace.pick_up_order(order_id)
 
-    await review(admin, "captains", marketplace.captain.id, "suspended")
+    await post_review(admin, "captains", marketplace.captain.id, "suspended")
 
     [dispute] = await fetch_items(admin, "disputes")
     assert (dispute["order_id"], dispute["reporter_role"]) == (str(order_id), "admin")

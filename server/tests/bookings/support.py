@@ -71,7 +71,3 @@ async def fetch_booking(customer, booking):
 
 async def list_notification_titles(factory, user):
     return sorted(record.title_en for record in await factory.fetch_all(Notification, Notification.user_id == user.id))
-
-
-def get_failure(response):
-    return response.status_code, response.json()["code"]

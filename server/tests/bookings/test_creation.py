@@ -12,10 +12,10 @@ from tests.bookings.support import (
     create_booking,
     create_center,
     fetch_booking,
-    get_failure,
     list_notification_titles,
     request_booking,
 )
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -55,25 +55,25 @@ async def test_repeated_idempotency_key_creates_one_booking(factory, customer, c
 async def test_time_without_a_slot_is_refused(customer, center):
     response = await request_booking(customer, center, slot_at="2027-01-12T07:10:00Z")
 
-    assert get_failure(response) == (409, "slot_unavailable")
+    assert get_error(response) == (409, "slot_unavailable")
 
 
 async def test_slot_within_30_minutes_is_refused(clock, customer, center):
     clock.advance(hours=20, minutes=31)
 
-    assert get_failure(await request_booking(customer, center)) == (409, "slot_unavailable")
+    assert get_error(await request_booking(customer, center)) == (409, "slot_unavailable")
 
 
 async def test_changed_price_is_refused(customer, center):
     response = await request_booking(customer, center, expected_price_egp="200")
 
-    assert get_failure(response) == (409, "service_price_changed")
+    assert get_error(response) == (409, "service_price_changed")
 
 
 async def test_paused_vendor_is_refused(factory, customer, center):
     await factory.update(Vendor, center.vendor.id, is_paused=True)
 
-    assert get_failure(await request_booking(customer, center)) == (409, "bookings_paused")
+    assert get_error(await request_booking(customer, center)) == (409, "bookings_paused")
 
 
 async def test_home_visit_shows_the_recipient_to_staff(factory, customer, center):
@@ -91,13 +91,13 @@ async def test_home_visit_out_of_range_is_refused(factory, customer, center):
 
     response = await request_booking(customer, center, address_id=str(address.id))
 
-    assert get_failure(response) == (409, "home_visit_out_of_range")
+    assert get_error(response) == (409, "home_visit_out_of_range")
 
 
 async def test_home_visit_to_a_foreign_address_is_refused(factory, customer, center):
     address = await factory.create_address(center.owner)
 
-    assert get_failure(await request_booking(customer, center, address_id=str(address.id))) == (404, "not_found")
+    assert get_error(await request_booking(customer, center, address_id=str(address.id))) == (404, "not_found")
 
 
 async def test_consultation_has_no_home_visit(factory, customer):
@@ -106,13 +106,13 @@ async def test_consultation_has_no_home_visit(factory, customer):
 
     response = await request_booking(customer, center, address_id=str(address.id), symptoms="Rash")
 
-    assert get_failure(response) == (409, "home_visit_unavailable")
+    assert get_error(response) == (409, "home_visit_unavailable")
 
 
 async def test_consultation_requires_symptoms(factory, customer):
     center = await create_center(factory, CONSULTATION)
 
-    assert get_failure(await request_booking(customer, center, symptoms="  ")) == (422, "symptoms_required")
+    assert get_error(await request_booking(customer, center, symptoms="  ")) == (422, "symptoms_required")
 
 
 async def test_booking_survives_deletion_of_its_service(customer, center, booking):

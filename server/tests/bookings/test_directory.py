@@ -2,9 +2,10 @@ import pytest
 
 from sabat.core.types import ApprovalStatus
 from sabat.vendors.models import Vendor
-from tests.bookings.support import CONSULTATION, LAB_SERVICE, create_center, get_failure
+from tests.bookings.support import CONSULTATION, LAB_SERVICE, create_center
 from tests.support.factory import CUSTOMER_POINT
 from tests.support.queries import capture_statements
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -103,4 +104,4 @@ async def test_other_vendor_categories_have_no_services(factory, customer):
 
     response = await customer.client.post(f"/staff/vendors/{vendor.id}/medical-services", json=LAB_SERVICE)
 
-    assert get_failure(response) == (403, "not_medical_vendor")
+    assert get_error(response) == (403, "not_medical_vendor")

@@ -5,7 +5,8 @@ from dev.simulator.bookings import confirm_bookings
 from sabat.accounts.models import User
 from sabat.core.types import ApprovalStatus
 from sabat.vendors.models import Vendor
-from tests.bookings.support import SLOT_AT, create_booking, fetch_booking, get_failure, list_notification_titles
+from tests.bookings.support import SLOT_AT, create_booking, fetch_booking, list_notification_titles
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -31,7 +32,7 @@ async def test_confirmed_booking_is_completed_on_its_day(clock, customer, center
 async def test_completion_before_the_day_is_refused(center, booking):
     await center.send_action(booking, "confirm")
 
-    assert get_failure(await center.send_action(booking, "complete")) == REFUSED
+    assert get_error(await center.send_action(booking, "complete")) == REFUSED
 
 
 async def test_repeated_cancellation_frees_the_slot_once(customer, center, booking):
@@ -45,7 +46,7 @@ async def test_customer_cannot_cancel_once_the_slot_starts(clock, customer, cent
     await center.send_action(booking, "confirm")
     clock.advance(hours=21)
 
-    assert get_failure(await customer.client.post(f"/bookings/{booking['id']}/cancel")) == REFUSED
+    assert get_error(await customer.client.post(f"/bookings/{booking['id']}/cancel")) == REFUSED
 
 
 async def test_vendor_cancellation_shows_its_reason(customer, center, booking):
@@ -59,7 +60,7 @@ async def test_vendor_cancellation_shows_its_reason(customer, center, booking):
 async def test_request_expires_before_the_job_runs(clock, customer, center, booking):
     clock.advance(hours=21)
 
-    assert get_failure(await center.send_action(booking, "confirm")) == REFUSED
+    assert get_error(await center.send_action(booking, "confirm")) == REFUSED
     assert (await fetch_booking(customer, booking))["cancellation_cause"] == "unconfirmed"
 
 

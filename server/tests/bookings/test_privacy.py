@@ -2,7 +2,8 @@ import pytest
 
 from sabat.bookings.erasure import erase_personal_data
 from sabat.notifications.models import Notification
-from tests.bookings.support import create_booking, create_center, fetch_booking, get_failure, request_booking
+from tests.bookings.support import create_booking, create_center, fetch_booking, request_booking
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -86,7 +87,7 @@ async def test_patient_and_staff_read_the_photo(customer, center, booking):
 async def test_foreign_image_is_refused(factory, customer, center):
     image_id = await factory.upload_image(center.owner, "booking")
 
-    assert get_failure(await request_booking(customer, center, image_id=image_id)) == (422, "unknown_image")
+    assert get_error(await request_booking(customer, center, image_id=image_id)) == (422, "unknown_image")
 
 
 async def test_notifications_contain_only_the_time(factory, center, booking):

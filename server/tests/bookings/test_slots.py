@@ -3,7 +3,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.bookings.support import SLOT_AT, fetch_booking, get_failure, list_notification_titles, request_booking
+from tests.bookings.support import SLOT_AT, fetch_booking, list_notification_titles, request_booking
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -50,7 +51,7 @@ async def test_job_keeps_booked_counts(factory, center, booking):
 async def test_overlapping_hours_are_refused(center, intervals):
     hours = [{"weekday": weekday, "opens": opens, "closes": closes} for weekday, opens, closes in intervals]
 
-    assert get_failure(await center.save_schedule(hours=hours)) == (422, "overlapping_slot_hours")
+    assert get_error(await center.save_schedule(hours=hours)) == (422, "overlapping_slot_hours")
 
 
 async def test_new_pattern_keeps_and_reports_bookings_outside_it(customer, center, booking):
@@ -91,7 +92,7 @@ async def test_unblocking_restores_slots(center):
 
 
 async def test_blocking_is_refused_with_unexpected_bookings(center, booking):
-    assert get_failure(await center.block_day("2027-01-12")) == (409, "day_has_bookings")
+    assert get_error(await center.block_day("2027-01-12")) == (409, "day_has_bookings")
 
 
 async def test_blocking_cancels_expected_bookings_with_a_notification(factory, customer, center, booking):

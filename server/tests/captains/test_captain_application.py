@@ -1,7 +1,7 @@
 import pytest
 
 from sabat.core.types import ApprovalStatus
-from tests.vendors.shop import get_error, get_field_rules
+from tests.support.responses import get_error, get_field_rules
 
 pytestmark = pytest.mark.anyio
 

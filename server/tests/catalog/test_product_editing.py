@@ -2,7 +2,8 @@ import pytest
 
 from sabat.catalog.models import Product
 from tests.support.queries import capture_statements
-from tests.vendors.shop import create_shop, get_error, get_field_rules
+from tests.support.responses import get_error, get_field_rules
+from tests.vendors.support import create_shop
 
 pytestmark = pytest.mark.anyio
 

@@ -1,7 +1,8 @@
 import pytest
 
 from sabat.vendors.models import VendorCategory
-from tests.vendors.shop import create_shop, get_error
+from tests.support.responses import get_error
+from tests.vendors.support import create_shop
 
 pytestmark = pytest.mark.anyio
 

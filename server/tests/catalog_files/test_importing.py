@@ -193,3 +193,21 @@ async def test_vendor_without_a_catalog_cannot_import(factory, vendor, upload_fi
     await factory.update(Vendor, vendor.id, category=VendorCategory.MEDICAL)
 
     assert (await upload_file("name,price\nTea,5\n"))["code"] == "forbidden"
+
+
+async def test_vendor_without_a_catalog_cannot_preview(factory, vendor, upload_file):
+    await factory.update(Vendor, vendor.id, category=VendorCategory.MEDICAL)
+
+    assert (await upload_file("name,price\nTea,5\n", "import/preview"))["code"] == "forbidden"
+
+
+@pytest.mark.parametrize(
+    ("category", "expected_reasons"),
+    [(VendorCategory.PHARMACY, []), (VendorCategory.GROCERY, ["prescription_not_allowed"])],
+)
+async def test_only_a_pharmacy_imports_a_prescription_product(factory, vendor, upload_file, category, expected_reasons):
+    await factory.update(Vendor, vendor.id, category=category)
+
+    report = await upload_file("name,price,prescription\nConcor,60,yes\nTea,5,no\n")
+
+    assert [row["reason"] for row in report["rejected_rows"]] == expected_reasons

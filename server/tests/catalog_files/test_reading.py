@@ -9,7 +9,7 @@ from typer.testing import CliRunner
 from sabat.catalog_files import errors
 from sabat.catalog_files.table import read_table
 from sabat.cli import app
-from tests.catalog_files.files import encode_workbook, parse_content
+from tests.catalog_files.support import encode_workbook, parse_content
 
 ARABIC_FILE = "الاسم,السعر,الباركود\nأرز مصري,38.5,6221000003295\n"
 

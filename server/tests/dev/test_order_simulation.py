@@ -16,7 +16,7 @@ from sabat.errands.models import Errand
 pytestmark = pytest.mark.anyio
 
 
-async def simulate(runtime, seconds):
+async def run_simulation(runtime, seconds):
     for _ in range(seconds // 5):
         runtime.clock.advance(seconds=5)
         for step in (advance_vendor_orders, run_dispatch_round, operate_captains):
@@ -27,7 +27,7 @@ async def test_simulated_vendors_order_arrives_within_two_minutes(demo_data, mar
     await factory.update(User, marketplace.staff.id, phone=f"{SIMULATED_OWNER_PHONE_PREFIX}0000")
     order_id = await marketplace.place_order()
 
-    await simulate(runtime, 120)
+    await run_simulation(runtime, 120)
 
     assert (await marketplace.fetch_order(order_id)).status == "delivered"
 
@@ -36,7 +36,7 @@ async def test_parcel_and_errand_arrive_within_two_minutes(demo_data, marketplac
     parcel_id = await marketplace.place_order(marketplace.build_parcel())
     errand_id = await marketplace.place_order(marketplace.build_errand())
 
-    await simulate(runtime, 120)
+    await run_simulation(runtime, 120)
 
     assert [(await marketplace.fetch_order(order_id)).status for order_id in (parcel_id, errand_id)] == [
         "delivered",
@@ -48,7 +48,7 @@ async def test_parcel_and_errand_arrive_within_two_minutes(demo_data, marketplac
 async def test_other_vendors_and_the_demo_captain_are_left_alone(demo_data, marketplace, factory, runtime):
     order_id = await marketplace.place_order()
 
-    await simulate(runtime, 15)
+    await run_simulation(runtime, 15)
 
     assert (await marketplace.fetch_order(order_id)).status == "placed"
     assert not (await factory.fetch(Captain, get_demo_user_id("captain"))).is_online

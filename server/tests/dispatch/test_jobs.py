@@ -1,6 +1,7 @@
 import pytest
 
-from tests.dispatch.shift import fetch_state
+from tests.dispatch.support import fetch_state
+from tests.errands.support import PurchasedErrand
 from tests.support.factory import CUSTOMER_POINT
 from tests.support.queries import capture_statements
 
@@ -12,13 +13,9 @@ async def fetch_history(captain, **params):
 
 
 async def submit_errand_receipt(marketplace, amount):
-    order_id = await marketplace.place_order(marketplace.build_errand())
-    await marketplace.assign_captain(order_id)
-    for status in ("preparing", "ready"):
-        await marketplace.post_job_status(order_id, status)
-    receipt = {"image_id": await marketplace.factory.upload_image(marketplace.captain, "receipt"), "amount": amount}
-    (await marketplace.captain.client.put(f"/captain/jobs/{order_id}/receipt", json=receipt)).raise_for_status()
-    return order_id
+    errand = await PurchasedErrand.create(marketplace)
+    await errand.submit_receipt(amount)
+    return errand.id
 
 
 async def test_active_job_has_address_phone_and_cash(marketplace):

@@ -7,7 +7,7 @@ from sabat.captains.models import Captain
 from sabat.core.types import ApprovalStatus
 from sabat.dispatch.jobs import run_dispatch_round
 from sabat.dispatch.models import JobOffer
-from tests.dispatch.shift import (
+from tests.dispatch.support import (
     add_cash_debt,
     answer_offer,
     create_online_captain,

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.dispatch.shift import (
+from tests.dispatch.support import (
     answer_offer,
     create_online_captain,
     fetch_offer,

@@ -8,7 +8,7 @@ from sabat.captains.models import CaptainLocation
 from sabat.core.database import build_libpq_url
 from sabat.core.events import EVENT_CHANNEL
 from sabat.core.types import ApprovalStatus
-from tests.dispatch.shift import answer_offer, fetch_state, go_online, offer_parcel, send_position
+from tests.dispatch.support import answer_offer, fetch_state, go_online, offer_parcel, send_position
 from tests.support.factory import VENDOR_POINT
 from tests.support.queries import capture_statements
 
@@ -100,3 +100,10 @@ async def test_going_offline_erases_the_position(marketplace):
 
     state = await fetch_state(marketplace.captain)
     assert (state["is_online"], state["position"]) == (False, None)
+
+
+async def test_position_after_the_shift_is_not_stored(marketplace, factory):
+    response = await send_position(marketplace.captain)
+
+    assert response.json() == {"is_online": False, "offer": None}
+    assert await factory.fetch_all(CaptainLocation) == []

@@ -1,7 +1,6 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sabat.payments.verification import find_ledger_violations
 from tests.support.marketplace import Marketplace
 
 
@@ -19,9 +18,7 @@ class PurchasedErrand:
         order_id = await marketplace.place_order(marketplace.build_errand(), payment_method=payment_method)
         if payment_method == "card":
             await marketplace.send_card_result(await marketplace.start_card_payment(order_id))
-        await marketplace.assign_captain(order_id)
-        for status in ("preparing", "ready"):
-            (await marketplace.post_job_status(order_id, status)).raise_for_status()
+        await marketplace.purchase_errand(order_id)
         return cls(marketplace, order_id)
 
     @property
@@ -29,10 +26,7 @@ class PurchasedErrand:
         return f"/captain/jobs/{self.id}/receipt"
 
     async def submit_receipt(self, amount):
-        captain = self.marketplace.captain
-        receipt = {"image_id": await self.marketplace.factory.upload_image(captain, "receipt"), "amount": amount}
-        (await captain.client.put(self.receipt_path, json=receipt)).raise_for_status()
-        return receipt
+        return await self.marketplace.submit_receipt(self.id, amount)
 
     async def decide_receipt(self, receipt, is_approved, client=None):
         client = client or self.marketplace.customer.client
@@ -44,6 +38,5 @@ class PurchasedErrand:
     async def deliver(self):
         """Deliver the errand, check the ledger and return the order."""
         (await self.request_delivery()).raise_for_status()
-        async with self.marketplace.factory.runtime.database.begin() as session:
-            assert await find_ledger_violations(session) == []
+        assert await self.marketplace.factory.find_ledger_violations() == []
         return await self.marketplace.fetch_order(self.id)

@@ -90,7 +90,3 @@ async def decide_request(user, request, status):
 
 async def get_last_request_status(user, request):
     return (await list_messages(user, request["inquiry_id"]))["items"][0]["request_status"]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

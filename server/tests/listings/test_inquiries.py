@@ -9,13 +9,13 @@ from sabat.notifications.models import Notification
 from tests.listings.support import (
     create_request,
     decide_request,
-    get_error,
     get_inquiry,
     get_listing,
     list_messages,
     open_inquiry,
     send_message,
 )
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 

@@ -10,12 +10,12 @@ from tests.listings.support import (
     build_listing_body,
     create_rental,
     create_used_item,
-    get_error,
     get_listing,
     list_titles,
     set_status,
 )
 from tests.support.queries import capture_statements
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -153,3 +153,11 @@ async def test_grid_runs_two_queries(runtime, customer, item):
         await list_titles(customer)
 
     assert len(statements) == 2
+
+
+async def test_location_outside_egypt_is_refused(factory, seller):
+    body = await build_listing_body(factory, seller, location={"lat": 24.71, "lng": 46.67})
+
+    response = await seller.client.post("/listings", json=body, headers=build_key_header())
+
+    assert get_error(response) == (422, "address_outside_egypt")

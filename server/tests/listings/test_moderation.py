@@ -2,7 +2,8 @@ import pytest
 
 from sabat.moderation.erasure import erase_personal_data
 from sabat.moderation.models import Block, ContentReport
-from tests.listings.support import get_error, get_inquiry, list_titles, open_inquiry, post_request, send_message
+from tests.listings.support import get_inquiry, list_titles, open_inquiry, post_request, send_message
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 

@@ -10,12 +10,12 @@ from tests.listings.support import (
     create_rental,
     create_request,
     decide_request,
-    get_error,
     get_last_request_status,
     get_listing,
     post_request,
     set_status,
 )
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 

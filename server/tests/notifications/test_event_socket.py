@@ -2,6 +2,7 @@ import asyncio
 import json
 import socket
 from contextlib import asynccontextmanager
+from uuid import uuid4
 
 import pytest
 import uvicorn
@@ -11,7 +12,7 @@ from websockets.asyncio.client import connect
 from sabat.accounts.models import Login
 from sabat.accounts.tokens import create_token_pair
 from sabat.core.events import Topic, publish_event
-from tests.notifications.helpers import notify_user
+from tests.notifications.support import notify_user
 
 pytestmark = pytest.mark.anyio
 
@@ -85,6 +86,16 @@ async def test_socket_does_not_receive_another_users_event(events_url, factory, 
         await publish_wallet_event(runtime, user)
 
         assert await receive_topics(websocket) == ["wallet"]
+
+
+async def test_event_for_more_users_than_one_payload_holds_is_delivered(events_url, factory, runtime):
+    user = await factory.create_user()
+
+    async with subscribe_user(events_url, factory, user) as websocket:
+        async with runtime.database.begin() as session:
+            await publish_event(session, [*(uuid4() for _ in range(300)), user.id], Topic.ORDERS)
+
+        assert await receive_topics(websocket) == ["orders"]
 
 
 async def test_rolled_back_event_is_not_sent(events_url, factory, runtime):

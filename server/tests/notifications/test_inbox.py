@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from sabat.notifications.inbox import delete_expired_notifications
-from tests.notifications.helpers import get_summary, list_notifications, notify_user, set_muted
+from tests.notifications.support import get_summary, list_notifications, notify_user, set_muted
 from tests.support.queries import capture_statements
 
 pytestmark = pytest.mark.anyio

@@ -9,7 +9,7 @@ from sabat.core.types import Locale
 from sabat.integrations.push import PushDeliveryError, PushMessage
 from sabat.notifications.models import DeviceToken, Notification
 from sabat.notifications.push import send_pending_pushes
-from tests.notifications.helpers import notify_user, set_muted
+from tests.notifications.support import notify_user, set_muted
 
 pytestmark = pytest.mark.anyio
 

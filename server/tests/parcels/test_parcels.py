@@ -1,7 +1,7 @@
 import pytest
 
-from sabat.payments.verification import find_ledger_violations
 from tests.support.factory import CUSTOMER_POINT, VENDOR_POINT
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -92,5 +92,19 @@ async def test_delivery_pays_the_captain_with_a_balanced_ledger(
     await marketplace.post_job_status(order_id, "delivered")
 
     assert [await marketplace.fetch_balance(kind) for kind in ("wallet", "captain", "escrow")] == expected_balances
-    async with runtime.database.begin() as session:
-        assert await find_ledger_violations(session) == []
+    assert await marketplace.factory.find_ledger_violations() == []
+
+
+async def test_stop_outside_egypt_is_refused(marketplace):
+    parcel = marketplace.build_parcel()
+    for stop in ("pickup", "dropoff"):
+        parcel[stop] |= {"lat": 24.71, "lng": 46.67}
+
+    assert get_error(await marketplace.request_quote(parcel)) == (422, "address_outside_egypt")
+
+
+async def test_building_number_is_stored_in_ascii_digits(marketplace):
+    parcel = marketplace.build_parcel()
+    parcel["dropoff"]["building"] = "١٢"
+
+    assert (await marketplace.request_quote(parcel)).json()["dropoff"]["building"] == "12"

@@ -12,7 +12,6 @@ from sqlmodel import col
 from sabat.accounts.models import User
 from sabat.catalog.models import Product
 from sabat.orders.enums import OrderStatus
-from sabat.payments.verification import find_ledger_violations
 from sabat.points.models import PointsTransaction
 from tests.support.marketplace import Marketplace
 
@@ -104,11 +103,7 @@ class MoneyMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_ledger(self):
-        async def find_violations():
-            async with self.factory.runtime.database.begin() as session:
-                return await find_ledger_violations(session)
-
-        assert self.run(find_violations()) == []
+        assert self.run(self.factory.find_ledger_violations()) == []
 
     @invariant()
     def check_points(self):

@@ -7,7 +7,6 @@ from sqlmodel import text
 
 from sabat.catalog.models import Product
 from sabat.payments.models import Payment
-from sabat.payments.verification import find_ledger_violations
 
 
 async def request_top_up(marketplace, amount="100"):
@@ -95,7 +94,6 @@ async def test_verification_reports_a_balance_that_differs_from_its_entries(mark
     await factory.credit_wallet(marketplace.customer, 100)
     await execute_sql(runtime, "UPDATE ledger_accounts SET balance = 101 WHERE kind = 'WALLET'")
 
-    async with runtime.database.begin() as session:
-        [violation] = await find_ledger_violations(session)
+    [violation] = await factory.find_ledger_violations()
 
     assert violation.endswith("has balance 101.00, but its entries sum to 100.00")

@@ -2,9 +2,8 @@ from dataclasses import dataclass
 from uuid import uuid4
 
 from sabat.vendors.models import Vendor, VendorCategory
-from tests.support.factory import CUSTOMER_POINT, Actor
+from tests.support.factory import CUSTOMER_POINT, KM_PER_DEGREE, Actor
 
-KM_PER_DEGREE = 111.195
 LINE = {"name": "Concor 5 mg", "quantity": 2, "unit_price": "60"}
 MISSING_LINE = {"name": "Augmentin 1 g", "availability": "unavailable"}
 
@@ -21,18 +20,18 @@ class Pharmacy:
         lat = CUSTOMER_POINT["lat"] - distance_km / KM_PER_DEGREE
         return cls(await factory.create_vendor(staff, category=VendorCategory.PHARMACY, lat=lat, **values), staff)
 
-    async def call(self, method, path="", **options):
+    async def send_request(self, method, path="", **options):
         url = f"/staff/vendors/{self.vendor.id}/prescription-requests{path}"
         return await self.staff.client.request(method, url, **options)
 
     async def list_request_ids(self, **params):
-        return [item["id"] for item in (await self.call("GET", params=params)).json()["items"]]
+        return [item["id"] for item in (await self.send_request("GET", params=params)).json()["items"]]
 
     async def fetch_request(self, request_id):
-        return (await self.call("GET", f"/{request_id}")).raise_for_status().json()
+        return (await self.send_request("GET", f"/{request_id}")).raise_for_status().json()
 
     async def put_offer(self, request_id, lines=(LINE,), validity_minutes=30):
-        return await self.call(
+        return await self.send_request(
             "PUT", f"/{request_id}/offer", json={"lines": lines, "validity_minutes": validity_minutes}
         )
 
@@ -58,7 +57,3 @@ async def fetch_request(marketplace, request_id):
 
 async def fetch_offer_statuses(marketplace, request_id):
     return [offer["status"] for offer in (await fetch_request(marketplace, request_id))["offers"]]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -4,8 +4,11 @@ from uuid import UUID
 
 import pytest
 
+from sabat.core.types import ApprovalStatus
 from sabat.notifications.models import Notification
-from tests.pharmacy.support import LINE, MISSING_LINE, create_request, fetch_offer_statuses, fetch_request, get_error
+from sabat.vendors.models import Vendor
+from tests.pharmacy.support import LINE, MISSING_LINE, create_request, fetch_offer_statuses, fetch_request
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 
@@ -92,7 +95,7 @@ async def test_overdue_offer_cannot_be_accepted(marketplace, pharmacy, request_i
 async def test_withdrawal_leaves_the_request_open(marketplace, pharmacy, request_id):
     await pharmacy.send_offer(request_id)
 
-    await pharmacy.call("DELETE", f"/{request_id}/offer")
+    await pharmacy.send_request("DELETE", f"/{request_id}/offer")
 
     request = await fetch_request(marketplace, request_id)
     assert (request["status"], request["offers"][0]["status"]) == ("open", "withdrawn")
@@ -101,7 +104,9 @@ async def test_withdrawal_leaves_the_request_open(marketplace, pharmacy, request
 async def test_accepted_offer_cannot_be_withdrawn(marketplace, pharmacy, request_id):
     await marketplace.place_order(await pharmacy.send_offer(request_id))
 
-    assert get_error(await pharmacy.call("DELETE", f"/{request_id}/offer")) == (409, "prescription_request_closed")
+    response = await pharmacy.send_request("DELETE", f"/{request_id}/offer")
+
+    assert get_error(response) == (409, "prescription_request_closed")
 
 
 async def test_customer_declines_an_offer(marketplace, pharmacy, request_id):
@@ -116,7 +121,7 @@ async def test_customer_is_told_when_every_pharmacy_declines(
     marketplace, factory, pharmacy, other_pharmacy, request_id
 ):
     for declining in (pharmacy, other_pharmacy, other_pharmacy):
-        await declining.call("POST", f"/{request_id}/decline")
+        await declining.send_request("POST", f"/{request_id}/decline")
 
     notifications = await factory.fetch_all(Notification, Notification.user_id == marketplace.customer.id)
     assert [notification.title_en for notification in notifications] == ["No pharmacy can fill your request"]
@@ -150,3 +155,11 @@ async def test_payment_timeout_reopens_the_request_while_time_remains(
 
     request = await fetch_request(marketplace, request_id)
     assert (request["status"], request["order_id"]) == (expected_status, None)
+
+
+async def test_offer_of_a_suspended_pharmacy_reads_as_withdrawn(marketplace, factory, pharmacy, request_id):
+    await pharmacy.send_offer(request_id)
+
+    await factory.update(Vendor, pharmacy.vendor.id, status=ApprovalStatus.SUSPENDED)
+
+    assert await fetch_offer_statuses(marketplace, request_id) == ["withdrawn"]

@@ -9,7 +9,7 @@ pytestmark = pytest.mark.anyio
 
 
 async def fetch_image_status(pharmacy, request_id, image_id):
-    return (await pharmacy.call("GET", f"/{request_id}/images/{image_id}")).status_code
+    return (await pharmacy.send_request("GET", f"/{request_id}/images/{image_id}")).status_code
 
 
 async def test_invited_pharmacy_reads_the_image(pharmacy, request_id, image_id):
@@ -21,8 +21,8 @@ async def test_uninvited_pharmacy_cannot_read_or_answer(factory, request_id, ima
 
     assert await fetch_image_status(uninvited, request_id, image_id) == 404
     assert (await uninvited.put_offer(request_id)).status_code == 404
-    assert (await uninvited.call("DELETE", f"/{request_id}/offer")).status_code == 404
-    assert (await uninvited.call("POST", f"/{request_id}/decline")).status_code == 404
+    assert (await uninvited.send_request("DELETE", f"/{request_id}/offer")).status_code == 404
+    assert (await uninvited.send_request("POST", f"/{request_id}/decline")).status_code == 404
 
 
 async def test_captain_and_anonymous_caller_cannot_read_the_image(marketplace, client, pharmacy, request_id, image_id):
@@ -45,6 +45,14 @@ async def test_only_the_accepted_pharmacy_keeps_access(marketplace, pharmacy, ot
     assert await fetch_image_status(pharmacy, request_id, image_id) == 200
     assert await fetch_image_status(other_pharmacy, request_id, image_id) == 404
     assert (await other_pharmacy.fetch_request(request_id))["subject"]["medicine_names"] == ""
+
+
+async def test_cancelling_the_order_ends_the_accepted_pharmacys_access(marketplace, pharmacy, request_id, image_id):
+    order_id = await marketplace.place_order(await pharmacy.send_offer(request_id))
+
+    await marketplace.cancel_order(order_id)
+
+    assert await fetch_image_status(pharmacy, request_id, image_id) == 404
 
 
 async def test_expiry_ends_access(pharmacy, request_id, image_id, clock):

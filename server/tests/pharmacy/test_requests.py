@@ -3,15 +3,9 @@ import pytest
 from sabat.core.types import ApprovalStatus
 from sabat.notifications.models import Notification
 from sabat.pharmacy.models import PrescriptionRequest
-from tests.pharmacy.support import (
-    Pharmacy,
-    create_request,
-    fetch_offer_statuses,
-    fetch_request,
-    get_error,
-    post_request,
-)
+from tests.pharmacy.support import Pharmacy, create_request, fetch_offer_statuses, fetch_request, post_request
 from tests.support.queries import capture_statements
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.anyio
 

@@ -1,14 +1,16 @@
 import asyncio
+from uuid import UUID
 
 import pytest
 
 from sabat.accounts.models import User
 from sabat.catalog.models import Product
 from sabat.media.models import Image
-from sabat.vendors.models import VendorStaff
-from tests.admin.support import post_movement, report_as_customer, review
+from sabat.vendors.models import Vendor, VendorStaff
+from tests.admin.support import post_movement, post_review, report_as_customer
 from tests.listings.support import Agency, create_agency, create_rental
-from tests.vendors.shop import create_shop, get_error
+from tests.support.responses import get_error
+from tests.vendors.support import create_shop
 
 
 async def fetch_check(user):
@@ -107,7 +109,7 @@ async def test_owners_deletion_closes_the_vendor_for_its_staff_and_customers(fac
 async def test_closed_vendor_cannot_be_approved_again(marketplace, factory):
     await marketplace.staff.client.delete("/me")
 
-    response = await review(await factory.create_user(is_admin=True), "vendors", marketplace.vendor.id, "approved")
+    response = await post_review(await factory.create_user(is_admin=True), "vendors", marketplace.vendor.id, "approved")
 
     assert get_error(response) == (409, "review_not_allowed")
 
@@ -143,3 +145,15 @@ async def test_rental_photo_follows_the_vendor_and_not_its_uploader(factory, del
     await {"member": member, "owner": agency.owner}[deleted_role].client.delete("/me")
 
     assert len(await factory.fetch_all(Image)) == expected_image_count
+
+
+async def test_orders_of_a_closed_vendor_drop_its_erased_logo(marketplace, factory):
+    logo_image_id = UUID(await factory.upload_image(marketplace.staff, "vendor"))
+    await factory.update(Vendor, marketplace.vendor.id, logo_image_id=logo_image_id)
+    order_id = await marketplace.place_order()
+    await marketplace.cancel_order(order_id)
+
+    await marketplace.staff.client.delete("/me")
+
+    vendor = (await marketplace.fetch_order(order_id)).vendor
+    assert (vendor.name_en, vendor.logo_image_id) == ("Tahrir Market", None)

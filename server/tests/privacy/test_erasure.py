@@ -13,11 +13,10 @@ from sabat.orders.models import Order
 from sabat.vendors.models import VendorCategory
 from tests.admin import support as admin_support
 from tests.bookings.support import create_booking, create_center
-from tests.dispatch.shift import send_position
 from tests.listings.support import create_used_item, open_inquiry, send_message
 from tests.pharmacy.support import LINE, Pharmacy, create_request
 from tests.support.marketplace import Marketplace
-from tests.vendors.shop import PROFILE
+from tests.vendors.support import PROFILE
 
 SECRET = "xylophone"
 PHONE = "+201007654321"
@@ -38,7 +37,7 @@ def find_tables_with_personal_data(database_url):
         }
 
 
-async def post(user, path, **body):
+async def post_json(user, path, **body):
     response = await user.client.post(path, json=body, headers={"Idempotency-Key": str(uuid4())})
     assert response.is_success, response.text
     return response
@@ -48,7 +47,7 @@ async def deliver_and_rate(marketplace, content, **values):
     order_id = await marketplace.place_order(content, note=SECRET, **values)
     await marketplace.deliver_order(order_id)
     ratings = [{"target_type": "vendor", "stars": 4, "comment": SECRET}]
-    await post(marketplace.customer, f"/orders/{order_id}/ratings", ratings=ratings)
+    await post_json(marketplace.customer, f"/orders/{order_id}/ratings", ratings=ratings)
     return order_id
 
 
@@ -67,8 +66,8 @@ async def send_parcel_and_errand(marketplace):
         await marketplace.place_order(marketplace.build_parcel(pickup=pickup, dropoff=stop, description=SECRET))
     )
     errand_id = await marketplace.place_order(marketplace.build_errand(request_text=SECRET, store_text=SECRET))
-    await admin_support.purchase_errand(marketplace, errand_id)
-    await admin_support.submit_receipt(marketplace, errand_id, "90")
+    await marketplace.purchase_errand(errand_id)
+    await marketplace.submit_receipt(errand_id, "90")
     (await marketplace.post_job_status(errand_id, "delivered")).raise_for_status()
 
 
@@ -79,7 +78,7 @@ async def use_medical_services(marketplace):
     content = await pharmacy.send_offer(request_id, [LINE | {"name": SECRET}])
     await deliver_and_rate(replace(marketplace, vendor=pharmacy.vendor, staff=pharmacy.staff), content)
     await create_request(marketplace, medicine_names=SECRET)
-    await post(person, "/me/medicines", name=SECRET, interval_days=30, last_ordered="2027-01-10")
+    await post_json(person, "/me/medicines", name=SECRET, interval_days=30, last_ordered="2027-01-10")
     await create_booking(
         person,
         await create_center(factory),
@@ -96,14 +95,14 @@ async def sell_used_item(marketplace):
     inquiry_id = await open_inquiry(buyer, listing)
     await send_message(buyer, inquiry_id)
     (await send_message(person, inquiry_id, f"{SECRET} {PHONE}")).raise_for_status()
-    await post(buyer, f"/listings/{listing['id']}/report", reason="other", note=SECRET)
+    await post_json(buyer, f"/listings/{listing['id']}/report", reason="other", note=SECRET)
 
 
 async def work_as_vendor_and_captain(marketplace, admin):
     factory, person = marketplace.factory, marketplace.customer
     licence_id, card_id = [await factory.upload_image(person, "document") for _ in range(2)]
     application = PROFILE | POINT | {"phone": PHONE, "address_text": SECRET, "licence_image_id": licence_id}
-    vendor = await post(
+    vendor = await post_json(
         person,
         "/vendor-applications",
         **application,
@@ -111,10 +110,10 @@ async def work_as_vendor_and_captain(marketplace, admin):
         open_hours=[{"weekday": 0, "opens": "09:00", "closes": "22:00"}],
         logo_image_id=await factory.upload_image(person, "vendor"),
     )
-    await admin_support.review(admin, "vendors", vendor.json()["id"], "rejected", SECRET)
+    await admin_support.post_review(admin, "vendors", vendor.json()["id"], "rejected", SECRET)
     await person.client.put("/captain-application", json={"vehicle": "car", "plate": SECRET, "id_image_id": card_id})
-    await admin_support.review(admin, "captains", person.id, "approved", SECRET)
-    await send_position(person, POINT)
+    await admin_support.post_review(admin, "captains", person.id, "approved", SECRET)
+    await post_json(person, "/captain/online", **POINT)
 
 
 @pytest.fixture
@@ -132,7 +131,7 @@ async def person(marketplace, factory):
     await sell_used_item(marketplace)
     await work_as_vendor_and_captain(marketplace, admin)
     await factory.upload_image(person, "product")
-    await post(person, "/auth/otp/request", phone=PHONE)
+    await post_json(person, "/auth/otp/request", phone=PHONE)
     await person.client.put("/notifications/device-token", json={"token": SECRET, "platform": "android"})
     async with factory.runtime.database.begin() as session:
         enqueue_sms(session, PHONE, SECRET, SECRET, factory.now)
@@ -166,7 +165,7 @@ async def test_orders_and_ledger_still_balance(person, factory):
     (await person.client.delete("/me")).raise_for_status()
 
     assert {order.id: order.total for order in await factory.fetch_all(Order)} == totals
-    assert await admin_support.fetch_ledger_violations(factory) == []
+    assert await factory.find_ledger_violations() == []
 
 
 async def test_vendor_and_captain_still_read_their_history(person, marketplace):
@@ -193,7 +192,7 @@ async def test_comment_about_a_deleted_captain_is_erased(marketplace, factory, d
     order_id = await marketplace.place_order()
     await marketplace.deliver_order(order_id)
     ratings = [{"target_type": "captain", "stars": 5, "comment": SECRET}]
-    await post(marketplace.customer, f"/orders/{order_id}/ratings", ratings=ratings)
+    await post_json(marketplace.customer, f"/orders/{order_id}/ratings", ratings=ratings)
     admin = await factory.create_user(is_admin=True)
     await admin_support.post_movement(admin, "deposits", captain_id=marketplace.captain.id, amount=204)
 

@@ -2,10 +2,9 @@ import os
 
 import httpx
 import pytest
-from aiosmtpd.controller import Controller
 
 from sabat.core.provisioning import create_database_if_missing, drop_database, replace_database_name
-from tests.production.support import Deployment, SmsInbox
+from tests.production.support import Deployment
 
 
 @pytest.fixture
@@ -18,15 +17,7 @@ def empty_database_url(server_url):
 
 
 @pytest.fixture
-def smtp_server(free_tcp_port_factory):
-    controller = Controller(SmsInbox(), hostname="127.0.0.1", port=free_tcp_port_factory())
-    controller.start()
-    yield controller
-    controller.stop()
-
-
-@pytest.fixture
-def deployment(empty_database_url, smtp_server, free_tcp_port_factory, tmp_path):
+def deployment(empty_database_url, smtp_server, sms_inbox, free_tcp_port_factory, tmp_path):
     url = f"http://127.0.0.1:{free_tcp_port_factory()}"
     environment = {
         "DATABASE_URL": empty_database_url,
@@ -41,6 +32,6 @@ def deployment(empty_database_url, smtp_server, free_tcp_port_factory, tmp_path)
         "SMTP_RECIPIENT_TEMPLATE": "{national}@sms.example.com",
     }
     with httpx.Client(base_url=url, timeout=30, trust_env=False) as client:
-        deployment = Deployment(environment, tmp_path, client, smtp_server.handler)
+        deployment = Deployment(environment, tmp_path, client, sms_inbox)
         yield deployment
         deployment.stop_processes()

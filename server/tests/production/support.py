@@ -1,7 +1,5 @@
 """Runs the installed `sabat` program as an operator does, configured only by its environment."""
 
-import email
-import email.policy
 import json
 import os
 import re
@@ -16,6 +14,7 @@ from uuid import uuid4
 import httpx
 
 from tests.support.factory import encode_image
+from tests.support.sms_inbox import SmsInbox
 
 SABAT_PATH = Path(sys.executable).with_name("sabat")
 TIMEOUT_SECONDS = 120
@@ -48,29 +47,19 @@ def wait_until(get_result):
     raise TimeoutError(f"get_result returned nothing within {TIMEOUT_SECONDS} s")
 
 
-class SmsInbox:
-    def __init__(self):
-        self.texts = {}
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        message = email.message_from_bytes(envelope.content, policy=email.policy.default)
-        self.texts[envelope.rcpt_tos[0]] = message.get_content()
-        return "250 OK"
-
-
 @dataclass
 class SignedInUser:
     client: httpx.Client
     access_token: str
 
-    def call(self, method, path, body=None, **options):
+    def send_request(self, method, path, body=None, **options):
         headers = {"Authorization": f"Bearer {self.access_token}", "Idempotency-Key": str(uuid4())}
         response = self.client.request(method, path, json=body, headers=headers, **options)
         assert response.is_success, response.text
         return response.json() if response.content else None
 
     def upload_document(self):
-        return self.call("POST", "/images", data={"purpose": "document"}, files={"file": encode_image()})["id"]
+        return self.send_request("POST", "/images", data={"purpose": "document"}, files={"file": encode_image()})["id"]
 
 
 @dataclass
@@ -102,8 +91,9 @@ class Deployment:
 
     def sign_in(self, phone, name):
         self.client.post("/auth/otp/request", json={"phone": phone}).raise_for_status()
-        [code] = re.findall(r"[0-9]{6}", self.inbox.texts[f"{phone}@sms.example.com"])
+        text = self.inbox.texts[self.inbox.recipients.index(f"{phone}@sms.example.com")]
+        [code] = re.findall(r"[0-9]{6}", text)
         tokens = self.client.post("/auth/otp/verify", json={"phone": phone, "code": code}).raise_for_status().json()
         user = SignedInUser(self.client, tokens["access_token"])
-        user.call("PATCH", "/me", {"name": name})
+        user.send_request("PATCH", "/me", {"name": name})
         return user

@@ -7,6 +7,7 @@ from sabat.captains.models import Captain
 from sabat.catalog.models import Product
 from sabat.ratings.models import Rating
 from sabat.vendors.models import Vendor
+from tests.support.concurrency import start_until_blocked
 
 pytestmark = pytest.mark.anyio
 
@@ -165,3 +166,14 @@ async def test_captain_reads_their_own_average(marketplace, order_id):
     state = (await marketplace.captain.client.get("/captain/state")).json()
 
     assert (state["rating_avg"], state["rating_count"]) == (4, 1)
+
+
+async def test_rating_does_not_deadlock_with_a_catalog_edit(marketplace, runtime, order_id):
+    request = rate_order(marketplace, order_id, VENDOR_RATING, build_product_rating(marketplace))
+
+    async with runtime.database.begin() as session:
+        await session.get(Vendor, marketplace.vendor.id, with_for_update={"key_share": True})
+        rating = await start_until_blocked(runtime, request)
+        (await session.get_one(Product, marketplace.product.id)).in_stock = False
+
+    assert (await rating).status_code == 204

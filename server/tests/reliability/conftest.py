@@ -1,29 +1,14 @@
 import psycopg
 import pytest
 import schemathesis
-from aiosmtpd.controller import Controller
 
-from dev.processes import HOST, SERVER_DIRECTORY, build_environment, find_free_port
+from dev.processes import SERVER_DIRECTORY, build_environment
 from sabat.core.database import build_libpq_url
 from tests.reliability.api_surface import ApiSurface
 from tests.reliability.customer_cases import build_customer_cases
 from tests.reliability.database_snapshot import DatabaseSnapshot
 from tests.reliability.role_cases import build_role_cases
 from tests.reliability.sample_records import create_sample_records
-from tests.reliability.support import SmsInbox
-
-
-@pytest.fixture
-def smtp_server():
-    controller = Controller(SmsInbox(), hostname=HOST, port=find_free_port(), ready_timeout=30)
-    controller.start()
-    yield controller
-    controller.stop()
-
-
-@pytest.fixture
-def sms_inbox(smtp_server):
-    return smtp_server.handler
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ from sabat.notifications.models import Notification
 from sabat.ratings.models import Rating
 from sabat.vendors.models import Vendor, VendorStaff
 from tests.bookings import support as bookings
-from tests.dispatch import shift
+from tests.dispatch import support as dispatch_support
 from tests.listings import support as listings
 from tests.pharmacy import support as pharmacy
 from tests.reliability.support import create_tokens
@@ -51,7 +51,7 @@ async def add_users(records, factory):
 
 
 async def add_catalog(records, factory):
-    records.barcode_product = await factory.create_product(records.vendor, barcode=BARCODE)
+    await factory.create_product(records.vendor, barcode=BARCODE)
     records.empty_section = await factory.create_section(records.vendor)
     records.section_ids = [str(section.id) for section in await factory.fetch_all(Section)]
     records.public_image_id = await factory.upload_image(records.staff, "product")
@@ -61,7 +61,7 @@ async def add_jobs(records, factory):
     """`captain` has a parcel to pick up, `shopper` a receipt that awaits approval, and `idle_captain` an offer."""
     marketplace = records.marketplace
     records.idle_captain = await factory.create_captain()
-    records.job_offer = await shift.offer_parcel(replace(marketplace, captain=records.idle_captain))
+    records.job_offer = await dispatch_support.offer_parcel(replace(marketplace, captain=records.idle_captain))
 
     records.shopper = await factory.create_captain()
     errands = replace(marketplace, captain=records.shopper)

@@ -19,10 +19,12 @@ from sabat.core.search_text import build_search_text
 from sabat.core.types import ApprovalStatus
 from sabat.ledger.models import AccountKind, TransactionKind
 from sabat.ledger.service import PLATFORM, AccountKey, post_transaction
+from sabat.payments.verification import find_ledger_violations
 from sabat.vendors.hours import ALWAYS_OPEN
 from sabat.vendors.models import Vendor, VendorCategory, VendorStaff
 from sabat.worker import run_jobs_once
 
+KM_PER_DEGREE = 111.195
 VENDOR_POINT = {"lat": 30.0444, "lng": 31.2357}
 # Due north of VENDOR_POINT: 3.08 km in a straight line, which is an estimated 4.0 km by road.
 CUSTOMER_POINT = {"lat": 30.0721, "lng": 31.2357}
@@ -146,6 +148,10 @@ class Factory:
         amounts = {AccountKey(AccountKind.WALLET, user.id): Decimal(amount), PLATFORM: -Decimal(amount)}
         async with self.runtime.database.begin() as session:
             await post_transaction(session, TransactionKind.ADJUST, amounts, self.now)
+
+    async def find_ledger_violations(self):
+        async with self.runtime.database.begin() as session:
+            return await find_ledger_violations(session)
 
     async def upload_image(self, user, purpose):
         response = await user.client.post("/images", data={"purpose": purpose}, files={"file": encode_image()})

@@ -110,6 +110,18 @@ class Marketplace:
         await self.pick_up_order(order_id)
         (await self.post_job_status(order_id, "delivered")).raise_for_status()
 
+    async def purchase_errand(self, order_id):
+        """Take an errand from placed to ready."""
+        await self.assign_captain(order_id)
+        for status in ("preparing", "ready"):
+            (await self.post_job_status(order_id, status)).raise_for_status()
+
+    async def submit_receipt(self, order_id, amount):
+        """Upload a photo, send it with `amount` and return the request body."""
+        receipt = {"image_id": await self.factory.upload_image(self.captain, "receipt"), "amount": amount}
+        (await self.captain.client.put(f"/captain/jobs/{order_id}/receipt", json=receipt)).raise_for_status()
+        return receipt
+
     async def start_card_payment(self, order_id):
         """Start an attempt, open its hosted page and return the payment id."""
         payment = (await self.customer.client.post(f"/orders/{order_id}/card-payment")).raise_for_status().json()

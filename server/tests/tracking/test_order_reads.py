@@ -6,6 +6,7 @@ from sabat.fulfillment.disputes import resolve_dispute
 from sabat.orders.enums import ActorRole, DisputeOutcome
 from sabat.orders.service import lock_order
 from sabat.orders.transitions import Actor
+from tests.errands.support import PurchasedErrand
 from tests.support.queries import capture_statements
 
 pytestmark = pytest.mark.anyio
@@ -21,14 +22,8 @@ async def list_order_ids(user, **params):
 
 
 async def submit_errand_receipt(marketplace, amount):
-    order_id = await marketplace.place_order(marketplace.build_errand())
-    await marketplace.assign_captain(order_id)
-    for status in ("preparing", "ready"):
-        await marketplace.post_job_status(order_id, status)
-    image_id = await marketplace.factory.upload_image(marketplace.captain, "receipt")
-    body = {"image_id": image_id, "amount": amount}
-    (await marketplace.captain.client.put(f"/captain/jobs/{order_id}/receipt", json=body)).raise_for_status()
-    return order_id, image_id
+    errand = await PurchasedErrand.create(marketplace)
+    return errand.id, (await errand.submit_receipt(amount))["image_id"]
 
 
 @pytest.mark.parametrize("suffix", ["", "/track"])

@@ -31,6 +31,16 @@ async def test_eta_before_pickup_includes_the_approach(marketplace):
     assert (await track_order(marketplace, order_id))["eta_min"] == 18
 
 
+async def test_parcel_eta_replaces_the_pickup_estimate_with_the_approach(marketplace):
+    order_id = await marketplace.place_order(marketplace.build_parcel())
+    await marketplace.assign_captain(order_id)
+    estimated_eta = (await track_order(marketplace, order_id))["eta_min"]
+
+    await marketplace.save_captain_position(MIDPOINT)
+
+    assert (estimated_eta, (await track_order(marketplace, order_id))["eta_min"]) == (27, 18)
+
+
 async def test_route_after_pickup_starts_at_the_captain(marketplace):
     order_id = await marketplace.place_order()
     await marketplace.pick_up_order(order_id)

@@ -1,7 +1,8 @@
 import pytest
 
 from sabat.vendors.models import Vendor
-from tests.vendors.shop import PROFILE, create_shop, get_error, get_field_rules
+from tests.support.responses import get_error, get_field_rules
+from tests.vendors.support import PROFILE, create_shop
 
 pytestmark = pytest.mark.anyio
 

@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 
 from sabat.core.types import ApprovalStatus
-from tests.vendors.shop import create_shop, get_error
+from tests.support.responses import get_error
+from tests.vendors.support import create_shop
 
 pytestmark = pytest.mark.anyio
 

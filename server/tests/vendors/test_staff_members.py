@@ -4,7 +4,8 @@ import pytest
 
 from sabat.notifications.models import Notification
 from sabat.vendors import staff
-from tests.vendors.shop import create_shop, get_error
+from tests.support.responses import get_error
+from tests.vendors.support import create_shop
 
 pytestmark = pytest.mark.anyio
 

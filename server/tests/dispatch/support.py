@@ -2,9 +2,7 @@ from decimal import Decimal
 
 from sabat.ledger.models import AccountKind, TransactionKind
 from sabat.ledger.service import PLATFORM, AccountKey, post_transaction
-from tests.support.factory import VENDOR_POINT
-
-KM_PER_DEGREE = 111.195
+from tests.support.factory import KM_PER_DEGREE, VENDOR_POINT
 
 
 def build_point(km_south_of_vendor=0):

@@ -27,11 +27,3 @@ async def create_shop(factory, **values):
     vendor = await factory.create_vendor(owner, **values)
     await factory.save(VendorStaff(vendor_id=vendor.id, user_id=member.id))
     return Shop(vendor, owner, member, f"/staff/vendors/{vendor.id}")
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def get_field_rules(response):
-    return {failure["field"]: failure["rule"] for failure in response.json()["details"]["fields"]}
