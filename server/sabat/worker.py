@@ -1,4 +1,5 @@
 import asyncio
+from datetime import UTC, datetime
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -30,10 +31,12 @@ JOBS = [
 
 
 async def run_worker(runtime: Runtime) -> None:
-    """Run each job at its interval until the task is cancelled."""
+    """Run each job at once, so that restarts cannot postpone it, and then at its interval until cancellation."""
     scheduler = AsyncIOScheduler(job_defaults={"coalesce": True, "misfire_grace_time": None}, timezone="UTC")
     for job in JOBS:
-        scheduler.add_job(job.run, "interval", args=[runtime], seconds=job.interval.total_seconds())
+        scheduler.add_job(
+            job.run, "interval", args=[runtime], seconds=job.interval.total_seconds(), next_run_time=datetime.now(UTC)
+        )
     scheduler.start()
     logger.info("worker_started", job_count=len(JOBS))
     try:

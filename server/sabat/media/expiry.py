@@ -1,6 +1,7 @@
-"""Deletes uploads that no record came to use, and the images of deleted accounts."""
+"""Deletes the images whose `expires_at` has passed."""
 
 from collections.abc import Iterable
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
@@ -14,10 +15,12 @@ from sabat.runtime import Runtime
 
 logger = structlog.get_logger()
 
+UNUSED_IMAGE_LIFETIME = timedelta(days=1)
 
-async def delete_expired_images(runtime: Runtime) -> None:
+
+async def delete_expired_images(runtime: Runtime, now: datetime) -> None:
     async with runtime.database.read() as session:
-        image_ids = (await session.exec(select(Image.id).where(col(Image.expires_at) <= runtime.clock.now()))).all()
+        image_ids = (await session.exec(select(Image.id).where(col(Image.expires_at) <= now))).all()
     await delete_images_if_expired(runtime, image_ids)
 
 

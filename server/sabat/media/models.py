@@ -32,5 +32,5 @@ class Image(SQLModel, table=True):
     width: int
     height: int
     created_at: datetime
-    # When the worker deletes the image. None once a record refers to it.
+    # When the worker deletes the image. None while a record refers to it.
     expires_at: datetime | None = Field(default=None, index=True)

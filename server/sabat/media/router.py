@@ -10,6 +10,7 @@ from sabat.core.errors import NotFoundError
 from sabat.core.events import Topic
 from sabat.core.rate_limits import RateLimit, consume_rate_limit
 from sabat.media import service
+from sabat.media.expiry import UNUSED_IMAGE_LIFETIME
 from sabat.media.models import PUBLIC_PURPOSES, Image, ImagePurpose, ImageSize
 from sabat.media.responses import IMAGE_ROUTE_OPTIONS, create_image_response
 from sabat.media.schemas import ImageOut
@@ -17,7 +18,6 @@ from sabat.runtime import AppRuntime, Now, Session
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 UPLOAD_LIMIT = RateLimit("image_upload", 200, timedelta(hours=1))
-UNUSED_UPLOAD_LIFETIME = timedelta(days=1)
 
 router = APIRouter(tags=[Topic.MEDIA])
 
@@ -35,7 +35,7 @@ async def upload_image(
     # A rejected file counts too, and decoding holds no connection.
     await session.commit()
     image = await service.store_image(runtime.settings.media_directory, file.file, user.id, purpose, now)
-    image.expires_at = now + UNUSED_UPLOAD_LIFETIME
+    image.expires_at = now + UNUSED_IMAGE_LIFETIME
     session.add(image)
     return ImageOut.model_validate(image)
 

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sabat.media.expiry import delete_expired_images
+from sabat.privacy.unused_images import delete_unused_images
 from sabat.runtime import Job
 
-JOBS = [Job(delete_expired_images, timedelta(minutes=10))]
+JOBS = [Job(delete_unused_images, timedelta(hours=6))]
