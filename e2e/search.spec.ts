@@ -17,6 +17,15 @@ test('one misspelled search shows which pharmacies have a medicine', async ({ op
   await expect(page.getByRole('dialog', { name: PARACETAMOL.name })).toBeVisible();
 });
 
+test('Home’s search field focuses the Search tab’s field on a later visit too', async ({ openApp, server }) => {
+  const page = await openApp('/search', { user: await server.signIn(DEMO_PHONES.customer) });
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await page.getByRole('button', { name: 'A dish, a medicine or a store' }).click();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
 test('an Arabic spelling variant finds the vendor and becomes a recent search', async ({ openApp, server }) => {
   const page = await openApp('/search', { user: await server.signIn(DEMO_PHONES.customer), language: 'ar' });
 

@@ -125,17 +125,17 @@ test('a scheduled order shows its delivery time', async ({ openApp, server }) =>
   await captureScreen(page, 'tracking-scheduled');
 });
 
-test('Home links to the active orders that it has no room for', async ({ openApp, server }) => {
+test('Home expands to show every active order', async ({ openApp, server }) => {
   const customer = await server.signIn(DEMO_PHONES.customer);
   for (let index = 0; index < 3; index++) await createOrder(customer);
   const page = await openApp('/', { user: customer });
-  const link = page.getByRole('button', { name: 'All active orders (3)' });
-  await expect(link).toBeVisible();
+  const expandButton = page.getByRole('button', { name: 'All active orders (3)' });
+  await expect(expandButton).toBeVisible();
   await captureScreen(page, 'home-many-orders');
 
-  await link.click();
+  await expandButton.click();
 
-  await expect(page.getByRole('tab', { name: 'Orders', selected: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Waiting for confirmation/ })).toHaveCount(3);
 });
 
 test('reordering from Home fills the cart', async ({ openApp, server }) => {

@@ -20,12 +20,13 @@ import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import { invalidateTopics } from '@/lib/api/queryClient';
 
 import { BalanceTiles } from './BalanceTiles';
+import { PrescriptionBanner } from './PrescriptionBanner';
 import { ServiceTiles } from './ServiceTiles';
 
 const COMPACT_BAR_OFFSET = 96;
 
 function openSearch(): void {
-  router.navigate('/search');
+  router.navigate({ pathname: '/search', params: { focus: 'true' } });
 }
 
 export function HomeScreen() {
@@ -51,6 +52,7 @@ export function HomeScreen() {
         <ServiceTiles />
         <BalanceTiles />
         <OrderAgain />
+        <PrescriptionBanner />
       </ScrollScreen>
       {isPastThreshold && (
         <CompactBar className="bg-hero">

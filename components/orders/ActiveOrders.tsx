@@ -1,40 +1,52 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Picture } from '@/components/ui/Illustration';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CustomerOrderSummary } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { getOrderIllustration, openOrder, useOrderTitle } from '@/lib/orders/presentation';
-import { isOrderOpen, useOrderTracking, useRecentOrders } from '@/lib/orders/queries';
+import { useActiveOrders, useOrderTracking } from '@/lib/orders/queries';
+import { joinParts } from '@/lib/text';
 
 import { OrderProgress } from './OrderProgress';
 
 /** More cards would push the service tiles off the screen. */
-const MAX_CARD_COUNT = 2;
+const COLLAPSED_CARD_COUNT = 2;
 
 export function ActiveOrders() {
   const { t } = useTranslation();
-  const openOrders = useRecentOrders().filter(isOrderOpen);
-  // An order in progress is more urgent than a scheduled one.
-  const orders = [
-    ...openOrders.filter(({ stage }) => stage !== 'scheduled'),
-    ...openOrders.filter(({ stage }) => stage === 'scheduled'),
-  ];
+  const { data: orders = [], isLoadingError, refetch } = useActiveOrders();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isLoadingError) {
+    return (
+      <Row
+        icon="refresh"
+        tone="danger"
+        title={t('home.ordersError.title')}
+        subtitle={t('home.ordersError.message')}
+        onPress={refetch}
+      />
+    );
+  }
+
+  const visibleOrders = isExpanded ? orders : orders.slice(0, COLLAPSED_CARD_COUNT);
   return (
     <>
-      {orders.slice(0, MAX_CARD_COUNT).map((order) => (
+      {visibleOrders.map((order) => (
         <ActiveOrderCard key={order.id} order={order} />
       ))}
-      {orders.length > MAX_CARD_COUNT && (
+      {orders.length > COLLAPSED_CARD_COUNT && (
         <Button
           isCompact
           variant="secondary"
-          title={t('home.allActiveOrders', { total: orders.length })}
-          onPress={() => router.navigate('/orders?tab=orders')}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          title={isExpanded ? t('home.fewerOrders') : t('home.allActiveOrders', { total: orders.length })}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
     </>
@@ -55,7 +67,7 @@ function ActiveOrderCard({ order }: { order: CustomerOrderSummary }) {
             {t(`orders.stages.${order.stage}`)}
           </Text>
           <Text variant="caption" color="muted-on-dark" numberOfLines={1}>
-            {order.scheduled_at ? `${title} · ${formatDayAndTime(order.scheduled_at)}` : title}
+            {joinParts(title, order.scheduled_at && formatDayAndTime(order.scheduled_at))}
           </Text>
         </View>
         {order.stage !== 'scheduled' && <RemainingTime orderId={order.id} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useRecentOrders } from '@/lib/orders/queries';
+import { useOrders } from '@/lib/orders/queries';
 import { selectOrdersToRepeat } from '@/lib/orders/reorder';
 
 import { OrderCard } from './OrderCard';
@@ -11,7 +11,8 @@ const MAX_ORDER_COUNT = 3;
 
 export function OrderAgain() {
   const { t } = useTranslation();
-  const orders = selectOrdersToRepeat(useRecentOrders()).slice(0, MAX_ORDER_COUNT);
+  const recentOrders = useOrders().data?.pages[0]?.items ?? [];
+  const orders = selectOrdersToRepeat(recentOrders).slice(0, MAX_ORDER_COUNT);
   const { startReorder, pendingOrderId, reorderSheets } = useReorder();
   if (orders.length === 0) return null;
   return (

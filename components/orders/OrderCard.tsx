@@ -11,6 +11,7 @@ import { useFormatter } from '@/lib/i18n/format';
 import { getOrderIllustration, openOrder, useOrderTitle } from '@/lib/orders/presentation';
 import { isOrderOpen } from '@/lib/orders/queries';
 import { isReorderable } from '@/lib/orders/reorder';
+import { joinParts } from '@/lib/text';
 
 import { OrderProgress } from './OrderProgress';
 
@@ -39,7 +40,7 @@ export function OrderCard({ order, onReorder, isReordering }: OrderCardProps) {
               <Text weight="bold">{formatMoney(order.total)}</Text>
             </View>
             <Text variant="caption" color="ink-soft" numberOfLines={1}>
-              {order.items.map(pickName).join(' · ') || order.dropoff.text}
+              {joinParts(...order.items.map(pickName)) || order.dropoff.text}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1}>
               {formatDayAndTime(order.scheduled_at ?? order.created_at)}

@@ -1,5 +1,7 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ComponentRef, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type TextInput, View } from 'react-native';
 
 import { AddressPill } from '@/components/addresses/AddressPill';
 import { Hero } from '@/components/ui/Hero';
@@ -17,12 +19,25 @@ import { SearchSuggestions } from './SearchSuggestions';
 
 const MIN_TEXT_LENGTH = 2;
 
+/** The `focus` parameter opens the keyboard. `autoFocus` would do so only once, because a tab stays mounted. */
 export function SearchScreen() {
   const { t } = useTranslation();
   const text = useSearchStore((state) => state.text);
   const searchedText = useDebouncedValue(text.trim());
   const destination = useDestination();
   const paddingBottom = useContentBottomPadding();
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  useFocusEffect(() => {
+    if (!focus) return;
+    inputRef.current?.focus();
+    router.setParams({ focus: undefined });
+  });
+
+  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [searchedText]);
+
   return (
     <Screen>
       <Hero>
@@ -33,7 +48,7 @@ export function SearchScreen() {
           <AddressPill />
         </View>
         <SearchField
-          autoFocus={destination !== undefined}
+          ref={inputRef}
           placeholder={t('search.placeholder')}
           value={text}
           onChangeText={setSearchText}
@@ -41,7 +56,7 @@ export function SearchScreen() {
         />
       </Hero>
       {destination ? (
-        <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scrollRef} keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
           <View className="gap-3 px-gutter" style={{ paddingBottom }}>
             {searchedText.length >= MIN_TEXT_LENGTH ? (
               <SearchResultList text={searchedText} destination={destination} />
@@ -51,7 +66,7 @@ export function SearchScreen() {
           </View>
         </ScrollView>
       ) : (
-        <AddressPrompt />
+        <AddressPrompt skeleton={<SearchSuggestions />} />
       )}
     </Screen>
   );

@@ -1,8 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { CustomerOrder, CustomerOrderSummary, OrderTracking } from '@/lib/api/generated';
-import { getOrderOptions, listOrdersInfiniteOptions, trackOrderOptions } from '@/lib/api/queries';
+import { getOrderOptions, listOrdersInfiniteOptions, listOrdersOptions, trackOrderOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION, POLL_INTERVAL_MS } from '@/lib/api/queryClient';
+
+/** The largest page that the server returns. */
+const MAX_ACTIVE_ORDER_COUNT = 100;
 
 export function isOrderOpen(order: Pick<CustomerOrderSummary, 'closed_at'>): boolean {
   return order.closed_at === null;
@@ -12,7 +15,7 @@ export function hasOpenDispute(order: CustomerOrder): boolean {
   return order.dispute?.outcome === null;
 }
 
-/** The customer's orders, newest first. Home and the Orders tab share this query. */
+/** The customer's orders, newest first. */
 export function useOrders() {
   return useInfiniteQuery({
     ...listOrdersInfiniteOptions(),
@@ -21,8 +24,16 @@ export function useOrders() {
   });
 }
 
-export function useRecentOrders(): CustomerOrderSummary[] {
-  return useOrders().data?.pages[0]?.items ?? [];
+/** The open orders, however old. An order in progress comes before a scheduled one. */
+export function useActiveOrders() {
+  return useQuery({
+    ...listOrdersOptions({ query: { is_active: true, limit: MAX_ACTIVE_ORDER_COUNT } }),
+    refetchInterval: ({ state }) => (state.data?.items.length ? POLL_INTERVAL_MS : false),
+    select: ({ items }) => [
+      ...items.filter(({ stage }) => stage !== 'scheduled'),
+      ...items.filter(({ stage }) => stage === 'scheduled'),
+    ],
+  });
 }
 
 export function useOrder(orderId: string) {

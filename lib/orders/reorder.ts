@@ -1,6 +1,8 @@
 import type { CustomerOrderSummary, OrderLine, ProductOut } from '@/lib/api/generated';
 import { type CartLine, createLine, isLineOrderable } from '@/lib/cart/lines';
 
+import { isOrderOpen } from './queries';
+
 export type ReorderPlan = { lines: CartLine[]; unavailableLines: OrderLine[] };
 
 export function listProductIds(order: CustomerOrderSummary): string[] {
@@ -8,7 +10,7 @@ export function listProductIds(order: CustomerOrderSummary): string[] {
 }
 
 export function isReorderable(order: CustomerOrderSummary): boolean {
-  return order.closed_at !== null && listProductIds(order).length > 0;
+  return !isOrderOpen(order) && listProductIds(order).length > 0;
 }
 
 /** Rebuilds the lines as they were first ordered, from the current `products`. */

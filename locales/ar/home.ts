@@ -3,6 +3,9 @@ export const home = {
   wallet: 'المحفظة',
   points: 'نقاطك',
   allActiveOrders: 'كل طلباتك الشغّالة ({{total}})',
+  fewerOrders: 'اعرض أقل',
+  ordersError: { title: 'معرفناش نحمّل طلباتك', message: 'دوس هنا عشان تجرّب تاني.' },
+  prescription: { title: 'معاك روشتة؟', message: 'صوّرها، والصيدليات القريبة تبعتلك عروضها.' },
   services: {
     food: 'مطاعم',
     grocery: 'سوبر ماركت',

@@ -3,6 +3,9 @@ export const home = {
   wallet: 'Wallet',
   points: 'Your points',
   allActiveOrders: 'All active orders ({{total}})',
+  fewerOrders: 'Show fewer',
+  ordersError: { title: 'We couldn’t load your orders', message: 'Tap to retry.' },
+  prescription: { title: 'Got a prescription?', message: 'Snap it and get offers from nearby pharmacies.' },
   services: {
     food: 'Food',
     grocery: 'Grocery',

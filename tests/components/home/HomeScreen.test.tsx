@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAddress, createProfile } from '@/tests/support/factories';
+import { createErrorResponse, type RecordedRequest } from '@/tests/support/mockApi';
+import { createCustomerOrder, createDeliveredOrder } from '@/tests/support/orderFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 test('Home shows the wallet and points of the profile', async () => {
@@ -8,6 +10,23 @@ test('Home shows the wallet and points of the profile', async () => {
 
   expect(await screen.findByText('EGP 250.50')).toBeOnTheScreen();
   expect(screen.getByText('320 points')).toBeOnTheScreen();
+});
+
+test('Home shows an active order that is older than the first page of orders', async () => {
+  const listOrders = ({ query }: RecordedRequest) =>
+    query.has('is_active')
+      ? { items: [createCustomerOrder()], next_cursor: null }
+      : { items: [createDeliveredOrder({ id: 'order-2' })], next_cursor: 'page-2' };
+
+  await renderApp('/', { routes: { 'GET /orders': listOrders } });
+
+  expect(await screen.findByText('Waiting for confirmation')).toBeOnTheScreen();
+});
+
+test('Home says when it cannot load the active orders', async () => {
+  await renderApp('/', { routes: { 'GET /orders': createErrorResponse(429, 'rate_limited') } });
+
+  expect(await screen.findByRole('button', { name: /couldn’t load your orders/ })).toBeOnTheScreen();
 });
 
 test('Home needs one round of requests once the profile is known', async () => {
