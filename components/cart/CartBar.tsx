@@ -7,12 +7,12 @@ import { useCartStore } from '@/lib/cart/cartStore';
 import { countItems, estimateSubtotal } from '@/lib/cart/lines';
 import { useFormatter } from '@/lib/i18n/format';
 
-/** Shown while the cart holds this vendor's products. */
-export function CartBar({ vendorId }: { vendorId: string }) {
+/** Shown while the cart has items. With `vendorId`, only while they are that vendor's. */
+export function CartBar({ vendorId }: { vendorId?: string }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { vendor, lines } = useCartStore();
-  if (vendor?.id !== vendorId) return null;
+  if (!vendor || (vendorId && vendor.id !== vendorId)) return null;
   return (
     <ActionBar>
       <Button

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { Picture } from '@/components/ui/Illustration';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { ProductBadges } from '@/components/vendors/ProductBadges';
+import { ProductPicture } from '@/components/vendors/ProductPicture';
 import type { VendorCategory } from '@/lib/api/generated';
 import { updateLine } from '@/lib/cart/cartStore';
 import {
@@ -17,7 +17,7 @@ import {
   MAX_LINE_QUANTITY,
 } from '@/lib/cart/lines';
 import { useFormatter } from '@/lib/i18n/format';
-import { getIllustration } from '@/lib/vendors/illustrations';
+import { joinParts } from '@/lib/text';
 
 type CartLineCardProps = { line: CartLine; category: VendorCategory; onEdit(): void };
 
@@ -26,7 +26,8 @@ export function CartLineCard({ line, category, onEdit }: CartLineCardProps) {
   const { formatMoney, pickName } = useFormatter();
   const { product } = line;
   const name = pickName(product);
-  const details = getSelectedChoices(line).map(pickName).join(' · ') || t(`vendors.saleUnits.${product.sale_unit}`);
+  const unit = product.sale_unit !== 'piece' && t(`vendors.saleUnits.${product.sale_unit}`);
+  const details = joinParts(unit, ...getSelectedChoices(line).map(pickName));
   return (
     <View className="flex-row items-center gap-2 rounded-card bg-surface p-3">
       <Touchable
@@ -35,12 +36,14 @@ export function CartLineCard({ line, category, onEdit }: CartLineCardProps) {
         className="flex-row items-center gap-3"
         onPress={onEdit}
       >
-        <Picture illustration={getIllustration(product, category)} imageId={product.image_id} size={56} />
+        <ProductPicture product={product} category={category} size={56} />
         <View className="flex-1 items-start">
           <Text weight="bold">{name}</Text>
-          <Text variant="caption" color="muted">
-            {details}
-          </Text>
+          {details !== '' && (
+            <Text variant="caption" color="muted">
+              {details}
+            </Text>
+          )}
           {line.note !== '' && (
             <Text variant="caption" color="brand-ink" numberOfLines={2}>
               {line.note}

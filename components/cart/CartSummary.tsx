@@ -15,7 +15,7 @@ export function CartSummary({ lines, delivery }: { lines: CartLine[]; delivery: 
       <AmountLine label={t('units.items', { count: countItems(lines) })} amount={estimateSubtotal(lines)} />
       {delivery && (
         <AmountLine
-          label={t('cart.delivery', { distance: formatDistance(delivery.distance_km) })}
+          label={t('checkout.deliveryOver', { distance: formatDistance(delivery.distance_km) })}
           amount={delivery.fee}
         />
       )}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { type CartVendor, replaceCart, useCartStore } from '@/lib/cart/cartStore';
-import type { CartLine } from '@/lib/cart/lines';
+import { type CartLine, MAX_LINE_COUNT, mergeLines } from '@/lib/cart/lines';
 import { useFormatter } from '@/lib/i18n/format';
+import { showToast } from '@/lib/toast';
 
 /** `onDone` runs once the cart has changed, and not if the user keeps the other vendor's cart. */
 export type ChangeCart = (vendor: CartVendor, lines: CartLine[], onDone?: () => void) => void;
@@ -42,8 +43,10 @@ export function useAddToCart(): CartActions {
 
   const addToCart: ChangeCart = (vendor, lines, onDone) => {
     const cart = useCartStore.getState();
-    if (cart.vendor?.id === vendor.id) commitCart(vendor, [...cart.lines, ...lines], onDone);
-    else fillCart(vendor, lines, onDone);
+    if (cart.vendor?.id !== vendor.id) return fillCart(vendor, lines, onDone);
+    const mergedLines = mergeLines([...cart.lines, ...lines]);
+    if (mergedLines.length > MAX_LINE_COUNT) return showToast(t('cart.full', { limit: MAX_LINE_COUNT }), 'danger');
+    commitCart(vendor, mergedLines, onDone);
   };
 
   function confirmChange(): void {

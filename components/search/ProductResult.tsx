@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { AddButton } from '@/components/vendors/AddButton';
 import { OpenBadge } from '@/components/vendors/OpenBadge';
 import { ProductBadges } from '@/components/vendors/ProductBadges';
+import { ProductPicture } from '@/components/vendors/ProductPicture';
 import type { ProductActions } from '@/components/vendors/useProductActions';
 import { DeliveryFacts } from '@/components/vendors/VendorFacts';
 import type { ProductOut, VendorOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { saveCurrentSearch } from '@/lib/search/searchStore';
-import { getIllustration, getProductFill } from '@/lib/vendors/illustrations';
 
 type ProductResultProps = { product: ProductOut; vendor: VendorOut; actions: ProductActions };
 
@@ -33,12 +32,7 @@ export function ProductResult({ product, vendor, actions }: ProductResultProps) 
     <View className="gap-2 rounded-card bg-surface p-3">
       <View className="flex-row items-center gap-2">
         <Touchable flex={1} className="flex-row items-center gap-3" onPress={openInCatalog}>
-          <Picture
-            illustration={getIllustration(product, vendor.category)}
-            imageId={product.image_id}
-            fill={getProductFill(product.id)}
-            size={68}
-          />
+          <ProductPicture product={product} category={vendor.category} size={68} />
           <View className="flex-1">
             <Text weight="bold" numberOfLines={3}>
               {pickName(product)}

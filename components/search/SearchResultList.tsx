@@ -26,10 +26,8 @@ export function SearchResultList({ text, destination }: { text: string; destinat
     ...searchMarketplaceOptions({ query: { q: text, ...destination, limit: RESULT_LIMIT } }),
     ...SEARCH_CACHE_OPTIONS,
   });
-  // Offline, the results of the previous text would stay on screen as if they answered this one.
-  const data = query.isPaused && query.isPlaceholderData ? undefined : query.data;
   return (
-    <QueryContent query={{ ...query, data }} skeleton={<ListSkeleton pictureSize={64} />}>
+    <QueryContent query={query} skeleton={<ListSkeleton pictureSize={64} />}>
       {(results) =>
         results.products.length + results.vendors.length > 0 ? (
           <>

@@ -6,13 +6,16 @@ import { Button } from '@/components/ui/Button';
 import { CompactBar, useScrollThreshold } from '@/components/ui/CompactBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { GridSkeleton } from '@/components/ui/Skeleton';
 import type { VendorDetail } from '@/lib/api/generated';
+import { invalidateTopics } from '@/lib/api/queryClient';
 import { goBack } from '@/lib/navigation';
 import { useCatalogQuery } from '@/lib/vendors/queries';
 
-import { ProductGridSkeleton, ProductRow } from './ProductGrid';
+import { ProductRow } from './ProductGrid';
+import { SectionChips } from './SectionChips';
 import type { ProductActions } from './useProductActions';
-import { COVER_HEIGHT, SectionChips, VendorHeader, VendorToolbar } from './VendorHeader';
+import { COVER_HEIGHT, VendorHeader, VendorToolbar } from './VendorHeader';
 
 type CatalogBrowserProps = { vendor: VendorDetail; actions: ProductActions; onSearch(): void };
 
@@ -36,6 +39,7 @@ export function CatalogBrowser({ vendor, actions, onSearch }: CatalogBrowserProp
         key={listKey}
         query={query}
         onScroll={handleScroll}
+        onRefresh={() => invalidateTopics(['vendors'])}
         header={
           <>
             <VendorHeader vendor={vendor} onSearch={onSearch} />
@@ -43,7 +47,7 @@ export function CatalogBrowser({ vendor, actions, onSearch }: CatalogBrowserProp
           </>
         }
         renderItem={(row) => <ProductRow row={row} vendor={vendor} actions={actions} />}
-        skeleton={<ProductGridSkeleton />}
+        skeleton={<GridSkeleton />}
         empty={
           <EmptyState
             illustration="shop"

@@ -8,6 +8,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
+import { GridSkeleton } from '@/components/ui/Skeleton';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { VendorDetail } from '@/lib/api/generated';
@@ -15,7 +16,7 @@ import { useFormatter } from '@/lib/i18n/format';
 import { setSearchText } from '@/lib/search/searchStore';
 import { useCatalogQuery } from '@/lib/vendors/queries';
 
-import { ProductGridSkeleton, ProductRow } from './ProductGrid';
+import { ProductRow } from './ProductGrid';
 import type { ProductActions } from './useProductActions';
 
 type CatalogSearchProps = { vendor: VendorDetail; actions: ProductActions; onClose(): void };
@@ -50,7 +51,7 @@ export function CatalogSearch({ vendor, actions, onClose }: CatalogSearchProps) 
       <PagedList
         query={query}
         renderItem={(row) => <ProductRow row={row} vendor={vendor} actions={actions} />}
-        skeleton={<ProductGridSkeleton />}
+        skeleton={<GridSkeleton />}
         empty={
           <EmptyState
             illustration="magnifier"

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { ChoiceRow, RowGroup } from '@/components/ui/Row';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -44,9 +44,13 @@ export function FilterBar(props: FilterBarProps) {
           onPress={() => onChange({ ...filters, isHighlyRated: !filters.isHighlyRated })}
         />
       </ChipRow>
-      <Sheet title={t('vendors.list.filter')} isOpen={sheet.isOpen} onClose={sheet.close}>
+      <Sheet
+        title={t('vendors.list.filter')}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        footer={<Button title={t('vendors.list.showResults')} onPress={sheet.close} />}
+      >
         <FilterFields {...props} />
-        <Button title={t('vendors.list.showResults')} onPress={sheet.close} />
         <Button variant="text" title={t('vendors.list.clearFilters')} onPress={() => onChange(DEFAULT_FILTERS)} />
       </Sheet>
     </>
@@ -59,16 +63,13 @@ function FilterFields({ filters, availableTags, onChange }: FilterBarProps) {
   return (
     <>
       <SectionTitle title={t('vendors.list.sortBy')} />
-      <RowGroup>
-        {SORTS.map((sort) => (
-          <ChoiceRow
-            key={sort}
-            title={t(`vendors.sorts.${sort}`)}
-            isSelected={filters.sort === sort}
-            onPress={() => onChange({ ...filters, sort })}
-          />
-        ))}
-      </RowGroup>
+      <ChoiceChips
+        layout="wrap"
+        options={SORTS}
+        value={filters.sort}
+        getLabel={(sort) => t(`vendors.sorts.${sort}`)}
+        onChange={(sort) => onChange({ ...filters, sort })}
+      />
       {tags.length > 0 && <SectionTitle title={t('vendors.list.kind')} />}
       <View className="flex-row flex-wrap gap-2">
         {tags.map((tag) => (

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { ProductOut } from '@/lib/api/generated';
 import { countSelectedChoices, toggleChoice } from '@/lib/cart/lines';
 import { useFormatter } from '@/lib/i18n/format';
+import { joinParts } from '@/lib/text';
 
 type OptionGroupFieldProps = {
   group: ProductOut['options'][number];
@@ -21,9 +22,10 @@ export function OptionGroupField({ group, choiceIds, onChange }: OptionGroupFiel
   const isMultiple = group.max_choice_count > 1;
   const isFull = isMultiple && selectedCount >= group.max_choice_count;
   const requirement = group.is_required ? t('vendors.product.required') : t('vendors.product.optional');
-  const label = isMultiple
-    ? `${requirement} · ${t('vendors.product.maxChoices', { count: group.max_choice_count })}`
-    : requirement;
+  const label = joinParts(
+    requirement,
+    isMultiple && t('vendors.product.maxChoices', { count: group.max_choice_count }),
+  );
   const requiredTone = selectedCount > 0 ? 'success' : 'brand';
   return (
     <>

@@ -5,12 +5,7 @@ import type { ProductOut } from '@/lib/api/generated';
 
 export function ProductBadges({ product }: { product: ProductOut }) {
   const { t } = useTranslation();
-  return (
-    <>
-      {!product.in_stock && <Badge tone="danger" label={t('vendors.product.outOfStock')} />}
-      {product.requires_prescription && (
-        <Badge tone="brand" icon="document-text" label={t('vendors.product.prescription')} />
-      )}
-    </>
-  );
+  if (!product.in_stock) return <Badge tone="danger" label={t('vendors.product.outOfStock')} />;
+  if (!product.requires_prescription) return null;
+  return <Badge tone="brand" icon="document-text" label={t('vendors.product.prescription')} />;
 }

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Picture } from '@/components/ui/Illustration';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/theme';
 import type { ProductOut, VendorDetail } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { type CatalogRow, COLUMN_COUNT } from '@/lib/vendors/catalogRows';
-import { getIllustration, getProductFill } from '@/lib/vendors/illustrations';
 
 import { AddButton } from './AddButton';
 import { ProductBadges } from './ProductBadges';
+import { ProductPicture } from './ProductPicture';
 import type { ProductActions } from './useProductActions';
 
 const PICTURE_HEIGHT = 108;
@@ -46,10 +44,9 @@ function ProductCard({ product, vendor, actions }: GridProps & { product: Produc
     <View className="flex-1 rounded-card bg-surface">
       <Touchable flex={1} className="px-2 pt-2" onPress={() => actions.openProduct(vendor, product)}>
         <View className={product.in_stock ? '' : 'opacity-40'}>
-          <Picture
-            illustration={getIllustration(product, vendor.category)}
-            imageId={product.image_id}
-            fill={getProductFill(product.id)}
+          <ProductPicture
+            product={product}
+            category={vendor.category}
             size={PICTURE_HEIGHT}
             isFullWidth
             radius={radii.row}
@@ -75,21 +72,6 @@ function ProductCard({ product, vendor, actions }: GridProps & { product: Produc
           {product.in_stock && <AddButton product={product} onAdd={() => actions.addProduct(vendor, product)} />}
         </View>
       </View>
-    </View>
-  );
-}
-
-export function ProductGridSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <View role="progressbar" aria-label={t('common.loading')} className="flex-row flex-wrap gap-3">
-      {Array.from({ length: 3 * COLUMN_COUNT }, (_, index) => (
-        <View key={index} className="grow basis-2/5 gap-3 rounded-card bg-surface p-2 pb-4">
-          <Skeleton height={PICTURE_HEIGHT} radius={radii.row} />
-          <Skeleton height={14} width="80%" />
-          <Skeleton height={14} width="40%" />
-        </View>
-      ))}
     </View>
   );
 }

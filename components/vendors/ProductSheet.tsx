@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NoteField } from '@/components/cart/NoteField';
 import { Button } from '@/components/ui/Button';
-import { Picture } from '@/components/ui/Illustration';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { radii } from '@/constants/theme';
 import type { ProductOut, VendorCategory } from '@/lib/api/generated';
 import {
@@ -19,13 +18,11 @@ import {
   MAX_LINE_QUANTITY,
 } from '@/lib/cart/lines';
 import { useFormatter } from '@/lib/i18n/format';
-import { getIllustration, getProductFill } from '@/lib/vendors/illustrations';
 
 import { OptionGroupField } from './OptionGroupField';
 import { ProductBadges } from './ProductBadges';
+import { ProductPicture } from './ProductPicture';
 import { RatingFact } from './VendorFacts';
-
-const MAX_NOTE_LENGTH = 500;
 
 type ProductSheetProps = {
   /** A new object resets the form. */
@@ -71,18 +68,17 @@ function ProductSummary({ product, category }: { product: ProductOut; category: 
   const description = pickText(product.description_ar, product.description_en);
   return (
     <>
-      <Picture
-        illustration={getIllustration(product, category)}
-        imageId={product.image_id}
+      <ProductPicture
+        product={product}
+        category={category}
         size={product.image_id ? 200 : 132}
         isFullWidth
-        fill={getProductFill(product.id)}
         radius={radii.card}
       />
       <View className="flex-row flex-wrap items-center gap-2">
         <Text variant="section">{formatMoney(product.price_egp)}</Text>
         <Text color="muted" className="grow">
-          {t(`vendors.saleUnits.${product.sale_unit}`)}
+          {product.sale_unit !== 'piece' && t(`vendors.saleUnits.${product.sale_unit}`)}
         </Text>
         <ProductBadges product={product} />
         {product.rating_count > 0 && <RatingFact record={product} />}
@@ -104,13 +100,11 @@ function LineFields({ line, onChange }: { line: CartLine; onChange(line: CartLin
           onChange={(choiceIds) => onChange({ ...line, choiceIds })}
         />
       ))}
-      <TextField
+      <NoteField
         label={t('vendors.product.note')}
         placeholder={t('vendors.product.notePlaceholder')}
-        maxLength={MAX_NOTE_LENGTH}
-        // Uncontrolled: state reaches the sheet through a portal one render late, which would move the cursor.
-        defaultValue={line.note}
-        onChangeText={(note) => onChange({ ...line, note })}
+        initialNote={line.note}
+        onChange={(note) => onChange({ ...line, note })}
       />
       <View className="flex-row items-center justify-between">
         <Text weight="bold">{t('vendors.product.quantity')}</Text>

@@ -4,20 +4,17 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { BackButton } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import type { SectionOut, VendorDetail } from '@/lib/api/generated';
+import type { VendorDetail } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { getIllustration } from '@/lib/vendors/illustrations';
 
 import { AvailabilityNotice } from './AvailabilityNotice';
-import { HoursSheet, isAlwaysOpen } from './HoursSheet';
-import { OpenBadge } from './OpenBadge';
+import { OpeningHours } from './OpeningHours';
 import { PharmacyActions } from './PharmacyActions';
 import { VendorFacts } from './VendorFacts';
 
@@ -44,7 +41,6 @@ export function VendorHeader({ vendor, onSearch }: VendorHeaderProps) {
   const { t } = useTranslation();
   const { pickName } = useFormatter();
   const insets = useSafeAreaInsets();
-  const hoursSheet = useDisclosure();
   return (
     <>
       <View className="-mx-gutter">
@@ -63,14 +59,7 @@ export function VendorHeader({ vendor, onSearch }: VendorHeaderProps) {
             <Text role="heading" variant="title" className="shrink">
               {pickName(vendor)}
             </Text>
-            <Touchable
-              accessibilityHint={t('vendors.hours.title')}
-              className="min-h-control flex-row items-center gap-1"
-              onPress={hoursSheet.open}
-            >
-              <OpenBadge vendor={vendor} isAlwaysOpen={isAlwaysOpen(vendor.open_hours)} />
-              <Icon name="chevron-down" size={16} color="muted" />
-            </Touchable>
+            <OpeningHours vendor={vendor} />
           </View>
           <Touchable
             accessibilityHint={t('rating.reviews.title')}
@@ -89,36 +78,6 @@ export function VendorHeader({ vendor, onSearch }: VendorHeaderProps) {
       </View>
       <AvailabilityNotice vendor={vendor} />
       {vendor.category === 'pharmacy' && <PharmacyActions vendorId={vendor.id} />}
-      <HoursSheet vendor={vendor} sheet={hoursSheet} />
     </>
-  );
-}
-
-type SectionChipsProps = {
-  sections: SectionOut[];
-  selectedId: string | undefined;
-  onSelect(sectionId: string | undefined): void;
-};
-
-export function SectionChips({ sections, selectedId, onSelect }: SectionChipsProps) {
-  const { t } = useTranslation();
-  const { pickName } = useFormatter();
-  if (sections.length < 2) return null;
-  return (
-    <ChipRow>
-      <Chip
-        label={t('vendors.catalog.all')}
-        isSelected={selectedId === undefined}
-        onPress={() => onSelect(undefined)}
-      />
-      {sections.map((section) => (
-        <Chip
-          key={section.id}
-          label={pickName(section)}
-          isSelected={section.id === selectedId}
-          onPress={() => onSelect(section.id)}
-        />
-      ))}
-    </ChipRow>
   );
 }

@@ -1,19 +1,19 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { AddressRow } from '@/components/addresses/AddressRow';
+import { CartBar } from '@/components/cart/CartBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackButton } from '@/components/ui/Header';
-import { Hero } from '@/components/ui/Hero';
+import { Hero, HeroTitle } from '@/components/ui/Hero';
 import { Illustration } from '@/components/ui/Illustration';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import { parseShopCategory, type ShopCategory } from '@/lib/vendors/categories';
 import { DEFAULT_FILTERS, hasActiveFilters } from '@/lib/vendors/filters';
 import { getCategoryIllustration } from '@/lib/vendors/illustrations';
@@ -24,13 +24,15 @@ import { FilterBar } from './FilterBar';
 import { PharmacyActions } from './PharmacyActions';
 import { VENDOR_PICTURE_SIZE, VendorCard } from './VendorCard';
 
+const LIST_SKELETON = <ListSkeleton pictureSize={VENDOR_PICTURE_SIZE} />;
+
 export function VendorListScreen() {
   const category = parseShopCategory(useLocalSearchParams<{ category?: string }>().category);
   const destination = useDestination();
   if (destination) return <VendorList key={category} category={category} destination={destination} />;
   return (
     <Screen header={<CategoryHero category={category} />}>
-      <AddressPrompt />
+      <AddressPrompt skeleton={LIST_SKELETON} />
     </Screen>
   );
 }
@@ -61,7 +63,7 @@ function VendorList({ category, destination }: { category: ShopCategory; destina
           </>
         }
         renderItem={(vendor) => <VendorCard vendor={vendor} />}
-        skeleton={<ListSkeleton pictureSize={VENDOR_PICTURE_SIZE} />}
+        skeleton={LIST_SKELETON}
         empty={
           text || hasActiveFilters(filters) ? (
             <EmptyState
@@ -72,17 +74,25 @@ function VendorList({ category, destination }: { category: ShopCategory; destina
               <Button title={t('vendors.list.clearFilters')} onPress={clearFilters} />
             </EmptyState>
           ) : (
-            <EmptyState
-              illustration="map"
-              title={t('vendors.list.emptyTitle')}
-              message={t('vendors.list.emptyMessage')}
-            >
-              <Button title={t('vendors.list.askCaptain')} onPress={() => router.push('/errand')} />
-            </EmptyState>
+            <UnservedAddress />
           )
         }
       />
+      <CartBar />
     </Screen>
+  );
+}
+
+function UnservedAddress() {
+  const { t } = useTranslation();
+  const address = useSelectedAddress();
+  return (
+    <>
+      <AddressRow address={address} />
+      <EmptyState illustration="map" title={t('vendors.list.emptyTitle')} message={t('vendors.list.emptyMessage')}>
+        <Button title={t('vendors.list.askCaptain')} onPress={() => router.push('/errand')} />
+      </EmptyState>
+    </>
   );
 }
 
@@ -92,18 +102,12 @@ function CategoryHero({ category, vendorCount, children }: CategoryHeroProps) {
   const { t } = useTranslation();
   return (
     <Hero>
-      <View className="flex-row items-center gap-3">
-        <BackButton />
-        <View className="flex-1">
-          <Text role="heading" variant="headline" numberOfLines={1}>
-            {t(`vendors.categories.${category}`)}
-          </Text>
-          <Text variant="caption" weight="bold" numberOfLines={1} className="-mt-1.5">
-            {vendorCount ? t('vendors.list.count', { count: vendorCount }) : t('vendors.list.subtitle')}
-          </Text>
-        </View>
+      <HeroTitle
+        title={t(`vendors.categories.${category}`)}
+        subtitle={vendorCount ? t('vendors.list.count', { count: vendorCount }) : t('vendors.list.subtitle')}
+      >
         <Illustration name={getCategoryIllustration(category)} size={60} />
-      </View>
+      </HeroTitle>
       {children}
     </Hero>
   );

@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { CartBar } from '@/components/cart/CartBar';
-import { Header } from '@/components/ui/Header';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { Screen } from '@/components/ui/Screen';
 import type { VendorDetail } from '@/lib/api/generated';
 import { getProductOptions } from '@/lib/api/queries';
@@ -13,11 +12,12 @@ import { useVendorQuery } from '@/lib/vendors/queries';
 
 import { CatalogBrowser } from './CatalogBrowser';
 import { CatalogSearch } from './CatalogSearch';
-import { ProductGridSkeleton } from './ProductGrid';
 import { type ProductActions, useProductActions } from './useProductActions';
+import { VendorSkeleton } from './VendorSkeleton';
 
 /** The `productId` parameter opens that product's sheet. */
 export function VendorScreen() {
+  const { t } = useTranslation();
   const { vendorId, productId } = useLocalSearchParams<{ vendorId: string; productId?: string }>();
   const vendorQuery = useVendorQuery(vendorId);
   const { actions, sheets } = useProductActions();
@@ -25,12 +25,11 @@ export function VendorScreen() {
   const vendor = vendorQuery.data;
 
   if (!vendor) {
-    return (
-      <Screen header={<Header title="" />}>
-        <View className="px-gutter">
-          <QueryPlaceholder query={vendorQuery} skeleton={<ProductGridSkeleton />} />
-        </View>
-      </Screen>
+    const isLoading = !vendorQuery.isPaused && !vendorQuery.isError;
+    return isLoading ? (
+      <VendorSkeleton />
+    ) : (
+      <PlaceholderScreen title={t('vendors.catalog.title')} query={vendorQuery} />
     );
   }
   return (

@@ -1,5 +1,6 @@
 import type { OptionChoice, OptionGroup, ProductOut } from '@/lib/api/generated';
 
+export const MAX_LINE_COUNT = 100;
 export const MAX_LINE_QUANTITY = 99;
 
 /** `product` is a snapshot for display. The server prices the order from the ids. */

@@ -5,15 +5,10 @@ import { listProductsByIdsOptions } from '@/lib/api/queries';
 
 import { refreshProducts, useCartStore } from './cartStore';
 
-const MAX_ID_COUNT = 100;
-
 /** Updates the prices, stock and options of the products in the cart. */
 export function useCartRefresh(): void {
   // Fixed at mount, so that removing a line causes no request.
-  const [ids] = useState(() => {
-    const productIds = useCartStore.getState().lines.map(({ product }) => product.id);
-    return [...new Set(productIds)].slice(0, MAX_ID_COUNT);
-  });
+  const [ids] = useState(() => [...new Set(useCartStore.getState().lines.map(({ product }) => product.id))]);
   const { data, isFetchedAfterMount, isSuccess } = useQuery({
     ...listProductsByIdsOptions({ query: { ids } }),
     refetchOnMount: 'always',

@@ -1,5 +1,4 @@
 import type { IllustrationName } from '@/constants/illustrations';
-import { type ColorName, ILLUSTRATION_FILLS } from '@/constants/theme';
 import type { Illustration, VendorCategory } from '@/lib/api/generated';
 
 const CATEGORY_ILLUSTRATIONS = {
@@ -21,9 +20,4 @@ export function getIllustration(
   category: VendorCategory,
 ): IllustrationName {
   return record.illustration ?? getCategoryIllustration(category);
-}
-
-/** Varies by id, so that a shelf of products with one illustration is not all one colour. */
-export function getProductFill(productId: string): ColorName | undefined {
-  return ILLUSTRATION_FILLS[productId.charCodeAt(productId.length - 1) % ILLUSTRATION_FILLS.length];
 }

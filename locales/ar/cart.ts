@@ -4,7 +4,7 @@ export const cart = {
   view: 'عرض السلة',
   checkout: 'كمّل الطلب',
   addMore: 'ضيف أصناف تانية',
-  delivery: 'التوصيل ({{distance}})',
+  full: 'السلة بتشيل لحد {{limit}} صنف. اطلب دول الأول.',
   feesHint: 'هتشوف رسوم الخدمة والإجمالي في الخطوة الجاية.',
   emptyTitle: 'سلتك فاضية',
   emptyMessage: 'اختار مطعم أو محل واملاها.',

@@ -105,6 +105,7 @@ export const vendors = {
     title: 'مواعيد الشغل',
   },
   catalog: {
+    title: 'المنتجات',
     all: 'الكل',
     search: 'ابحث في {{name}}',
     emptyTitle: 'لسه مفيش منتجات',

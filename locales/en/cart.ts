@@ -4,7 +4,7 @@ export const cart = {
   view: 'View cart',
   checkout: 'Go to checkout',
   addMore: 'Add more items',
-  delivery: 'Delivery ({{distance}})',
+  full: 'A cart holds up to {{limit}} different items. Order these first.',
   feesHint: 'You’ll see the service fee and your total at checkout.',
   emptyTitle: 'Your cart is empty',
   emptyMessage: 'Pick a restaurant or a store and fill it up.',

@@ -5,7 +5,7 @@ export const search = {
   clearRecent: 'Clear all',
   ideasTitle: 'Need an idea?',
   ideas: {
-    stew: 'Koshari',
+    stew: 'Koshary',
     pizza: 'Pizza',
     wrap: 'Shawarma',
     milk: 'Milk',

@@ -8,7 +8,7 @@ export const vendors = {
     rental: 'Rentals',
   },
   tags: {
-    koshari: 'Koshari',
+    koshari: 'Koshary',
     foul: 'Foul & falafel',
     shawarma: 'Shawarma',
     grill: 'Grills',
@@ -65,7 +65,7 @@ export const vendors = {
     count_other: '{{count}} places deliver to you',
     filter: 'Filter',
     sortBy: 'Sort by',
-    kind: 'Kind',
+    kind: 'Category',
     openNow: 'Open now',
     minRating: 'Rated {{rating}}+',
     showResults: 'Show results',
@@ -101,6 +101,7 @@ export const vendors = {
     title: 'Opening hours',
   },
   catalog: {
+    title: 'Products',
     all: 'All',
     search: 'Search in {{name}}',
     emptyTitle: 'No products yet',

@@ -43,6 +43,17 @@ test('declining to switch vendor keeps the cart', async () => {
   expect(useCartStore.getState().lines.map(({ product }) => product.id)).toEqual(['product-9']);
 });
 
+test('a cart of 100 lines accepts no other product', async () => {
+  const lines = Array.from({ length: 100 }, (_, index) => createLine(createProduct({ id: `other-${index}` })));
+  replaceCart(createVendor(), lines);
+  await renderVendor();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Add Rice' }));
+
+  expect(await screen.findByText(/up to 100 different items/)).toBeOnTheScreen();
+  expect(useCartStore.getState().lines).toHaveLength(100);
+});
+
 test('an out-of-stock product cannot be added', async () => {
   await renderVendor({}, [createProduct({ in_stock: false })]);
 
