@@ -34,6 +34,8 @@ test('a customer sends a parcel and follows it to delivery', async ({ openApp, s
   await expect(page.getByText('Size surcharge')).toBeVisible();
   await captureScreen(page, 'parcel-estimate');
   await clickButton(page, /^Continue/);
+  await expect(page.getByText('Cash on delivery')).toBeVisible();
+  await captureScreen(page, 'checkout-parcel');
   await clickButton(page, /^Place order/);
   await page.waitForURL('/orders/*');
 

@@ -11,6 +11,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useProfile } from '@/lib/account/profile';
+import { openNewAddressScreen } from '@/lib/addresses/newAddress';
 import { useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { type CheckoutSource, useCheckoutSource } from '@/lib/checkout/content';
@@ -26,7 +27,7 @@ import { NoteRow } from './NoteRow';
 import { PaymentRow } from './PaymentRow';
 import { PointsRow } from './PointsRow';
 import { PrescriptionField } from './PrescriptionField';
-import { QuoteSummary } from './QuoteSummary';
+import { QuoteSkeleton, QuoteSummary } from './QuoteSummary';
 import { ScheduleRow } from './ScheduleRow';
 
 export function CheckoutScreen() {
@@ -42,7 +43,7 @@ export function CheckoutScreen() {
           <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
         </EmptyState>
       ) : (
-        <QueryPlaceholder query={addressesQuery} />
+        <QueryPlaceholder query={addressesQuery} skeleton={<QuoteSkeleton />} />
       )}
     </ScrollScreen>
   );
@@ -71,7 +72,7 @@ function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { 
 
   /** The button names the next missing step. */
   function getNextStep(): { title: string; onPress?(): void } {
-    if (!content) return { title: t('checkout.addAddressFirst') };
+    if (!content) return { title: t('checkout.addAddressFirst'), onPress: openNewAddressScreen };
     if (!isOnline || !quote || quoteQuery.isPlaceholderData) return { title: t('checkout.placeOrder') };
     if (quote.is_vendor_closed && !scheduledAt) return { title: t('checkout.chooseTime'), onPress: scheduleSheet.open };
     if (quote.requires_prescription && (prescription.imageIds.length === 0 || !prescription.isComplete)) {
@@ -113,6 +114,7 @@ function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { 
   return (
     <ScrollScreen header={<Header title={t('checkout.title')} />} footer={footer}>
       {content && quote && <ContentSummary content={content} quote={quote} showsStops={!usesSelectedAddress} />}
+      {quote?.requires_prescription && <PrescriptionField uploads={prescription} />}
       {usesSelectedAddress && <AddressRow address={address} />}
       {content && quote && (
         <>
@@ -125,8 +127,7 @@ function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { 
           />
           <PaymentRow total={quote.total} sheet={paymentSheet} value={payment} onChange={setPayment} />
           <PointsRow quote={quote} value={points} onChange={setPoints} />
-          <NoteRow value={note} onChange={setNote} />
-          {quote.requires_prescription && <PrescriptionField uploads={prescription} />}
+          <NoteRow isForVendor={quote.vendor !== null} value={note} onChange={setNote} />
         </>
       )}
       {content && <QuoteSummary query={quoteQuery} orderType={content.type} />}

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Illustration';
 import { Row, RowGroup } from '@/components/ui/Row';
+import { ProductPicture } from '@/components/vendors/ProductPicture';
 import type { OrderVendor, Quote } from '@/lib/api/generated';
 import { countItems } from '@/lib/cart/lines';
 import type { OrderContent } from '@/lib/checkout/content';
 import { useFormatter } from '@/lib/i18n/format';
-import { getIllustration } from '@/lib/vendors/illustrations';
 
 import { OrderLines } from './OrderLines';
 
@@ -53,10 +53,10 @@ function VendorItems({ vendor, quote: { items } }: { vendor: OrderVendor; quote:
   const pictures = items
     .slice(0, MAX_PICTURE_COUNT)
     .map((line) => (
-      <Picture
+      <ProductPicture
         key={line.id}
-        illustration={getIllustration(line, vendor.category)}
-        imageId={line.image_id}
+        product={{ ...line, id: line.product_id ?? line.id }}
+        category={vendor.category}
         size={PICTURE_SIZE}
       />
     ));

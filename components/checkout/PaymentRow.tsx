@@ -55,7 +55,14 @@ export function PaymentRow({ total, sheet, value, onChange }: PaymentRowProps) {
         trailing={<Badge tone="brand" label={t('common.change')} />}
         onPress={sheet.open}
       />
-      <Sheet title={t('checkout.paymentTitle')} isOpen={sheet.isOpen} onClose={sheet.close}>
+      <Sheet
+        title={t('checkout.paymentTitle')}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        footer={
+          <Button title={t('checkout.done')} isDisabled={shortfall > 0 && !shortfallMethod} onPress={sheet.close} />
+        }
+      >
         {[...directMethods, 'wallet' as const].map((method) => (
           <ChoiceRow
             key={method}
@@ -88,7 +95,6 @@ export function PaymentRow({ total, sheet, value, onChange }: PaymentRowProps) {
             />
           </FieldFrame>
         )}
-        <Button title={t('checkout.done')} isDisabled={shortfall > 0 && !shortfallMethod} onPress={sheet.close} />
       </Sheet>
     </>
   );

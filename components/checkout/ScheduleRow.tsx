@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ChoiceRow, Row } from '@/components/ui/Row';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ChipsSkeleton } from '@/components/ui/Skeleton';
 import type { Disclosure } from '@/hooks/useDisclosure';
 import type { Quote } from '@/lib/api/generated';
 import type { OrderContent } from '@/lib/checkout/content';
@@ -52,6 +52,7 @@ export function ScheduleRow({
         ) : (
           <ChoiceRow icon="flash" {...immediate} isSelected={value === null} onPress={() => chooseTime(null)} />
         )}
+        <SectionTitle title={t('checkout.scheduleTitle')} />
         <ScheduleTimes content={content} value={value} onChange={chooseTime} />
       </Sheet>
     </>
@@ -64,23 +65,20 @@ function ScheduleTimes({ content, value, onChange }: TimeProps & { content: Orde
   const timesQuery = useScheduleTimesQuery(content);
   const [chosenDate, setChosenDate] = useState(value && getCairoDate(value));
   return (
-    <QueryContent query={timesQuery} skeleton={<Skeleton height={200} />}>
+    <QueryContent query={timesQuery} skeleton={<ChipsSkeleton rowCount={5} />}>
       {(times) => {
-        const timesByDate = new Map(times.map((time) => [getCairoDate(time), time]));
-        const shownDate = chosenDate ?? [...timesByDate.keys()][0];
+        const dates = [...new Set(times.map(getCairoDate))];
+        const shownDate = dates.find((date) => date === chosenDate) ?? dates[0];
         if (!shownDate) return <Notice message={t('checkout.noTimes')} />;
         return (
           <>
-            <ChipRow>
-              {[...timesByDate].map(([date, time]) => (
-                <Chip
-                  key={date}
-                  label={formatDay(time)}
-                  isSelected={date === shownDate}
-                  onPress={() => setChosenDate(date)}
-                />
-              ))}
-            </ChipRow>
+            <ChoiceChips
+              layout="scroll"
+              options={dates}
+              value={shownDate}
+              getLabel={formatDay}
+              onChange={setChosenDate}
+            />
             <ChoiceChips
               layout="grid"
               options={times.filter((time) => getCairoDate(time) === shownDate)}

@@ -1,25 +1,26 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AddressRow } from '@/components/addresses/AddressRow';
 import { TotalsCard } from '@/components/checkout/TotalsCard';
 import { ContinueButton } from '@/components/orderForms/ContinueButton';
 import { DraftGate } from '@/components/orderForms/DraftGate';
+import { AmountField } from '@/components/payments/AmountField';
+import { Card } from '@/components/ui/Card';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { FormField } from '@/components/ui/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
-import { getErrorCode, translateError } from '@/lib/api/errors';
 import { useQuoteQuery } from '@/lib/checkout/queries';
 import { buildErrandContent, buildInitialErrand, errandDraftStore } from '@/lib/errands/errandForm';
 import { useDraftForm } from '@/lib/orderForms/drafts';
 import { useContinueToCheckout } from '@/lib/orderForms/useContinueToCheckout';
 
-import { BudgetCard } from './BudgetCard';
 import { StoreCard } from './StoreCard';
 
 const QUOTE_DELAY_MS = 500;
@@ -39,24 +40,22 @@ function ErrandForm() {
   const address = useSelectedAddress();
   const form = useDraftForm(errandDraftStore, (draft) => buildInitialErrand(draft, text));
   const { control } = form;
-  const { errors } = useFormState({ control });
   const continuation = useContinueToCheckout(form, errandDraftStore);
 
-  const settledValues = useDebouncedValue(useWatch({ control, compute: (values) => ({ ...values }) }), QUOTE_DELAY_MS);
-  const canQuote = address && settledValues.request_text !== '' && settledValues.budget_egp !== '';
-  const quoteQuery = useQuoteQuery(canQuote ? buildErrandContent(settledValues, address.id) : undefined);
+  const debouncedValues = useDebouncedValue(
+    useWatch({ control, compute: (values) => ({ ...values }) }),
+    QUOTE_DELAY_MS,
+  );
+  const canQuote = address && debouncedValues.request_text !== '' && debouncedValues.budget_egp !== '';
+  const quoteQuery = useQuoteQuery(canQuote ? buildErrandContent(debouncedValues, address.id) : undefined);
   const quote = canQuote && !quoteQuery.isError ? quoteQuery.data : undefined;
-
-  function findBlocker(): string | undefined {
-    if (!address) return t('checkout.addAddressFirst');
-    return getErrorCode(quoteQuery.error) === 'distance_too_long' ? translateError(quoteQuery.error) : undefined;
-  }
 
   const footer = (
     <ContinueButton
+      control={control}
       total={quote?.total}
-      blocker={findBlocker()}
-      hasFieldErrors={Object.keys(errors).length > 0}
+      quoteError={quoteQuery.error}
+      lacksAddress={!address}
       isLoading={continuation.isPending}
       onPress={form.handleSubmit((values) => address && continuation.mutate(buildErrandContent(values, address.id)))}
     />
@@ -74,7 +73,16 @@ function ErrandForm() {
         placeholder={t('errands.itemsPlaceholder')}
         hint={t('errands.itemsHint')}
       />
-      <BudgetCard form={form} />
+      <Card className="gap-3">
+        <AmountField
+          isOnCard
+          form={form}
+          name="budget_egp"
+          label={t('errands.budget')}
+          hint={t('errands.budgetHint')}
+        />
+        <Notice icon="shield-checkmark" message={t('errands.allowance')} />
+      </Card>
       <StoreCard control={control} />
       <FieldFrame label={t('errands.deliverTo')}>
         <AddressRow address={address} />

@@ -1,23 +1,37 @@
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/lib/api/connectivity';
+import { getErrorCode, translateError } from '@/lib/api/errors';
 import { useFormatter } from '@/lib/i18n/format';
 
-type ContinueButtonProps = {
+type ContinueButtonProps<Values extends FieldValues> = {
+  control: Control<Values>;
   total: string | undefined;
-  /** Why the form cannot be sent, other than being offline. */
-  blocker?: string;
-  hasFieldErrors: boolean;
+  /** The failure of the form's live quote. */
+  quoteError: unknown;
+  lacksAddress?: boolean;
   isLoading: boolean;
   onPress(): void;
 };
 
-export function ContinueButton({ total, blocker, hasFieldErrors, ...props }: ContinueButtonProps) {
+/** While the form cannot be sent, the button is disabled and a caption says why. */
+export function ContinueButton<Values extends FieldValues>(props: ContinueButtonProps<Values>) {
+  const { control, total, quoteError, lacksAddress, ...buttonProps } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const reason = useIsOnline() ? blocker : t('checkout.offline');
+  const isOnline = useIsOnline();
+  const hasFieldErrors = Object.keys(useFormState({ control }).errors).length > 0;
+
+  function findDisabledReason(): string | undefined {
+    if (!isOnline) return t('checkout.offline');
+    if (lacksAddress) return t('checkout.addAddressFirst');
+    return getErrorCode(quoteError) === 'distance_too_long' ? translateError(quoteError, t) : undefined;
+  }
+
+  const reason = findDisabledReason();
   return (
     <>
       {(reason !== undefined || hasFieldErrors) && (
@@ -29,7 +43,7 @@ export function ContinueButton({ total, blocker, hasFieldErrors, ...props }: Con
         title={t('common.continue')}
         trailingText={total && formatMoney(total)}
         isDisabled={reason !== undefined}
-        {...props}
+        {...buttonProps}
       />
     </>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
+import { FormSkeleton, Skeleton } from '@/components/ui/Skeleton';
+import { radii } from '@/constants/theme';
 import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import { type DraftStore, useIsDraftRestored } from '@/lib/orderForms/drafts';
 
@@ -11,5 +13,11 @@ export function DraftGate<Values>({ title, store, children }: DraftGateProps<Val
   const isRestored = useIsDraftRestored(store);
   const addressesQuery = useAddressesQuery();
   if (isRestored && addressesQuery.data) return children;
-  return <PlaceholderScreen title={title} query={addressesQuery} />;
+  const skeleton = (
+    <>
+      <Skeleton height={96} radius={radii.card} />
+      <FormSkeleton />
+    </>
+  );
+  return <PlaceholderScreen title={title} query={addressesQuery} skeleton={skeleton} />;
 }

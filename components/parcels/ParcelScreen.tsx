@@ -1,4 +1,4 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TotalsCard } from '@/components/checkout/TotalsCard';
@@ -10,7 +10,6 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useProfile } from '@/lib/account/profile';
 import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
-import { getErrorCode, translateError } from '@/lib/api/errors';
 import { useDraftForm } from '@/lib/orderForms/drafts';
 import { useContinueToCheckout } from '@/lib/orderForms/useContinueToCheckout';
 import {
@@ -39,12 +38,10 @@ function ParcelForm() {
   const profile = useProfile();
   const address = useSelectedAddress();
   const form = useDraftForm(parcelDraftStore, (draft) => draft ?? buildInitialParcel(profile, address));
-  const { errors } = useFormState({ control: form.control });
   const role = useWatch({ control: form.control, name: 'role' });
   const estimateQuery = useParcelEstimate(form.control);
   const estimate = estimateQuery.isError ? undefined : estimateQuery.data;
   const continuation = useContinueToCheckout(form, parcelDraftStore);
-  const isTooFar = getErrorCode(estimateQuery.error) === 'distance_too_long';
 
   const submit = form.handleSubmit((values) => {
     const content = buildParcelContent(values);
@@ -52,9 +49,9 @@ function ParcelForm() {
   });
   const footer = (
     <ContinueButton
+      control={form.control}
       total={estimate?.total}
-      blocker={isTooFar ? translateError(estimateQuery.error) : undefined}
-      hasFieldErrors={Object.keys(errors).length > 0}
+      quoteError={estimateQuery.error}
       isLoading={continuation.isPending}
       onPress={submit}
     />

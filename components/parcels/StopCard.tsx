@@ -17,6 +17,7 @@ import { useAddressesQuery } from '@/lib/addresses/selectedAddress';
 import type { AddressOut } from '@/lib/api/generated';
 import { isolateLeftToRight } from '@/lib/i18n/format';
 import { applyAddress, type ParcelFormValues, type StopName } from '@/lib/parcels/parcelForm';
+import { joinParts } from '@/lib/text';
 
 type StopCardProps = { form: UseFormReturn<ParcelFormValues>; name: StopName; isOwn: boolean };
 
@@ -36,7 +37,7 @@ export function StopCard(props: StopCardProps) {
       <Row
         icon={name === 'pickup' ? 'flag' : 'location'}
         title={`${t(`parcels.${name}.title`)}: ${formatAddressDetails({ ...stop, text: stop.location.label })}`}
-        subtitle={`${stop.contact_name} · ${isolateLeftToRight(stop.contact_phone)}`}
+        subtitle={joinParts(stop.contact_name, isolateLeftToRight(stop.contact_phone))}
         trailing={<Badge tone="brand" label={t('common.edit')} />}
         onPress={() => setIsEditing(true)}
       />

@@ -6,7 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { radii, sizes } from '@/constants/theme';
 import type { CardPaymentOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 import { openPaymentScreen, useCardPayment } from '@/lib/payments/cardPayment';
@@ -21,12 +22,23 @@ export function PaymentScreen() {
   const { query, openGatewayPage, isGatewayPageOpen } = useCardPayment(paymentId);
   return (
     <ScrollScreen header={<Header title={t('wallet.payment.title')} />} onRefresh={query.refetch}>
-      <QueryContent query={query} skeleton={<Skeleton height={320} />}>
+      <QueryContent query={query} skeleton={<PaymentSkeleton />}>
         {(payment) => (
           <PaymentResult payment={payment} isGatewayPageOpen={isGatewayPageOpen} onOpenPage={openGatewayPage} />
         )}
       </QueryContent>
     </ScrollScreen>
+  );
+}
+
+function PaymentSkeleton() {
+  return (
+    <SkeletonGroup className="items-center gap-5 py-10">
+      <Skeleton height={120} width={120} radius={60} />
+      <Skeleton height={22} width="55%" />
+      <Skeleton height={14} width="75%" />
+      <Skeleton height={sizes.button} width="60%" radius={radii.sheet} />
+    </SkeletonGroup>
   );
 }
 

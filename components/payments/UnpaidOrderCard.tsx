@@ -51,6 +51,7 @@ export function UnpaidOrderCard({
       <Button
         icon="card"
         title={t('wallet.payment.payByCard')}
+        isDisabled={cashSwitch.isPending}
         isLoading={cardPayment.isPending}
         onPress={() => cardPayment.mutate({ path })}
       />
@@ -58,6 +59,7 @@ export function UnpaidOrderCard({
         variant="subtle"
         icon="cash"
         title={t('wallet.payment.switchToCash')}
+        isDisabled={cardPayment.isPending}
         isLoading={cashSwitch.isPending}
         onPress={() => cashSwitch.mutate({ path })}
       />

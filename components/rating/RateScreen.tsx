@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -18,7 +19,7 @@ import { buildRatingInputs, EMPTY_DRAFT, getTargetKey, isRated, type RatingDraft
 import { useOrderRatings } from '@/lib/rating/queries';
 import { showToast } from '@/lib/toast';
 
-import { TargetCard } from './TargetCard';
+import { TargetCard, TargetsSkeleton } from './TargetCard';
 
 export function RateScreen() {
   const { t } = useTranslation();
@@ -42,21 +43,21 @@ export function RateScreen() {
   function findCommentError(target: RatingTarget): string | undefined {
     const index = submission.variables?.body.ratings.findIndex((input) => getTargetKey(input) === getTargetKey(target));
     const failure = getFieldFailures(submission.error).find(({ field }) => field === `ratings.${index}.comment`);
-    return failure && translateFieldFailure(failure);
+    return failure && translateFieldFailure(failure, t);
   }
 
   const isComplete = targets.every(isRated);
   const submitButton = (
-    <Button
-      title={t(ratings.length > 0 ? 'rating.submit' : 'rating.chooseStars')}
-      isDisabled={ratings.length === 0}
+    <SubmitButton
+      title={t('rating.submit')}
+      blocker={ratings.length === 0 ? t('rating.chooseStars') : undefined}
       isLoading={submission.isPending}
       onPress={() => submission.mutate({ path: { order_id: orderId }, body: { ratings } })}
     />
   );
   return (
     <ScrollScreen header={<Header title={t('rating.title')} />} footer={!isComplete && submitButton}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<TargetsSkeleton />}>
         {() =>
           targets.length === 0 ? (
             <EmptyState illustration="star" title={t('rating.closedTitle')} message={t('rating.closedMessage')}>

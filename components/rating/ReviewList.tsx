@@ -1,15 +1,12 @@
 import { type InfiniteData, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
-import { Illustration } from '@/components/ui/Illustration';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import type { VendorOut, VendorReview } from '@/lib/api/generated';
 import { getVendorOptions } from '@/lib/api/queries';
 import { formatNumber, useFormatter } from '@/lib/i18n/format';
@@ -49,17 +46,11 @@ function AverageCard({ vendor }: { vendor: VendorOut }) {
   const { pickName } = useFormatter();
   const count = vendor.rating_count;
   return (
-    <Card isDark className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text weight="bold" color="surface">
-          {pickName(vendor)}
-        </Text>
-        <Text variant="figure" color="brand">
-          {vendor.rating_avg.toFixed(1)}
-        </Text>
-        <Text color="muted-on-dark">{t('rating.reviews.total', { count, total: formatNumber(count) })}</Text>
-      </View>
-      <Illustration name="star" size={80} />
-    </Card>
+    <FigureCard
+      label={pickName(vendor)}
+      figure={vendor.rating_avg.toFixed(1)}
+      detail={t('rating.reviews.total', { count, total: formatNumber(count) })}
+      illustration="star"
+    />
   );
 }

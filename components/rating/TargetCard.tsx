@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Picture } from '@/components/ui/Illustration';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { RatingTarget } from '@/lib/api/generated';
@@ -60,5 +61,21 @@ export function TargetCard({ target, draft, error, onChange }: TargetCardProps) 
         />
       )}
     </Card>
+  );
+}
+
+export function TargetsSkeleton() {
+  return (
+    <SkeletonGroup>
+      {[0, 1, 2].map((index) => (
+        <Card key={index} className="items-center gap-4">
+          <View className="w-full flex-row items-center gap-3">
+            <Skeleton height={48} width={48} />
+            <Skeleton height={16} width="50%" />
+          </View>
+          <Skeleton height={34} width={230} />
+        </Card>
+      ))}
+    </SkeletonGroup>
   );
 }

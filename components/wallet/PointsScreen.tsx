@@ -6,13 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
+import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useProfile } from '@/lib/account/profile';
 import { getPointsBalanceOptions, listPointsTransactionsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
-import { isolateLeftToRight, useFormatter } from '@/lib/i18n/format';
+import { formatNumber, isolateLeftToRight, useFormatter } from '@/lib/i18n/format';
 import { openOrder } from '@/lib/orders/presentation';
 
 import { HistoryRow } from './HistoryRow';
@@ -38,7 +38,10 @@ export function PointsScreen() {
               detail={balance && t('wallet.points.value', { amount: formatMoney(balance.value) })}
               illustration="coin"
             />
-            <Notice icon="sparkles" message={t('wallet.points.rules')} />
+            <RowGroup>
+              <Row icon="gift" title={t('wallet.points.earnRule')} subtitle={t('wallet.points.earnHint')} />
+              <Row icon="pricetag" title={t('wallet.points.redeemRule')} subtitle={t('wallet.points.redeemHint')} />
+            </RowGroup>
           </>
         }
         empty={
@@ -47,7 +50,7 @@ export function PointsScreen() {
             title={t('wallet.points.emptyTitle')}
             message={t('wallet.points.emptyMessage')}
           >
-            <Button title={t('wallet.points.startOrdering')} onPress={() => router.dismissTo('/')} />
+            <Button title={t('orders.startOrdering')} onPress={() => router.dismissTo('/')} />
           </EmptyState>
         }
         renderItem={({ created_at, delta, reason, order_id: orderId }, index, transactions) => (
@@ -56,7 +59,7 @@ export function PointsScreen() {
             previousCreatedAt={transactions[index - 1]?.created_at}
             icon={ICONS[reason]}
             title={t(`wallet.points.reasons.${reason}`)}
-            amountText={isolateLeftToRight(`${delta > 0 ? '+' : '−'}${Math.abs(delta)}`)}
+            amountText={isolateLeftToRight(`${delta > 0 ? '+' : '−'}${formatNumber(Math.abs(delta))}`)}
             isCredit={delta > 0}
             onPress={() => openOrder(orderId)}
           />

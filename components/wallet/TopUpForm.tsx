@@ -1,21 +1,17 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { FormField } from '@/components/ui/TextField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { AmountField } from '@/components/payments/AmountField';
 import { showFormError } from '@/lib/api/formErrors';
 import { createTopUp, type TopUpRequest } from '@/lib/api/generated';
 import { sendIdempotently } from '@/lib/api/idempotency';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { openPaymentScreen } from '@/lib/payments/cardPayment';
 
-const SUGGESTED_AMOUNTS = ['100', '200', '500', '1000'];
-
 export function TopUpForm({ onStarted }: { onStarted(): void }) {
   const { t } = useTranslation();
   const form = useForm<TopUpRequest>({ defaultValues: { amount: '' } });
-  const amount = useWatch({ control: form.control, name: 'amount' });
   const topUp = useApiMutation({
     mutationFn: (body: TopUpRequest) =>
       sendIdempotently('createTopUp', body, (headers) => createTopUp({ body, headers })),
@@ -27,22 +23,8 @@ export function TopUpForm({ onStarted }: { onStarted(): void }) {
   });
   return (
     <>
-      <ChoiceChips
-        options={SUGGESTED_AMOUNTS}
-        value={amount}
-        getLabel={String}
-        onChange={(suggestion) => form.reset({ amount: suggestion })}
-      />
-      <FormField
-        control={form.control}
-        name="amount"
-        isRequired
-        label={t('wallet.amount')}
-        hint={t('checkout.cardHint')}
-        suffix={t('units.currency')}
-        keyboardType="decimal-pad"
-      />
-      <Button
+      <AmountField form={form} name="amount" label={t('wallet.amount')} hint={t('checkout.cardHint')} />
+      <SubmitButton
         title={t('wallet.continueToPayment')}
         isLoading={topUp.isPending}
         onPress={form.handleSubmit((body) => topUp.mutate(body))}

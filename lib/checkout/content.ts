@@ -9,15 +9,15 @@ import { onSignOut } from '@/lib/session/sessionStore';
 
 export type OrderContent = OrderRequest['content'];
 
-type Handover = { content: OrderContent; onPlaced?(): void };
+type PendingCheckout = { content: OrderContent; onPlaced?(): void };
 
-const useHandoverStore = create<{ handover: Handover | null }>(() => ({ handover: null }));
+const usePendingCheckoutStore = create<{ pending: PendingCheckout | null }>(() => ({ pending: null }));
 
-onSignOut(() => useHandoverStore.setState({ handover: null }));
+onSignOut(() => usePendingCheckoutStore.setState({ pending: null }));
 
 /** Opens Checkout for anything other than the cart. `onPlaced` runs before Checkout closes every screen above the tabs. */
 export function startCheckout(content: OrderContent, onPlaced?: () => void): void {
-  useHandoverStore.setState({ handover: { content, onPlaced } });
+  usePendingCheckoutStore.setState({ pending: { content, onPlaced } });
   router.push({ pathname: '/checkout', params: { type: content.type } });
 }
 
@@ -33,11 +33,12 @@ export type CheckoutSource = {
 /** `type` is the route parameter that `startCheckout` sets; without it, the source is the cart. */
 export function useCheckoutSource(type: string | undefined): CheckoutSource {
   const { vendor, lines } = useCartStore();
-  const handover = useHandoverStore((state) => state.handover);
+  const pending = usePendingCheckoutStore((state) => state.pending);
   const address = useSelectedAddress();
 
-  if (type)
-    return { isEmpty: !handover, usesSelectedAddress: false, content: handover?.content, onPlaced: handover?.onPlaced };
+  if (type) {
+    return { isEmpty: !pending, usesSelectedAddress: false, content: pending?.content, onPlaced: pending?.onPlaced };
+  }
   const content: OrderContent | undefined =
     vendor && address
       ? { type: 'vendor', vendor_id: vendor.id, address_id: address.id, lines: buildOrderLines(lines) }

@@ -4,7 +4,7 @@ export const orders = {
   tabs: { orders: 'الطلبات', prescriptions: 'الروشتات', bookings: 'الحجوزات', listings: 'الإعلانات' },
   emptyTitle: 'لسه مفيش طلبات',
   emptyMessage: 'أي حاجة تطلبها هتلاقيها هنا.',
-  startOrdering: 'ابدأ طلب',
+  startOrdering: 'اطلب دلوقتي',
   stages: {
     awaiting_payment: 'مستنيين الدفع',
     scheduled: 'طلب بميعاد محدد',

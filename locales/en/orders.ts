@@ -4,7 +4,7 @@ export const orders = {
   tabs: { orders: 'Orders', prescriptions: 'Prescriptions', bookings: 'Bookings', listings: 'Listings' },
   emptyTitle: 'No orders yet',
   emptyMessage: 'Everything you order shows up here.',
-  startOrdering: 'Start an order',
+  startOrdering: 'Start ordering',
   stages: {
     awaiting_payment: 'Waiting for payment',
     scheduled: 'Scheduled',

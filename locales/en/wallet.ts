@@ -21,10 +21,12 @@ export const wallet = {
     title: 'Points',
     balance: 'Your balance',
     value: 'Worth {{amount}}',
-    rules: 'Earn 1 point for every EGP 10. 100 points take EGP 5 off, up to 20% of an order’s subtotal.',
+    earnRule: '1 point for every EGP 10',
+    earnHint: 'Added when your order is delivered',
+    redeemRule: '100 points take EGP 5 off',
+    redeemHint: 'Up to 20% of an order’s subtotal',
     emptyTitle: 'No points yet',
-    emptyMessage: 'You earn them when an order is delivered.',
-    startOrdering: 'Start ordering',
+    emptyMessage: 'Your first order earns you some.',
     reasons: {
       earned: 'Earned on an order',
       redeemed: 'Used on an order',
@@ -43,7 +45,7 @@ export const wallet = {
     },
     declined: {
       title: 'The card was declined',
-      message: 'Nothing was charged for the {{amount}} payment.',
+      message: 'We didn’t take {{amount}} from your card.',
     },
     timed_out: {
       title: 'The payment didn’t go through',
