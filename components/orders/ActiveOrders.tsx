@@ -83,7 +83,7 @@ function RemainingTime({ orderId }: { orderId: string }) {
   if (!etaMinutes) return null;
   return (
     <Text variant="section" color="brand">
-      {t('units.minutesShort', { count: etaMinutes })}
+      {t('units.minutes', { count: etaMinutes })}
     </Text>
   );
 }

@@ -36,8 +36,8 @@ export function StopCard(props: StopCardProps) {
     <RowGroup>
       <Row
         icon={name === 'pickup' ? 'flag' : 'location'}
-        title={`${t(`parcels.${name}.title`)}: ${formatAddressDetails({ ...stop, text: stop.location.label })}`}
-        subtitle={joinParts(stop.contact_name, isolateLeftToRight(stop.contact_phone))}
+        title={`${t(`parcels.${name}.title`)}: ${stop.contact_name}`}
+        subtitle={joinParts(isolateLeftToRight(stop.contact_phone), formatAddressDetails({ ...stop, text: stop.location.label }))}
         trailing={<Badge tone="brand" label={t('common.edit')} />}
         onPress={() => setIsEditing(true)}
       />

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { blockRatingAuthor, reportRating, type VendorReview } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { isolateLines } from '@/lib/text';
 
 import { Stars } from './Stars';
 
@@ -34,7 +35,7 @@ export function ReviewCard({ review, children }: { review: VendorReview; childre
           />
         )}
       </View>
-      {review.comment !== '' && <Text color="ink-soft">{review.comment}</Text>}
+      {review.comment !== '' && <Text color="ink-soft">{isolateLines(review.comment)}</Text>}
       {children}
     </Card>
   );

@@ -7,6 +7,8 @@ import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { radii } from '@/constants/theme';
 import type { VendorOut, VendorReview } from '@/lib/api/generated';
 import { getVendorOptions } from '@/lib/api/queries';
 import { formatNumber, useFormatter } from '@/lib/i18n/format';
@@ -20,14 +22,14 @@ type ReviewListProps<Review> = {
 /** A screen with a vendor's average above a list of its ratings. */
 export function ReviewList<Review extends VendorReview>({ vendorId, query, renderReview }: ReviewListProps<Review>) {
   const { t } = useTranslation();
-  const { data: vendor, refetch } = useQuery(getVendorOptions({ path: { vendor_id: vendorId } }));
+  const { data: vendor, isLoading, refetch } = useQuery(getVendorOptions({ path: { vendor_id: vendorId } }));
   const hasAverage = vendor !== undefined && vendor.rating_count > 0;
   return (
     <Screen header={<Header title={t('rating.reviews.title')} />}>
       <PagedList
         query={query}
         onRefresh={refetch}
-        header={hasAverage && <AverageCard vendor={vendor} />}
+        header={isLoading ? <Skeleton height={148} radius={radii.card} /> : hasAverage && <AverageCard vendor={vendor} />}
         renderItem={renderReview}
         empty={
           <EmptyState

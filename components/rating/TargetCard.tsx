@@ -54,6 +54,7 @@ export function TargetCard({ target, draft, error, onChange }: TargetCardProps) 
         <TextField
           multiline
           label={t('rating.comment')}
+          placeholder={t('rating.commentPlaceholder')}
           hint={type === 'vendor' ? t('rating.publicHint') : undefined}
           error={error}
           value={draft.comment}

@@ -59,7 +59,6 @@ export const orders = {
     note: 'ملاحظتك: {{note}}',
     earnedPoints: 'كسبت {{points}}',
     parcelFacts: '{{size}} · {{weight}} كجم',
-    parcelSizes: { S: 'صغير', M: 'وسط', L: 'كبير' },
     addMedicine: 'ضيف {{name}} لأدويتي',
   },
   payment: {
@@ -77,7 +76,7 @@ export const orders = {
     view: 'اعرض الفاتورة',
     budget: 'ميزانيتك: {{amount}}',
     overLimit: 'الفاتورة عدّت الحد ({{limit}}). الكابتن محتاج موافقتك عشان يسلّم.',
-    approve: 'موافق',
+    approve: 'وافق',
     decline: 'ارفض',
     declineTitle: 'ترفض الفاتورة دي؟',
     declineMessage: 'الكابتن هيبعت فاتورة معدّلة أو يحوّل الطلب لفريق الدعم.',

@@ -1,5 +1,5 @@
 export const parcels = {
-  title: 'طرد',
+  title: 'توصيل طرد',
   introTitle: 'من الباب للباب',
   introMessage: 'الكابتن يستلمه ويوصّله على طول، وإنت متابعه لحظة بلحظة.',
   roles: { sender: 'أنا هبعت', receiver: 'أنا هستلم' },

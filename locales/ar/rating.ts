@@ -10,6 +10,7 @@ export const rating = {
   starsLabel: '{{stars}} من 5',
   starNames: { bad: 'وحش', poor: 'مش قد كده', okay: 'معقول', good: 'كويس', excellent: 'ممتاز' },
   comment: 'تعليق (اختياري)',
+  commentPlaceholder: 'إيه اللي عجبك، وإيه اللي ممكن يتحسّن؟',
   publicHint: 'هيظهر لباقي العملاء مع اسمك الأول.',
   submit: 'ابعت التقييم',
   chooseStars: 'دوس على النجوم عشان تقيّم',

@@ -59,7 +59,6 @@ export const orders = {
     note: 'Your note: {{note}}',
     earnedPoints: 'You earned {{points}}',
     parcelFacts: '{{size}} · {{weight}} kg',
-    parcelSizes: { S: 'Small', M: 'Medium', L: 'Large' },
     addMedicine: 'Add {{name}} to my medicines',
   },
   payment: {

@@ -1,5 +1,5 @@
 export const parcels = {
-  title: 'Parcel',
+  title: 'Parcel delivery',
   introTitle: 'Door to door',
   introMessage: 'A captain collects it and takes it straight there. Follow it live.',
   roles: { sender: 'I’m sending', receiver: 'I’m receiving' },

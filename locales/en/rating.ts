@@ -10,6 +10,7 @@ export const rating = {
   starsLabel: '{{stars}} out of 5',
   starNames: { bad: 'Bad', poor: 'Not great', okay: 'Okay', good: 'Good', excellent: 'Excellent' },
   comment: 'Comment (optional)',
+  commentPlaceholder: 'What was good, and what could be better?',
   publicHint: 'Shown to other customers with your first name.',
   submit: 'Send rating',
   chooseStars: 'Tap the stars to rate',
