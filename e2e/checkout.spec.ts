@@ -161,13 +161,13 @@ test('a prescription medicine needs a photo before the order is placed', async (
   await expect(page.getByRole('button', { name: 'Place order' })).toBeEnabled();
 });
 
-test('without an address, the checkout button opens the address form', async ({ openApp, server }) => {
+test('checkout asks a customer without an address for one', async ({ openApp, server }) => {
   const user = await server.signIn('+201012345678');
   await updateProfile({ client: user.client, body: { name: 'New Customer' } });
   const page = await openApp(`${GROCERY_PATH}?productId=${BASMATI_RICE.id}`, { user });
   await page.getByRole('button', { name: 'Add to cart' }).click();
   await page.goto('/checkout');
-  const button = page.getByRole('button', { name: 'Add an address to continue' });
+  const button = page.getByRole('button', { name: 'Add your address' });
   await expect(button).toBeVisible();
   await captureScreen(page, 'checkout-no-address');
 

@@ -6,15 +6,14 @@ import { AddressRow } from '@/components/addresses/AddressRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
-import { ScrollScreen } from '@/components/ui/Screen';
+import { Screen, ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { AddressPrompt } from '@/components/vendors/AddressPrompt';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useProfile } from '@/lib/account/profile';
-import { openNewAddressScreen } from '@/lib/addresses/newAddress';
-import { useAddressesQuery, useSelectedAddress } from '@/lib/addresses/selectedAddress';
+import { useSelectedAddress } from '@/lib/addresses/selectedAddress';
 import { useIsOnline } from '@/lib/api/connectivity';
-import { type CheckoutSource, useCheckoutSource } from '@/lib/checkout/content';
+import { type OrderContent, useCheckoutSource } from '@/lib/checkout/content';
 import { buildPaymentFields, calculateShortfall, DEFAULT_PAYMENT_CHOICE } from '@/lib/checkout/payment';
 import { useQuoteQuery } from '@/lib/checkout/queries';
 import { usePlaceOrder } from '@/lib/checkout/usePlaceOrder';
@@ -32,24 +31,29 @@ import { ScheduleRow } from './ScheduleRow';
 
 export function CheckoutScreen() {
   const { t } = useTranslation();
-  const source = useCheckoutSource(useLocalSearchParams<{ type?: string }>().type);
-  const addressesQuery = useAddressesQuery();
-  const lacksAddresses = source.usesSelectedAddress && !addressesQuery.data;
-  if (!source.isEmpty && !lacksAddresses) return <CheckoutForm source={source} />;
-  return (
-    <ScrollScreen header={<Header title={t('checkout.title')} />}>
-      {source.isEmpty ? (
+  const { isEmpty, content, ...source } = useCheckoutSource(useLocalSearchParams<{ type?: string }>().type);
+  if (content) return <CheckoutForm content={content} {...source} />;
+
+  const header = <Header title={t('checkout.title')} />;
+  if (isEmpty) {
+    return (
+      <ScrollScreen header={header}>
         <EmptyState illustration="basket" title={t('checkout.emptyTitle')} message={t('checkout.emptyMessage')}>
           <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
         </EmptyState>
-      ) : (
-        <QueryPlaceholder query={addressesQuery} skeleton={<QuoteSkeleton />} />
-      )}
-    </ScrollScreen>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <AddressPrompt skeleton={<QuoteSkeleton />} />
+    </Screen>
   );
 }
 
-function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { source: CheckoutSource }) {
+type CheckoutFormProps = { content: OrderContent; usesSelectedAddress: boolean; onPlaced?(): void };
+
+function CheckoutForm({ content, usesSelectedAddress, onPlaced }: CheckoutFormProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const isOnline = useIsOnline();
@@ -72,7 +76,6 @@ function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { 
 
   /** The button names the next missing step. */
   function getNextStep(): { title: string; onPress?(): void } {
-    if (!content) return { title: t('checkout.addAddressFirst'), onPress: openNewAddressScreen };
     if (!isOnline || !quote || quoteQuery.isPlaceholderData) return { title: t('checkout.placeOrder') };
     if (quote.is_vendor_closed && !scheduledAt) return { title: t('checkout.chooseTime'), onPress: scheduleSheet.open };
     if (quote.requires_prescription && (prescription.imageIds.length === 0 || !prescription.isComplete)) {
@@ -113,10 +116,10 @@ function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { 
 
   return (
     <ScrollScreen header={<Header title={t('checkout.title')} />} footer={footer}>
-      {content && quote && <ContentSummary content={content} quote={quote} showsStops={!usesSelectedAddress} />}
+      {quote && <ContentSummary content={content} quote={quote} showsStops={!usesSelectedAddress} />}
       {quote?.requires_prescription && <PrescriptionField uploads={prescription} />}
       {usesSelectedAddress && <AddressRow address={address} />}
-      {content && quote && (
+      {quote && (
         <>
           <ScheduleRow
             content={content}
@@ -130,7 +133,7 @@ function CheckoutForm({ source: { content, usesSelectedAddress, onPlaced } }: { 
           <NoteRow isForVendor={quote.vendor !== null} value={note} onChange={setNote} />
         </>
       )}
-      {content && <QuoteSummary query={quoteQuery} orderType={content.type} />}
+      <QuoteSummary query={quoteQuery} orderType={content.type} />
     </ScrollScreen>
   );
 }

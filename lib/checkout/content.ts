@@ -21,7 +21,7 @@ export function startCheckout(content: OrderContent, onPlaced?: () => void): voi
   router.push({ pathname: '/checkout', params: { type: content.type } });
 }
 
-export type CheckoutSource = {
+type CheckoutSource = {
   isEmpty: boolean;
   /** Whether the order goes to the selected address, which the customer can change in Checkout. */
   usesSelectedAddress: boolean;
