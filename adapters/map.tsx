@@ -25,7 +25,7 @@ const MARKER_DURATION_MS = 1000;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 // A screen's rounded panel covers the bottom edge, where Google and Apple require their logo to stay visible.
 // The same padding at the top keeps the camera's centre under `CenterPin`.
-const MAP_PADDING = { top: radii.sheet, bottom: radii.sheet, left: 0, right: 0 };
+const VERTICAL_PADDING = radii.sheet;
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -54,7 +54,14 @@ function AnimatedMarker({ position: { lat, lng }, label, content }: MapMarker) {
   );
 }
 
-function MapView({ focus, markers = [], route = [], onCenterChange, isInteractive = true }: MapViewProps) {
+function MapView({
+  focus,
+  markers = [],
+  route = [],
+  onCenterChange,
+  isInteractive = true,
+  topInset = 0,
+}: MapViewProps) {
   const mapRef = useRef<NativeMapView>(null);
   const reportedCenterRef = useRef<Coordinates>(undefined);
   // Apple Maps does not set `isGesture`, so a touch since the last camera animation marks a move as the user's.
@@ -84,7 +91,7 @@ function MapView({ focus, markers = [], route = [], onCenterChange, isInteractiv
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         initialRegion={toNativeRegion({ lat, lng, latSpan, lngSpan })}
-        mapPadding={MAP_PADDING}
+        mapPadding={{ top: Math.max(topInset, VERTICAL_PADDING), bottom: VERTICAL_PADDING, left: 0, right: 0 }}
         userInterfaceStyle="light"
         rotateEnabled={false}
         pitchEnabled={false}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { IllustrationName } from '@/constants/illustrations';
 import type { CustomerOrder, OrderStage } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
+import { hasOpenDispute } from '@/lib/orders/queries';
 
 const ILLUSTRATIONS: Partial<Record<OrderStage, IllustrationName>> = {
   awaiting_payment: 'card',
@@ -20,6 +21,7 @@ export function StageCard({ order }: { order: CustomerOrder }) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatMoney } = useFormatter();
   const { cancellation } = order;
+  const illustration = hasOpenDispute(order) ? 'hourglass' : (ILLUSTRATIONS[order.stage] ?? 'hourglass');
 
   function describeStage(): string {
     if (cancellation?.reason) return t(`orders.cancellationReasons.${cancellation.reason}`);
@@ -45,7 +47,7 @@ export function StageCard({ order }: { order: CustomerOrder }) {
           </Text>
         )}
       </View>
-      <Picture illustration={ILLUSTRATIONS[order.stage] ?? 'hourglass'} size={72} radius={36} fill="cream" />
+      <Picture illustration={illustration} size={72} radius={36} fill="cream" />
     </Card>
   );
 }

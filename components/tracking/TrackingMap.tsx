@@ -9,7 +9,7 @@ import { useOrderTracking } from '@/lib/orders/queries';
 import { useServices } from '@/lib/services';
 import type { MapMarker } from '@/lib/services/map';
 
-import { MapFrame } from './MapFrame';
+import { MapFrame, useMapTopInset } from './MapFrame';
 
 /** The map takes gestures only when expanded, so that a drag over it otherwise scrolls the screen. */
 export function TrackingMap({ order }: { order: CustomerOrder }) {
@@ -63,10 +63,11 @@ type LiveMapProps = {
 /** Re-renders on every position, so the pins and buttons are created outside it. */
 function LiveMap({ orderId, stops, captain, isInteractive }: LiveMapProps) {
   const { MapView } = useServices().map;
+  const topInset = useMapTopInset();
   const position = useOrderTracking(orderId, 'position');
   const route = useOrderTracking(orderId, 'route');
   const markers = position ? [...stops, { ...captain, position }] : stops;
   // Following the captain would undo the user's own zoom on every position.
   const focus = (isInteractive ? stops : markers).map((marker) => marker.position);
-  return <MapView focus={focus} markers={markers} route={route} isInteractive={isInteractive} />;
+  return <MapView focus={focus} markers={markers} route={route} topInset={topInset} isInteractive={isInteractive} />;
 }

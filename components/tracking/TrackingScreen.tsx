@@ -68,9 +68,9 @@ function OrderView({ order }: { order: CustomerOrder }) {
       </ScrollScreen>
       {hasMap && isPastThreshold && (
         <CompactBar className="bg-background">
-          <View className="flex-row items-center gap-3">
+          <View className="flex-row items-center">
             <BackButton />
-            <Text variant="section" numberOfLines={1} className="flex-1">
+            <Text variant="title" align="center" numberOfLines={1} className="me-control flex-1">
               {title}
             </Text>
           </View>

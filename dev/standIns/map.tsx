@@ -12,7 +12,7 @@ const INITIAL_SIZE: Size = { width: 390, height: 400 };
 const MARKER_BOX_SIZE = 56;
 
 /** A drawn map that can be dragged. Each marker is an image named by its `label`. */
-function MapView({ focus, markers = [], route = [], onCenterChange, isInteractive = true }: MapViewProps) {
+function MapView({ focus, markers = [], route = [], onCenterChange, isInteractive = true, topInset }: MapViewProps) {
   const [size, setSize] = useState(INITIAL_SIZE);
   const [drag, setDrag] = useState<Drag>();
   const [draggedCenter, setDraggedCenter] = useState<Coordinates>();
@@ -23,7 +23,7 @@ function MapView({ focus, markers = [], route = [], onCenterChange, isInteractiv
     setShownRegionKey(regionKey);
     setDraggedCenter(undefined);
   }
-  const projection = createProjection({ ...region, ...draggedCenter }, size);
+  const projection = createProjection({ ...region, ...draggedCenter }, size, topInset);
 
   function moveCenter({ nativeEvent }: GestureResponderEvent): void {
     if (!drag) return;

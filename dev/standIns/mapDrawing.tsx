@@ -31,14 +31,14 @@ const NILE_CHANNELS: { widthDegrees: number; points: [lat: number, lng: number][
   },
 ];
 
-/** Fits `region` into `size`. `scale` is in pixels per degree of latitude. */
-export function createProjection(region: Region, { width, height }: Size) {
-  const scale = Math.min(height / region.latSpan, width / (region.lngSpan * LNG_RATIO));
+/** Fits `region` into `size`, below `topInset`. `scale` is in pixels per degree of latitude. */
+export function createProjection(region: Region, { width, height }: Size, topInset = 0) {
+  const scale = Math.min((height - topInset) / region.latSpan, width / (region.lngSpan * LNG_RATIO));
   return {
     scale,
     toPixel: ({ lat, lng }: Coordinates) => ({
       x: width / 2 + (lng - region.lng) * LNG_RATIO * scale,
-      y: height / 2 - (lat - region.lat) * scale,
+      y: (topInset + height) / 2 - (lat - region.lat) * scale,
     }),
     /** Returns the centre after the map has been dragged by `x` and `y` pixels. */
     getDraggedCenter: (x: number, y: number): Coordinates => ({

@@ -21,6 +21,8 @@ export type MapViewProps = {
   /** Called with the centre after the user has moved the map. Passing it back as `focus` keeps the user's zoom. */
   onCenterChange?: (center: Coordinates) => void;
   isInteractive?: boolean;
+  /** The height that controls cover at the top. The camera fits `focus` below it. */
+  topInset?: number;
 };
 
 /** `MapView` fills its parent. */

@@ -88,6 +88,12 @@ test('the padding lifts the logo above a panel without moving the centre', async
   expect(screen.getByTestId('map')).toHaveProp('mapPadding', { top: 28, bottom: 28, left: 0, right: 0 });
 });
 
+test('topInset becomes the top padding', async () => {
+  await render(<MapView focus={[START]} topInset={80} />);
+
+  expect(screen.getByTestId('map')).toHaveProp('mapPadding', expect.objectContaining({ top: 80 }));
+});
+
 test('a marker is animated to its new position', async () => {
   const marker = { id: 'captain', label: 'Captain', content: null };
   await render(<MapView focus={[START]} markers={[{ ...marker, position: START }]} />);
