@@ -1,4 +1,15 @@
+import fs from 'node:fs';
+
 import { defineConfig } from '@hey-api/openapi-ts';
+
+const appSource = fs
+  .globSync('{components,hooks,lib}/**/*.{ts,tsx}', { exclude: ['lib/api/generated'] })
+  .map((filePath) => fs.readFileSync(filePath, 'utf8'))
+  .join('\n');
+
+function isNameUsed(operationId: string, suffixPattern: string): boolean {
+  return new RegExp(`\\b${operationId}${suffixPattern}\\b`).test(appSource);
+}
 
 export default defineConfig({
   input: './server/openapi.json',
@@ -14,6 +25,13 @@ export default defineConfig({
       name: '@tanstack/react-query',
       queryKeys: { tags: true },
       infiniteQueryKeys: { tags: true },
+      // Metro bundles unused exports, so only the options that the app names are generated.
+      $hooks: {
+        operations: {
+          isMutation: ({ id }) => isNameUsed(id, 'Mutation'),
+          isQuery: ({ id }) => isNameUsed(id, '(Infinite)?(Options|QueryKey)'),
+        },
+      },
     },
   ],
 });

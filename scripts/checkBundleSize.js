@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const EXPORT_DIRECTORY = 'dist';
-const MAX_BYTECODE_MEGABYTES = 6.35;
+const MAX_BYTECODE_MEGABYTES = 5.8;
 const MAX_ASSET_MEGABYTES = 2.5;
 // A key of NativeWind's compiled stylesheet.
 const STYLESHEET_MARKER = '$compiled';
