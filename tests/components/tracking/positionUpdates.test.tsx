@@ -23,7 +23,7 @@ const MapView = jest.fn(({ markers = [] }: MapViewProps) =>
 
 function createLiveTracking(lat: number, etaMinutes: number): OrderTracking {
   return createTracking({
-    position: { lat, lng: 31.2, heading: null },
+    position: { lat, lng: 31.2, heading: null, updated_at: new Date().toISOString() },
     location_delayed_at: new Date(Date.now() + 600_000).toISOString(),
     eta_min: etaMinutes,
   });
