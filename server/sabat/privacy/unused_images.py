@@ -58,6 +58,8 @@ async def update_image_expiry(session: AsyncSession, now: datetime) -> None:
 
     The delay covers an order that copies a photo's id while the photo is being replaced.
     """
+    # PostgreSQL assumes 1,000 results per JSON value, and would spend seconds compiling each statement.
+    await session.exec(select(func.set_config("jit", "off", True)))
     referenced = select_referenced_image_ids().subquery()
     is_referenced = exists().where(referenced.c.image_id == Image.id)
     expires_at = col(Image.expires_at)
