@@ -132,6 +132,18 @@ test('a listing photo opens full screen', async ({ openApp, server }) => {
   await captureScreen(page, 'listing-photo');
 });
 
+test('the back button stays in view when a listing is scrolled', async ({ openApp, server }) => {
+  const page = await openApp('/listings?group=rentals', { user: await server.signIn(DEMO_PHONES.customer) });
+  await page.setViewportSize({ width: 320, height: 480 });
+  await getButton(page, CAR_TITLE).click();
+
+  await page.getByText('See it before you pay').scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('heading', { name: CAR_TITLE })).toHaveCount(2);
+  await expect(getButton(page, 'Back')).toBeInViewport();
+  await captureScreen(page, 'listing-scrolled');
+});
+
 test('a question to a seller appears in the messages', async ({ openApp, server }) => {
   const page = await openApp('/listings?group=used', { user: await server.signIn(DEMO_PHONES.customer) });
   await getButton(page, BICYCLE_TITLE).click();

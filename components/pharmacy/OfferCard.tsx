@@ -46,7 +46,7 @@ export function OfferCard({ offer, isBest, onDecline }: OfferCardProps) {
       </View>
       <OfferLines offer={offer} />
       <Divider />
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
         <View>
           <Text variant="title" color={isPending || offer.status === 'accepted' ? 'ink' : 'muted'}>
             {formatMoney(offer.total)}
@@ -54,10 +54,11 @@ export function OfferCard({ offer, isBest, onDecline }: OfferCardProps) {
           {isPending && <ExpiryText deadline={offer.valid_until} />}
         </View>
         {isPending && (
-          <View className="grow flex-row justify-end gap-2">
+          <View className="min-w-44 flex-1 flex-row gap-2">
             <IconButton variant="subtle" icon="close" label={t('pharmacy.offers.decline')} onPress={onDecline} />
             <Button
               isCompact
+              flex={1}
               variant={isBest ? 'primary' : 'subtle'}
               title={t('pharmacy.offers.accept')}
               onPress={() => startCheckout({ type: 'prescription', offer_id: offer.id })}

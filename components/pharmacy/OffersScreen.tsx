@@ -90,7 +90,9 @@ function WaitingState({ request }: { request: PrescriptionRequestOut }) {
         illustration={state === 'waiting' ? 'hourglass' : 'magnifier'}
         title={t(`pharmacy.offers.${state}.title`)}
         message={t(`pharmacy.offers.${state}.message`)}
-      />
+      >
+        {state === 'declined' && <NextStepButton request={request} />}
+      </EmptyState>
     </>
   );
 }

@@ -14,7 +14,6 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import type { PhotoUploads } from '@/lib/media/usePhotoUploads';
 import { calculateCropRegion, calculateFrameSize } from '@/lib/pharmacy/pageFrame';
-import { MAX_PAGE_COUNT } from '@/lib/pharmacy/requests';
 import { useServices } from '@/lib/services';
 import type { CameraHandle } from '@/lib/services/camera';
 import type { LocalPhoto } from '@/lib/services/photos';
@@ -63,7 +62,8 @@ export function PageScanner({ uploads, onDone, onCancel }: PageScannerProps) {
   const leaveStep = page ? retakePage : onCancel;
   useBackHandler(leaveStep);
 
-  const title = t('pharmacy.capture.title', { number: uploads.items.length + 1, max: MAX_PAGE_COUNT });
+  const number = uploads.items.length + 1;
+  const title = number === 1 ? t('pharmacy.capture.title') : t('pharmacy.capture.page', { number });
   const header = <Header title={title} onBack={leaveStep} />;
   if (page) {
     const reviewButtons = (

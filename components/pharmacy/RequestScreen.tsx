@@ -15,7 +15,7 @@ import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { PhotoUploads } from '@/lib/media/usePhotoUploads';
 import { goBack } from '@/lib/navigation';
-import type { RequestParams } from '@/lib/pharmacy/requests';
+import { MAX_PAGE_COUNT, type RequestParams } from '@/lib/pharmacy/requests';
 import { useRequestForm } from '@/lib/pharmacy/useRequestForm';
 
 import { PageScanner } from './PageScanner';
@@ -24,6 +24,7 @@ export function RequestScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<RequestParams>();
   const isPhoto = params.kind === 'photo';
+  const intro = params.vendorId && params.barcode ? 'unknownBarcode' : 'default';
   const form = useRequestForm(params);
   const { control, uploads, blocker } = form;
   const [isScanning, setIsScanning] = useState(isPhoto && uploads.items.length === 0);
@@ -62,8 +63,8 @@ export function RequestScreen() {
         >
           <SummaryCard
             illustration={isPhoto ? 'memo' : 'pill'}
-            title={t('pharmacy.request.introTitle')}
-            subtitle={t('pharmacy.request.introMessage')}
+            title={t(`pharmacy.request.intros.${intro}.title`)}
+            subtitle={t(`pharmacy.request.intros.${intro}.message`)}
           />
           {isPhoto && <PagesField uploads={uploads} onAdd={() => setIsScanning(true)} />}
           {Boolean(params.barcode) && (
@@ -104,7 +105,7 @@ export function RequestScreen() {
 function PagesField({ uploads, onAdd }: { uploads: PhotoUploads; onAdd(): void }) {
   const { t } = useTranslation();
   return (
-    <FieldFrame label={t('pharmacy.request.pages')}>
+    <FieldFrame label={t('pharmacy.request.pages')} hint={t('pharmacy.request.pagesHint', { max: MAX_PAGE_COUNT })}>
       <View className="flex-row flex-wrap gap-2">
         {uploads.items.map((item) => (
           <PhotoThumbnail key={item.key} item={item} uploads={uploads} />

@@ -1,6 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BarcodeScanner } from '@/components/camera/BarcodeScanner';
 import { CartBar } from '@/components/cart/CartBar';
@@ -32,6 +33,7 @@ export function ScanScreen() {
   const { vendorId } = useLocalSearchParams<{ vendorId: string }>();
   const vendorQuery = useVendorQuery(vendorId);
   const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { actions, sheets } = useProductActions();
   const [product, setProduct] = useState<ProductOut>();
   const lookup = useApiMutation({
@@ -79,7 +81,8 @@ export function ScanScreen() {
           }
         </QueryContent>
       </ScrollScreen>
-      <CartBar vendorId={vendorId} />
+      {/* Above the keyboard, the bar would cover the barcode field. */}
+      {!isKeyboardVisible && <CartBar vendorId={vendorId} />}
       {sheets}
     </Screen>
   );

@@ -26,7 +26,8 @@ export const pharmacy = {
     askNearby: 'اسأل الصيدليات القريبة',
   },
   capture: {
-    title: 'صفحة {{number}} من {{max}}',
+    title: 'صوّر الروشتة',
+    page: 'صفحة {{number}}',
     hint: 'خلّي الروشتة جوه الإطار',
     take: 'صوّر',
     gallery: 'من الصور',
@@ -39,10 +40,13 @@ export const pharmacy = {
   },
   request: {
     photoTitle: 'ابعت الروشتة',
-    textTitle: 'اطلب دواءك',
-    introTitle: 'هنسأل الصيدليات القريبة بدالك',
-    introMessage: 'قارن العروض واختار اللي يناسبك.',
+    textTitle: 'اطلب دواك',
+    intros: {
+      default: { title: 'هنسأل الصيدليات القريبة بدالك', message: 'قارن العروض واختار اللي يناسبك.' },
+      unknownBarcode: { title: 'ملقيناهوش في الصيدلية دي', message: 'نسألها هي والصيدليات القريبة.' },
+    },
     pages: 'صفحات الروشتة',
+    pagesHint: 'لحد {{max}} صفحات.',
     addPage: 'ضيف صفحة',
     barcodeHint: 'الصيدليات هتدوّر بالكود ده. اكتب الاسم لو تعرفه.',
     names: 'الأدوية اللي محتاجها',

@@ -26,7 +26,8 @@ export const pharmacy = {
     askNearby: 'Ask nearby pharmacies',
   },
   capture: {
-    title: 'Page {{number}} of {{max}}',
+    title: 'Scan your prescription',
+    page: 'Page {{number}}',
     hint: 'Fit the page inside the frame',
     take: 'Take photo',
     gallery: 'Gallery',
@@ -40,9 +41,12 @@ export const pharmacy = {
   request: {
     photoTitle: 'Send your prescription',
     textTitle: 'Request your medicine',
-    introTitle: 'We ask nearby pharmacies for you',
-    introMessage: 'Compare their offers and pick one.',
+    intros: {
+      default: { title: 'We ask nearby pharmacies for you', message: 'Compare their offers and pick one.' },
+      unknownBarcode: { title: 'Not in this pharmacy’s catalog', message: 'We can ask them and others nearby.' },
+    },
     pages: 'Prescription pages',
+    pagesHint: 'Up to {{max}} pages.',
     addPage: 'Add page',
     barcodeHint: 'Pharmacies will look this code up. Add the name if you know it.',
     names: 'Medicines you need',

@@ -30,6 +30,23 @@ test.each([
   expect(await screen.findByLabelText('Medicines you need')).toHaveDisplayValue('Concor');
 });
 
+test('an approximate search match is not suggested as the medicine', async () => {
+  const createResults = (is_approximate: boolean) => ({
+    products: [createProduct({ name_en: 'Concor 5 mg' })],
+    product_vendors: [createVendor({ category: 'pharmacy' })],
+    vendors: [],
+    is_approximate,
+  });
+  let results = createResults(false);
+  await renderApp('/medicines?name=Concor', { routes: { 'GET /me/medicines': [], 'GET /search': () => results } });
+  await screen.findByText('Concor 5 mg');
+  results = createResults(true);
+
+  await fireEvent.changeText(screen.getByLabelText('Medicine'), 'Concord');
+
+  await waitFor(() => expect(screen.queryByText('Concor 5 mg')).toBeNull());
+});
+
 test('medicines that are due together share one reminder, which names none of them', async () => {
   await renderApp('/medicines', { routes: { 'GET /me/medicines': [MEDICINE, { ...MEDICINE, id: 'medicine-2' }] } });
 
