@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { createBooking, getBookingAvailability, getMedicalCenter, listMedicalCenters } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
-import { addPhoto } from './support/forms';
+import { addPhoto, getButton } from './support/forms';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES, type TestServer, type TestUser } from './support/testServer';
 
@@ -32,10 +30,6 @@ async function bookLab(server: TestServer) {
   const body = { service_id: id, expected_price_egp: price_egp, slot_at: availability.days[1]!.times[0]! };
   const { data: booking } = await createBooking({ client, body, headers: { 'Idempotency-Key': randomUUID() } });
   return { customer, booking };
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
 }
 
 test('a home lab booking goes from request to done', async ({ openApp, server }) => {

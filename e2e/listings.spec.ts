@@ -3,16 +3,12 @@ import type { Page } from '@playwright/test';
 import { getProfile } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
-import { addPhoto, clickButton, confirmLocation } from './support/forms';
+import { addPhoto, clickButton, confirmLocation, getButton } from './support/forms';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES, type TestServer } from './support/testServer';
 
 const CAR_TITLE = 'سيدان أوتوماتيك 2024';
 const BICYCLE_TITLE = 'عجلة مقاس 26';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 async function signInAsRentalOwner(server: TestServer) {
   const user = await server.signIn(DEMO_PHONES.rentals);

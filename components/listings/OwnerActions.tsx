@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ChoiceRow, RowGroup } from '@/components/ui/Row';
@@ -52,7 +53,7 @@ function StatusForm({ listing, onSaved }: { listing: ListingDetail; onSaved(): v
         ))}
       </RowGroup>
       {mayCancelReservation && <Notice icon="warning" message={t('listings.owner.reservationWarning')} />}
-      <Button
+      <SubmitButton
         title={t('common.save')}
         isDisabled={status === listing.status}
         isLoading={saving.isPending}

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FormField } from '@/components/ui/TextField';
@@ -81,7 +81,7 @@ export function MedicineForm({ medicineId, defaultValues, onDone }: MedicineForm
         hint={t('medicines.form.remainingHint')}
         keyboardType="number-pad"
       />
-      <Button
+      <SubmitButton
         title={t('common.save')}
         isLoading={saving.isPending}
         onPress={form.handleSubmit((values) => saving.mutate(values))}

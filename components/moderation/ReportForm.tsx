@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ChoiceRow, RowGroup } from '@/components/ui/Row';
 import { FormField } from '@/components/ui/TextField';
 import { showFormError } from '@/lib/api/formErrors';
@@ -40,9 +40,9 @@ export function ReportForm({ sendReport, onSent }: { sendReport: SendReport; onS
         ))}
       </RowGroup>
       <FormField control={form.control} name="note" label={t('moderation.note')} />
-      <Button
-        title={t(reason ? 'moderation.sendReport' : 'moderation.chooseReason')}
-        isDisabled={!reason}
+      <SubmitButton
+        title={t('moderation.sendReport')}
+        blocker={reason ? undefined : t('moderation.chooseReason')}
         isLoading={reporting.isPending}
         onPress={submitReport}
       />
