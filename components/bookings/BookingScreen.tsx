@@ -29,7 +29,11 @@ export function BookingScreen() {
   const cancellation = useApiMutation({ ...cancelBookingMutation(), invalidates: ['bookings'] });
 
   return (
-    <ScrollScreen header={<Header title={t('bookings.detail.title')} />} onRefresh={query.refetch}>
+    <ScrollScreen
+      header={<Header title={t('bookings.detail.title')} />}
+      footer={query.data && !query.data.is_upcoming && <BookAgainButton booking={query.data} />}
+      onRefresh={query.refetch}
+    >
       <QueryContent query={query} skeleton={<DetailSkeleton top="figure" rowCount={2} />}>
         {(booking) => (
           <>
@@ -40,7 +44,7 @@ export function BookingScreen() {
             )}
             <CenterContactCard center={booking.vendor} hasDirections={getBookingLocation(booking) === 'center'} />
             <BookingDetails booking={booking} />
-            {booking.is_upcoming ? (
+            {booking.is_upcoming && (
               <ConfirmButton
                 title={t('bookings.cancel')}
                 sheetTitle={t('bookings.cancelTitle')}
@@ -48,17 +52,17 @@ export function BookingScreen() {
                 isLoading={cancellation.isPending}
                 onConfirm={() => cancellation.mutate({ path })}
               />
-            ) : (
-              <Button
-                title={t('bookings.detail.bookAgain')}
-                onPress={() => router.push(`/medical/${booking.vendor.id}`)}
-              />
             )}
           </>
         )}
       </QueryContent>
     </ScrollScreen>
   );
+}
+
+function BookAgainButton({ booking }: { booking: CustomerBooking }) {
+  const { t } = useTranslation();
+  return <Button title={t('bookings.detail.bookAgain')} onPress={() => router.push(`/medical/${booking.vendor.id}`)} />;
 }
 
 function getStatusMessageKey(booking: CustomerBooking) {

@@ -85,7 +85,7 @@ function InquiryHints({ inquiry }: { inquiry: InquiryDetail }) {
 
 export function MessagesSkeleton() {
   return (
-    <SkeletonGroup className="flex-1 justify-end gap-2">
+    <SkeletonGroup className="grow justify-end gap-2">
       {(['55%', '70%', '45%', '60%'] as const).map((width, index) => (
         <View key={width} className={index % 2 === 0 ? 'items-end' : 'items-start'}>
           <Skeleton height={58} width={width} radius={radii.row} />
