@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 
 import {
@@ -8,18 +6,20 @@ import {
   getCaptainState,
   markOrderReady,
   type OrderRequest,
+  rateOrder,
   startPreparingOrder,
 } from '@/lib/api/generated';
 
 import { acceptNextOffer, startCaptainShift } from './support/captain';
+import { createDeliveredOrder } from './support/delivery';
 import { BASMATI_RICE, GROCERY, HOME_ADDRESS, RESTAURANT } from './support/demoData';
 import { expect, test } from './support/fixtures';
+import { addPhoto, clickButton } from './support/forms';
 import { createOrder } from './support/orders';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES, type TestServer, type TestUser } from './support/testServer';
 
 const CAPTAIN_MODE = { role: 'captain' } as const;
-const PHOTO_PATH = path.join(__dirname, '../assets/brand/icon.png');
 const CART: OrderRequest['content'] = {
   type: 'vendor',
   vendor_id: GROCERY.id,
@@ -57,17 +57,10 @@ async function fetchJob({ client }: TestUser) {
   return (await getCaptainState({ client })).data.job;
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
-
 async function sendReceipt(page: Page, amount: string): Promise<void> {
-  await getButton(page, /Add photo/).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from gallery').click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await addPhoto(page, 'Receipt photo');
   await page.getByLabel('Amount paid').fill(amount);
-  await getButton(page, 'Send receipt').click();
+  await clickButton(page, 'Send receipt');
 }
 
 async function answerReceipt(server: TestServer, captain: TestUser, isApproved: boolean): Promise<void> {
@@ -81,7 +74,7 @@ test('a captain goes online, accepts an offer and delivers the order', async ({ 
   const page = await openApp('/captain', { user: await server.signIn(DEMO_PHONES.captain), mode: CAPTAIN_MODE });
   await expect(page.getByText('Ready to ride?')).toBeVisible();
   await captureScreen(page, 'captain-offline');
-  await getButton(page, 'Go online').click();
+  await clickButton(page, 'Go online');
   await expect(page.getByText('Looking for jobs')).toBeVisible();
   await captureScreen(page, 'captain-waiting');
 
@@ -91,55 +84,69 @@ test('a captain goes online, accepts an offer and delivers the order', async ({ 
   await expect(page.getByText(/^New job/)).toBeVisible();
   expect(await page.evaluate(() => globalThis.sabatNotifications.shown.map(({ id }) => id))).toContain('job-offer');
   await captureScreen(page, 'captain-offer');
-  await getButton(page, 'Accept').click();
-  await expect(getButton(page, 'Still being prepared')).toBeDisabled();
+  await clickButton(page, 'Accept');
+  await expect(page.getByRole('button', { name: 'Still being prepared' })).toBeDisabled();
 
   await startPreparingOrder(order);
   await markOrderReady(order);
-  await expect(getButton(page, 'I’ve picked it up')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'I’ve picked it up' })).toBeVisible();
   await captureScreen(page, 'captain-pickup');
-  await getButton(page, 'I’ve picked it up').click();
+  await clickButton(page, 'I’ve picked it up');
   await expect(page.getByText(/Paying with EGP 300/)).toBeVisible();
   await page.reload();
   await expect(page.getByText('Deliver the order')).toBeVisible();
   await captureScreen(page, 'captain-delivery');
-  await getButton(page, 'I’ve delivered it').click();
+  await clickButton(page, 'I’ve delivered it');
   await captureScreen(page, 'captain-confirm-delivery');
-  await getButton(page, 'I have the cash').click();
+  await clickButton(page, 'I have the cash');
 
   await expect(page.getByText('Looking for jobs')).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
-  await expect(getButton(page, /Tahrir Market.*Delivered/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Tahrir Market.*Delivered/ })).toBeVisible();
   await captureScreen(page, 'captain-history');
+});
+
+test('a captain sees the rating that a customer gave', async ({ server, openApp }) => {
+  const { customer, captain, orderId } = await createDeliveredOrder(server);
+  await rateOrder({
+    client: customer.client,
+    path: { order_id: orderId },
+    body: { ratings: [{ target_type: 'captain', stars: 4 }] },
+  });
+
+  const page = await openApp('/captain/history', { user: captain, mode: CAPTAIN_MODE });
+
+  await expect(page.getByText('Your rating').locator('../..')).toContainText('4.0');
+  await captureScreen(page, 'captain-rating');
 });
 
 test('an errand’s declined receipt is corrected, and the errand is delivered', async ({ server, openApp }) => {
   const captain = await startJob(server, ERRAND);
   const page = await openApp('/captain', { user: captain, mode: CAPTAIN_MODE });
-  await getButton(page, 'Start shopping').click();
+  await clickButton(page, 'Start shopping');
   await captureScreen(page, 'captain-errand');
-  await getButton(page, 'Confirm purchase').click();
-  await getButton(page, 'Confirm and pay').click();
-  await getButton(page, 'Add the receipt').click();
-  await getButton(page, 'Send receipt').click();
+  await clickButton(page, 'Confirm purchase');
+  await clickButton(page, 'Confirm and pay');
+  await clickButton(page, 'Add the receipt');
+  await clickButton(page, 'Send receipt');
   await expect(page.getByText('Add a photo of the receipt.')).toBeVisible();
   await captureScreen(page, 'captain-receipt');
 
   await sendReceipt(page, '١٣٠');
-  await expect(getButton(page, 'Waiting for approval')).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Waiting for approval' })).toBeDisabled();
   await captureScreen(page, 'captain-receipt-pending');
   await answerReceipt(server, captain, false);
   await expect(page.getByText(/declined the EGP 130 receipt/)).toBeVisible();
   await captureScreen(page, 'captain-receipt-declined');
-  await getButton(page, 'Send a new receipt').click();
+  await clickButton(page, 'Send a new receipt');
   await sendReceipt(page, '120');
 
   await expect(page.getByText('Collect EGP 138 in cash from the customer')).toBeVisible();
-  await getButton(page, 'I’ve delivered it').click();
-  await getButton(page, 'I have the cash').click();
-  await expect(getButton(page, /Today.*EGP 15/)).toBeVisible();
+  await clickButton(page, 'I’ve delivered it');
+  await clickButton(page, 'I have the cash');
+  await expect(page.getByRole('button', { name: /Today.*EGP 15/ })).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
-  await getButton(page, /Errand.*Delivered/).click();
+  await clickButton(page, /Errand.*Delivered/);
   await expect(page.getByText('EGP 120', { exact: true })).toBeVisible();
   await captureScreen(page, 'captain-past-job');
 });
@@ -152,8 +159,8 @@ test('a pickup without a connection survives a restart and is sent later', async
   await page.waitForFunction(() => localStorage.getItem('account:queries:captain')?.includes('Books'));
 
   await page.route(`${server.url}/**`, (route) => route.abort());
-  await getButton(page, 'I’ve picked it up').click();
-  await getButton(page, 'I have the cash').click();
+  await clickButton(page, 'I’ve picked it up');
+  await clickButton(page, 'I have the cash');
   await expect(page.getByText(/Saved on your phone/)).toBeVisible();
   await page.reload();
   await expect(page.getByText('Deliver the order')).toBeVisible();
@@ -167,20 +174,20 @@ test('a pickup without a connection survives a restart and is sent later', async
 
 test('a captain releases one job and reports a problem with the next', async ({ server, openApp }) => {
   const page = await openApp('/captain', { user: await startJob(server, PARCEL), mode: CAPTAIN_MODE });
-  await getButton(page, 'Release this job').click();
-  await getButton(page, 'Yes, release it').click();
+  await clickButton(page, 'Release this job');
+  await clickButton(page, 'Yes, release it');
   await expect(page.getByText('Looking for jobs')).toBeVisible();
 
   await placeCashOrder(server, { ...PARCEL, role: 'receiver' });
-  await getButton(page, 'Accept').click();
-  await getButton(page, 'I’ve picked it up').click();
-  await getButton(page, 'Report a problem').click();
+  await clickButton(page, 'Accept');
+  await clickButton(page, 'I’ve picked it up');
+  await clickButton(page, 'Report a problem');
   await page.getByRole('radio', { name: 'The customer refused the order' }).click();
   await captureScreen(page, 'captain-problem');
-  await getButton(page, 'Send to support').click();
+  await clickButton(page, 'Send to support');
 
   await expect(page.getByText('Looking for jobs')).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
-  await getButton(page, /Parcel.*In review/).click();
+  await clickButton(page, /Parcel.*In review/);
   await expect(page.getByText(/refused the order\s+Support is reviewing it/)).toBeVisible();
 });

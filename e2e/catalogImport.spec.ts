@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import { getProfile } from '@/lib/api/generated';
-
+import { GROCERY } from './support/demoData';
 import { expect, test } from './support/fixtures';
+import { chooseFile } from './support/forms';
 import { captureScreen } from './support/screenshots';
-import { DEMO_PHONES, type TestServer } from './support/testServer';
+import { type TestServer } from './support/testServer';
 
 const SUPPLIER_FILE = [
   'قائمة الأسعار',
@@ -16,15 +14,7 @@ const SUPPLIER_FILE = [
 ].join('\r\n');
 
 async function signInAsGrocer(server: TestServer) {
-  const user = await server.signIn(DEMO_PHONES.grocery);
-  const { data: profile } = await getProfile({ client: user.client });
-  return { user, mode: { role: 'vendor', vendorId: profile.vendors[0]?.id ?? '' } as const };
-}
-
-async function chooseFile(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await fileChooser).setFiles(file);
+  return { user: await server.signIn(GROCERY.ownerPhone), mode: { role: 'vendor', vendorId: GROCERY.id } as const };
 }
 
 test('a vendor maps the columns of a supplier file, checks it and imports it', async ({ server, openApp }) => {
@@ -32,7 +22,11 @@ test('a vendor maps the columns of a supplier file, checks it and imports it', a
   await expect(page.getByText('How it works')).toBeVisible();
   await captureScreen(page, 'catalog-import');
 
-  await chooseFile(page, { name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(SUPPLIER_FILE) });
+  await chooseFile(page, 'Choose a file', {
+    name: 'prices.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(SUPPLIER_FILE),
+  });
   await page.getByRole('button', { name: 'البيان' }).click();
   await captureScreen(page, 'catalog-import-column');
   await page.getByRole('radio', { name: 'Arabic name' }).click();
@@ -60,7 +54,7 @@ test('an exported catalog imports with no changes', async ({ server, openApp }, 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export my products' }).click();
   await (await download).saveAs(exportPath);
-  await chooseFile(page, exportPath);
+  await chooseFile(page, 'Choose a file', exportPath);
 
   await expect(page.getByRole('button', { name: 'No changes to save' })).toBeDisabled();
   await expect(page.getByLabel('Skipped: 0')).toBeVisible();

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
@@ -8,14 +7,13 @@ import { acceptOrder, cancelOrder, getVendorOrder, getVendorSettings, uploadImag
 import { acceptNextOffer, startCaptainShift } from './support/captain';
 import { AMOXICILLIN, KOSHARY, LARGE_SIZE, PHARMACY, RESTAURANT, RICE_PUDDING } from './support/demoData';
 import { expect, test as base } from './support/fixtures';
-import { clickButton } from './support/forms';
+import { clickButton, PHOTO_PATH } from './support/forms';
 import { createOrder, RESTAURANT_CART } from './support/orders';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES, type TestUser } from './support/testServer';
 
 // One polling interval, and the time to fetch and render.
 const POLL_TIMEOUT_MS = 13_000;
-const PHOTO_PATH = path.join(__dirname, '../assets/illustrations/memo.webp');
 const LINES = [{ product_id: KOSHARY.id, quantity: 1, choice_ids: [LARGE_SIZE.id] }, ...RESTAURANT_CART.lines];
 
 const test = base.extend<{ customer: TestUser; staff: TestUser; openAsStaff(route: string): Promise<Page> }>({
@@ -55,6 +53,7 @@ test('staff accept, prepare and finish an order, and see its captain', async ({
   await acceptNextOffer(await startCaptainShift(server, RESTAURANT), RESTAURANT);
 
   await expect(page.getByText('The captain is here')).toBeVisible();
+  await captureScreen(page, 'incoming-ready');
   const { data } = await getVendorOrder(buildRequest(staff, order.id));
   expect(data).toMatchObject({ status: 'ready', preparation_minutes: 25 });
 });
@@ -103,12 +102,14 @@ test('staff reduce a line, then cancel the accepted order', async ({ openAsStaff
   await clickButton(page, 'Yes, cancel it');
 
   await expect(page.getByText('You cancelled this order. The oven is broken')).toBeVisible();
+  await captureScreen(page, 'incoming-order-cancelled');
 });
 
 test('an open order shows that the customer cancelled it', async ({ openAsStaff, customer }) => {
   const order = await createOrder(customer);
   const page = await openAsStaff(`/staff/orders/${order.id}`);
   await expect(page.getByRole('button', { name: 'Accept order' })).toBeVisible();
+  await captureScreen(page, 'incoming-order-new');
 
   await cancelOrder({ client: customer.client, path: { order_id: order.id }, body: {} });
 
@@ -121,6 +122,7 @@ test('the switch in the hero pauses orders', async ({ openAsStaff, staff: { clie
   await page.getByRole('switch', { name: 'Taking orders' }).click();
 
   await expect(page.getByText('Orders are paused')).toBeVisible();
+  await captureScreen(page, 'incoming-paused');
   expect((await getVendorSettings({ client, path: { vendor_id: RESTAURANT.id } })).data.is_paused).toBe(true);
 });
 

@@ -1,15 +1,30 @@
 import type { Page } from '@playwright/test';
 
-import { getCaptainApplication, getProfile, getVendorApplication } from '@/lib/api/generated';
+import { type ApprovalStatus, getCaptainApplication, getProfile, getVendorApplication } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
 import { addPhoto, clickButton, confirmLocation } from './support/forms';
 import { captureScreen } from './support/screenshots';
+import { DEMO_PHONES, type TestServer } from './support/testServer';
 
 const NEW_PHONE = '+201001234567';
 
 async function expectHeading(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+async function reviewCaptain(
+  server: TestServer,
+  captainId: string,
+  decision: { status: ApprovalStatus; reason?: string },
+) {
+  const { access_token } = await server.createLogin(DEMO_PHONES.admin);
+  const response = await fetch(`${server.url}/admin/captains/${captainId}/review`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${access_token}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify(decision),
+  });
+  expect(response.status).toBe(200);
 }
 
 test('a customer applies as a vendor step by step', async ({ openApp, server }) => {
@@ -72,4 +87,27 @@ test('a customer applies as a captain', async ({ openApp, server }) => {
   await expectHeading(page, 'Under review');
   const { data } = await getCaptainApplication({ client: user.client });
   expect(data).toMatchObject({ vehicle: 'motorcycle', plate: 'ق ط 482', status: 'pending' });
+});
+
+test('a rejected captain applies again, is approved and starts working', async ({ openApp, server }) => {
+  const user = await server.signIn(NEW_PHONE);
+  const { id } = (await getProfile({ client: user.client })).data;
+  const page = await openApp('/apply/captain', { user });
+  await page.getByRole('radio', { name: 'Bicycle' }).click();
+  await addPhoto(page, 'National ID');
+  await clickButton(page, 'Send application');
+  await expectHeading(page, 'Under review');
+
+  await reviewCaptain(server, id, { status: 'rejected', reason: 'The ID photo is blurred' });
+  await expect(page.getByText('The ID photo is blurred')).toBeVisible();
+  await captureScreen(page, 'apply-rejected');
+  await clickButton(page, 'Edit and send again');
+  await clickButton(page, 'Send application');
+  await expectHeading(page, 'Under review');
+  await reviewCaptain(server, id, { status: 'approved' });
+  await expectHeading(page, 'You’re approved!');
+  await captureScreen(page, 'apply-approved');
+  await clickButton(page, 'Start working');
+
+  await expectHeading(page, 'Ready to ride?');
 });

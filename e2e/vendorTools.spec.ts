@@ -172,6 +172,7 @@ test('a phone without an account joins the team, and removal closes its screens'
   const user = await server.signIn(STAFF_PHONE);
   const staffPage = await openApp('/staff/settings', { user, mode: { role: 'vendor', vendorId: RESTAURANT.id } });
   await expect(staffPage.getByRole('button', { name: 'Leave the team' })).toBeVisible();
+  await captureScreen(staffPage, 'vendor-settings-member');
 
   await clickButton(page, /^Remove .*0100 123 4567/);
   await clickButton(page, 'Remove from team');

@@ -18,8 +18,6 @@ import { JobContents } from './JobContents';
 import { LocationNotice } from './LocationNotice';
 import { NextStepButton } from './NextStepButton';
 import { Panel } from './Panel';
-import { ReleaseJobButton } from './ReleaseJobButton';
-import { ReportProblemButton } from './ReportProblemButton';
 import { DropoffCard, PickupCard } from './StopCard';
 
 export function ActiveJobPanel({ job, toggle }: { job: ActiveJob; toggle: OnlineToggle }) {
@@ -51,7 +49,6 @@ export function ActiveJobPanel({ job, toggle }: { job: ActiveJob; toggle: Online
       {!isDelivering && <JobContents job={job} />}
       <JobCashNotice job={job} />
       {isDelivering ? <JobContents job={job} /> : <DropoffCard job={job} />}
-      {job.is_releasable ? <ReleaseJobButton orderId={job.id} /> : <ReportProblemButton orderId={job.id} />}
     </Panel>
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { radii, sizes } from '@/constants/theme';
 import type { CaptainState } from '@/lib/api/generated';
 import { useCaptainStateQuery } from '@/lib/captain/captainState';
@@ -12,8 +12,11 @@ import { type OnlineToggle, useOnlineToggle } from '@/lib/captain/useOnlineToggl
 import { ActiveJobPanel } from './ActiveJobPanel';
 import { CaptainMap } from './CaptainMap';
 import { IdlePanel } from './IdlePanel';
+import { MapOverlay } from './MapOverlay';
 import { OfferPanel } from './OfferPanel';
 import { Panel } from './Panel';
+import { ReleaseJobButton } from './ReleaseJobButton';
+import { ReportProblemButton } from './ReportProblemButton';
 import { ShiftPills } from './ShiftPills';
 
 export function CaptainHomeScreen() {
@@ -26,7 +29,7 @@ export function CaptainHomeScreen() {
     <Screen>
       <View className="-mb-7 flex-1">
         <CaptainMap state={state} />
-        {state && !state.job && <ShiftPills isOnline={state.is_online} toggle={toggle} />}
+        <MapOverlay>{state && <StatePills state={state} toggle={toggle} />}</MapOverlay>
       </View>
       {state ? (
         <StatePanel state={state} toggle={toggle} />
@@ -39,6 +42,12 @@ export function CaptainHomeScreen() {
   );
 }
 
+function StatePills({ state: { job, is_online }, toggle }: { state: CaptainState; toggle: OnlineToggle }) {
+  if (!job) return <ShiftPills isOnline={is_online} toggle={toggle} />;
+  if (job.is_releasable) return <ReleaseJobButton key={job.id} orderId={job.id} />;
+  return <ReportProblemButton key={job.id} orderId={job.id} />;
+}
+
 function StatePanel({ state, toggle }: { state: CaptainState; toggle: OnlineToggle }) {
   if (state.job) return <ActiveJobPanel key={state.job.id} job={state.job} toggle={toggle} />;
   if (state.offer) return <OfferPanel key={state.offer.id} offer={state.offer} />;
@@ -47,9 +56,15 @@ function StatePanel({ state, toggle }: { state: CaptainState; toggle: OnlineTogg
 
 function PanelSkeleton() {
   return (
-    <View className="gap-3">
-      <Skeleton height={64} />
+    <SkeletonGroup className="gap-4 pt-1">
+      <View className="flex-row items-center gap-3">
+        <Skeleton height={64} width={64} radius={32} />
+        <View className="flex-1 gap-3">
+          <Skeleton height={20} width="50%" />
+          <Skeleton height={14} />
+        </View>
+      </View>
       <Skeleton height={sizes.button} radius={radii.sheet} />
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -7,7 +7,8 @@ import { getOrderIllustration } from '@/lib/orders/presentation';
 import { useServices } from '@/lib/services';
 import type { Coordinates, MapMarker } from '@/lib/services/map';
 
-const TOP_MARGIN_FRACTION = 0.3;
+const TOP_MARGIN_FRACTION = 0.45;
+const BOTTOM_MARGIN_FRACTION = 0.2;
 
 export function CaptainMap({ state }: { state: CaptainState | undefined }) {
   const { t } = useTranslation();
@@ -28,15 +29,17 @@ export function CaptainMap({ state }: { state: CaptainState | undefined }) {
     markers.push({ id: 'captain', position: state.position, label: t('captain.yourPosition'), content });
   }
 
-  const focus = addTopMargin(markers.map((marker) => marker.position));
+  const focus = addMargins(markers.map((marker) => marker.position));
   return <MapView focus={focus} markers={markers} route={state?.route} />;
 }
 
-/** Keeps the northernmost marker clear of the status bar and the pills. */
-function addTopMargin(points: Coordinates[]): Coordinates[] {
+/** Keeps the markers clear of the pills above and of the panel, which overlaps the map. */
+function addMargins(points: Coordinates[]): Coordinates[] {
   const [firstPoint] = points;
   if (!firstPoint) return points;
   const latitudes = points.map(({ lat }) => lat);
   const [north, south] = [Math.max(...latitudes), Math.min(...latitudes)];
-  return [...points, { lat: north + (north - south) * TOP_MARGIN_FRACTION, lng: firstPoint.lng }];
+  const span = north - south;
+  const margins = [north + span * TOP_MARGIN_FRACTION, south - span * BOTTOM_MARGIN_FRACTION];
+  return [...points, ...margins.map((lat) => ({ lat, lng: firstPoint.lng }))];
 }

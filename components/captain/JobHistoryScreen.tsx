@@ -15,6 +15,7 @@ import type { PastJob } from '@/lib/api/generated';
 import { listPastJobsInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 
+import { CaptainRatingCard } from './CaptainRatingCard';
 import { PastJobRow } from './PastJobRow';
 import { PastJobSheet } from './PastJobSheet';
 
@@ -43,6 +44,7 @@ export function JobHistoryScreen() {
     <Screen header={<Header isTabRoot title={t('captain.historyTitle')} />}>
       <PagedList
         query={query}
+        header={Boolean(query.data?.pages[0]?.items.length) && <CaptainRatingCard />}
         renderItem={renderJob}
         empty={
           <EmptyState illustration="scooter" title={t('captain.noJobsTitle')} message={t('captain.noJobsMessage')}>

@@ -8,6 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { PhotoField } from '@/components/ui/PhotoField';
 import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { showFormError } from '@/lib/api/formErrors';
@@ -26,7 +27,13 @@ export function ReceiptScreen() {
 
   if (job?.errand) return <ReceiptForm orderId={job.id} errand={job.errand} />;
   if (query.data) return <Redirect href="/captain" />;
-  return <PlaceholderScreen title={t('captain.receipt')} query={query} />;
+  return (
+    <PlaceholderScreen
+      title={t('captain.receipt')}
+      query={query}
+      skeleton={<DetailSkeleton top="figure" rowCount={1} />}
+    />
+  );
 }
 
 function ReceiptForm({ orderId, errand }: { orderId: string; errand: ErrandOut }) {

@@ -2,6 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { ChoiceRow, RowGroup } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +13,8 @@ import type { ProblemReport } from '@/lib/api/generated';
 import { reportJobProblemMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { showToast } from '@/lib/toast';
+
+import { MapPill } from './MapOverlay';
 
 const REASONS = ['nobody_at_door', 'goods_refused', 'damaged_items', 'other'] as const;
 
@@ -30,7 +33,10 @@ export function ReportProblemButton({ orderId }: { orderId: string }) {
 
   return (
     <>
-      <Button isCompact variant="dangerText" title={t('captain.reportProblem')} onPress={sheet.open} />
+      <MapPill onPress={sheet.open}>
+        <Icon name="alert-circle" color="danger" />
+        <Text weight="bold">{t('captain.reportProblem')}</Text>
+      </MapPill>
       <Sheet title={t('captain.reportProblem')} isOpen={sheet.isOpen} onClose={sheet.close}>
         <Text color="ink-soft">{t('captain.problemMessage')}</Text>
         <RowGroup>

@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useCurrentVendor } from '@/lib/account/staffVendor';
@@ -34,6 +35,7 @@ export function CatalogScreen() {
   const { t } = useTranslation();
   const { pickName } = useFormatter();
   const vendor = useCurrentVendor();
+  const isMenu = vendor.category === 'food';
   const sections = useSections().data ?? [];
   const [searchText, setSearchText] = useState('');
   const [chosenSectionId, setChosenSectionId] = useState<string>();
@@ -72,7 +74,7 @@ export function CatalogScreen() {
       header={
         <Header
           isTabRoot
-          title={t(vendor.category === 'food' ? 'tabs.menu' : 'tabs.catalog')}
+          title={t(isMenu ? 'tabs.menu' : 'tabs.catalog')}
           action={<CatalogActions onAddProduct={() => openProductForm({ sectionId })} />}
         />
       }
@@ -80,13 +82,19 @@ export function CatalogScreen() {
       <View className="gap-3 px-gutter pb-2">
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
-            <SearchField placeholder={t('catalogEditor.search')} value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              placeholder={t(isMenu ? 'catalogEditor.searchMenu' : 'catalogEditor.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
           </View>
-          <ScanButton
-            onMatch={({ barcode, product_id: productId }) =>
-              openProductForm(productId ? { productId } : { sectionId, barcode })
-            }
-          />
+          {!isMenu && (
+            <ScanButton
+              onMatch={({ barcode, product_id: productId }) =>
+                openProductForm(productId ? { productId } : { sectionId, barcode })
+              }
+            />
+          )}
         </View>
         {sections.length > 0 && (
           <ChipRow>
@@ -110,6 +118,7 @@ export function CatalogScreen() {
       <PagedList
         key={`${sectionId}-${isSoldOutOnly}-${debouncedText}`}
         query={productsQuery}
+        skeleton={<ListSkeleton rowCount={7} pictureSize={56} />}
         renderItem={renderProduct}
         empty={
           debouncedText || isSoldOutOnly ? <NoMatches onClear={clearFilters} /> : <NoProducts sectionId={sectionId} />

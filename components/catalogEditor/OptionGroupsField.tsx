@@ -128,12 +128,7 @@ function ChoiceFields({ control, groupIndex, index, onRemove }: ChoiceFieldsProp
       </View>
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
-          <FormField
-            control={control}
-            name={`${name}.name_en`}
-            label={t('vendorSettings.fields.nameEn')}
-            isLeftToRight
-          />
+          <FormField control={control} name={`${name}.name_en`} label={t('common.nameEn')} isLeftToRight />
         </View>
         <View className="pb-1.5">{onRemove && <RemoveButton name={title} onPress={onRemove} />}</View>
       </View>

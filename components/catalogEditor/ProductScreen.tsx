@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { FormSkeleton } from '@/components/ui/Skeleton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useVendorPath } from '@/lib/account/staffVendor';
 import { showConflictAtField } from '@/lib/api/formErrors';
@@ -40,7 +41,7 @@ function ExistingProduct({ productId }: { productId: string }) {
   const { t } = useTranslation();
   const productQuery = useQuery(getStaffProductOptions({ path: { ...useVendorPath(), product_id: productId } }));
   return (
-    <QueryScreen title={t('catalogEditor.editProduct')} query={productQuery}>
+    <QueryScreen title={t('catalogEditor.editProduct')} query={productQuery} skeleton={<FormSkeleton hasPhoto />}>
       {(product) => <ProductForm product={product} defaultValues={buildProductValues(product)} />}
     </QueryScreen>
   );

@@ -24,7 +24,7 @@ export function ScanButton({ onMatch }: { onMatch(match: StaffBarcodeMatch): voi
     },
   });
   const errorMessage =
-    getErrorCode(lookup.error) === 'invalid_input' ? t('fieldErrors.invalid_barcode') : translateError(lookup.error);
+    getErrorCode(lookup.error) === 'invalid_input' ? t('fieldErrors.invalid_barcode') : translateError(lookup.error, t);
 
   return (
     <>

@@ -6,6 +6,7 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useVendorPath } from '@/lib/account/staffVendor';
 import type { ProductFormValues } from '@/lib/catalogEditor/productForm';
@@ -58,7 +59,7 @@ export function SectionField({ control }: { control: Control<ProductFormValues> 
         ) : (
           <>
             <Button variant="secondary" icon="add" title={t('catalogEditor.sections.new')} onPress={creation.open} />
-            <QueryContent query={sectionsQuery}>
+            <QueryContent query={sectionsQuery} skeleton={<RowsSkeleton rowCount={3} />}>
               {(sections) => <SectionChoices sections={sections} selectedId={field.value} onSelect={selectSection} />}
             </QueryContent>
           </>

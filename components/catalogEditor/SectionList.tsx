@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCell } from '@/components/ui/ListCell';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { usePullToRefresh } from '@/components/ui/screenHooks';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes } from '@/constants/theme';
@@ -58,7 +59,7 @@ export function SectionList({ onEdit }: { onEdit(section: StaffSection): void })
         </Text>
       }
       ListEmptyComponent={
-        <QueryContent query={sectionsQuery}>
+        <QueryContent query={sectionsQuery} skeleton={<ListSkeleton pictureSize={40} />}>
           {() => (
             <EmptyState
               illustration="memo"

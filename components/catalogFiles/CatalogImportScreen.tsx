@@ -45,6 +45,7 @@ export function CatalogImportScreen() {
           draft={draft}
           fileRow={fileRow}
           isSubmitting={isBusy}
+          onBack={mappingEditor.isOpen ? mappingEditor.close : goBack}
           onSubmit={(mapping) =>
             previewMutation.mutate({ file: draft.file, mapping }, { onSuccess: mappingEditor.close })
           }

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { ChoiceRow, Row, RowGroup } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { CatalogColumn } from '@/lib/api/generated';
 import { assignColumn, getMissingColumn } from '@/lib/catalogFiles/mapping';
@@ -21,15 +22,17 @@ type MappingStepProps = {
   fileRow: ReactNode;
   isSubmitting: boolean;
   onSubmit(mapping: CatalogColumn[]): void;
+  onBack(): void;
 };
 
-export function MappingStep({ draft, fileRow, isSubmitting, onSubmit }: MappingStepProps) {
+export function MappingStep({ draft, fileRow, isSubmitting, onSubmit, onBack }: MappingStepProps) {
   const { t } = useTranslation();
   const [mapping, setMapping] = useState(draft.mapping);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const sheet = useDisclosure();
   const missingColumn = getMissingColumn(mapping);
   const { columns } = draft.preview;
+  useBackHandler(onBack);
 
   function getHeader(index: number): string {
     return columns[index]?.header || t('catalogFiles.columnNumber', { number: index + 1 });
@@ -37,11 +40,11 @@ export function MappingStep({ draft, fileRow, isSubmitting, onSubmit }: MappingS
 
   return (
     <ScrollScreen
-      header={<Header title={t('catalogFiles.mappingTitle')} />}
+      header={<Header title={t('catalogFiles.mappingTitle')} onBack={onBack} />}
       footer={
-        <Button
-          title={t(missingColumn ? `catalogFiles.missing.${missingColumn}` : 'catalogFiles.showPreview')}
-          isDisabled={missingColumn !== null}
+        <SubmitButton
+          title={t('catalogFiles.showPreview')}
+          blocker={missingColumn ? t(`catalogFiles.missing.${missingColumn}`) : undefined}
           isLoading={isSubmitting}
           onPress={() => onSubmit(mapping)}
         />

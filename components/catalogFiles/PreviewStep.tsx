@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
@@ -28,9 +28,9 @@ export function PreviewStep({ columns, report, fileRow, isSubmitting, onEditMapp
     <ReportView
       report={report}
       footer={
-        <Button
-          title={changeCount > 0 ? t('catalogFiles.confirm', { count: changeCount }) : t('catalogFiles.noChanges')}
-          isDisabled={changeCount === 0}
+        <SubmitButton
+          title={t('catalogFiles.confirm', { count: changeCount })}
+          blocker={changeCount === 0 ? t('catalogFiles.noChanges') : undefined}
           isLoading={isSubmitting}
           onPress={onConfirm}
         />

@@ -6,14 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Illustration';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { useCurrentVendor } from '@/lib/account/staffVendor';
-import { translateError } from '@/lib/api/errors';
 import { type CatalogDownload, useCatalogDownload } from '@/lib/catalogFiles/useCatalogDownload';
 
 const RULES = ['required', 'matching', 'keeping'] as const;
@@ -43,7 +42,7 @@ export function StartStep({ isReading, error, onPickFile }: StartStepProps) {
       </Card>
       {Boolean(error) && (
         <View role="alert">
-          <Notice tone="danger" icon="alert-circle" message={translateError(error)} />
+          <ErrorNotice error={error} />
         </View>
       )}
       <RowGroup>

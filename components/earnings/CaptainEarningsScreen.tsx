@@ -10,7 +10,7 @@ import { getCaptainEarningsOptions, listJobEarningsInfiniteOptions } from '@/lib
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 import { useFormatter } from '@/lib/i18n/format';
 
-import { EarningsSummary } from './EarningsSummary';
+import { EarningsSkeleton, EarningsSummary } from './EarningsSummary';
 
 export function CaptainEarningsScreen() {
   const { t } = useTranslation();
@@ -22,7 +22,8 @@ export function CaptainEarningsScreen() {
       <PagedList
         query={jobsQuery}
         onRefresh={earningsQuery.refetch}
-        header={jobsQuery.data && <EarningsSummary earnings={earningsQuery.data} />}
+        header={jobsQuery.data && <EarningsSummary query={earningsQuery} />}
+        skeleton={<EarningsSkeleton />}
         empty={
           <EmptyState illustration="scooter" title={t('earnings.noJobsTitle')} message={t('earnings.noJobsMessage')} />
         }

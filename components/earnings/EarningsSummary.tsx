@@ -1,88 +1,72 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { FigureCard } from '@/components/ui/FigureCard';
+import { QueryContent, type QueryState } from '@/components/ui/QueryContent';
 import { Row } from '@/components/ui/Row';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
 import type { Earnings } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
 
-const MAX_BAR_HEIGHT = 96;
-const MIN_BAR_HEIGHT = 6;
-const WEEKDAY_KEYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
+import { WeekChart } from './WeekChart';
 
 /** Today, the last seven days and the balance with Sabat, for a captain or a vendor. */
-export function EarningsSummary({ earnings }: { earnings: Earnings | undefined }) {
+export function EarningsSummary({ query }: { query: QueryState<Earnings> }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  if (!earnings) return <Skeleton height={340} radius={radii.card} />;
-  const balance = Number(earnings.balance);
-  const balanceKind = balance < 0 ? 'owed' : 'due';
+
   return (
-    <>
-      <FigureCard
-        label={t('earnings.today')}
-        figure={formatMoney(earnings.today.amount)}
-        detail={t('earnings.orders', { count: earnings.today.order_count })}
-        illustration="coin"
-      />
-      <WeekChart earnings={earnings} />
-      <Row
-        icon="cash"
-        title={t(`earnings.${balanceKind}.title`)}
-        subtitle={t(`earnings.${balanceKind}.hint`)}
-        trailing={<Text variant="section">{formatMoney(Math.abs(balance))}</Text>}
-      />
-    </>
+    <QueryContent query={query} skeleton={<EarningsSkeleton />}>
+      {(earnings) => (
+        <>
+          <FigureCard
+            label={t('earnings.today')}
+            figure={formatMoney(earnings.today.amount)}
+            detail={t('earnings.orders', { count: earnings.today.order_count })}
+            illustration="coin"
+          />
+          <WeekChart earnings={earnings} />
+          <BalanceRow balance={Number(earnings.balance)} />
+        </>
+      )}
+    </QueryContent>
   );
 }
 
-function WeekChart({ earnings: { days, week } }: { earnings: Earnings }) {
-  const { t } = useTranslation();
-  const { formatDay, formatMoney } = useFormatter();
-  const [selectedDate, setSelectedDate] = useState<string>();
-  const selectedDay = days.find(({ day }) => day === selectedDate);
-  const shownTotal = selectedDay ?? week;
-  const maxAmount = Math.max(1, ...days.map(({ amount }) => Number(amount)));
+export function EarningsSkeleton() {
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text variant="section">{selectedDay ? formatDay(selectedDay.day) : t('earnings.week')}</Text>
-          <Text variant="caption" color="muted">
-            {t('earnings.orders', { count: shownTotal.order_count })}
-          </Text>
+    <SkeletonGroup>
+      <Card isDark className="gap-5 p-5">
+        <Skeleton height={14} width="30%" color="ink-soft" />
+        <Skeleton height={42} width="55%" color="ink-soft" />
+        <Skeleton height={14} width="25%" color="ink-soft" />
+      </Card>
+      <Card className="gap-8">
+        <Skeleton height={20} width="40%" />
+        <View className="flex-row items-end justify-around">
+          {[48, 80, 64, 112, 72, 96, 56].map((height) => (
+            <Skeleton key={height} height={height} width={24} radius={8} />
+          ))}
         </View>
-        <Text variant="title">{formatMoney(shownTotal.amount)}</Text>
-      </View>
-      <View className="flex-row">
-        {days.map(({ day, amount }) => {
-          const isSelected = day === selectedDate;
-          const fill = Number(amount) > 0 ? 'bg-brand' : 'bg-border';
-          return (
-            <Pressable
-              key={day}
-              role="button"
-              aria-label={`${formatDay(day)}: ${formatMoney(amount)}`}
-              onPress={() => setSelectedDate(isSelected ? undefined : day)}
-              className="flex-1 items-center justify-end gap-1"
-              style={{ minHeight: MAX_BAR_HEIGHT + 26 }}
-            >
-              <View
-                className={`w-6 rounded-lg ${isSelected ? 'bg-ink' : fill}`}
-                style={{ height: Math.max((Number(amount) / maxAmount) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT) }}
-              />
-              <Text variant="caption" color={isSelected ? 'ink' : 'muted'} allowFontScaling={false} numberOfLines={1}>
-                {t(`earnings.weekdays.${WEEKDAY_KEYS[new Date(day).getUTCDay()] ?? 'sunday'}`)}
-              </Text>
-            </Pressable>
-          );
-        })}
-      </View>
-    </Card>
+      </Card>
+      <Skeleton height={64} radius={radii.row} />
+    </SkeletonGroup>
+  );
+}
+
+function BalanceRow({ balance }: { balance: number }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const balanceKind = balance < 0 ? 'owed' : 'due';
+  return (
+    <Row
+      icon="cash"
+      title={t(`earnings.${balanceKind}.title`)}
+      subtitle={t(`earnings.${balanceKind}.hint`)}
+      trailing={<Text variant="section">{formatMoney(Math.abs(balance))}</Text>}
+    />
   );
 }

@@ -11,7 +11,7 @@ import { useVendorPath } from '@/lib/account/staffVendor';
 import { getVendorEarningsOptions, listVendorStatementInfiniteOptions } from '@/lib/api/queries';
 import { CURSOR_PAGINATION } from '@/lib/api/queryClient';
 
-import { EarningsSummary } from './EarningsSummary';
+import { EarningsSkeleton, EarningsSummary } from './EarningsSummary';
 
 export function SalesScreen() {
   const { t } = useTranslation();
@@ -23,7 +23,8 @@ export function SalesScreen() {
       <PagedList
         query={statementQuery}
         onRefresh={earningsQuery.refetch}
-        header={statementQuery.data && <EarningsSummary earnings={earningsQuery.data} />}
+        header={statementQuery.data && <EarningsSummary query={earningsQuery} />}
+        skeleton={<EarningsSkeleton />}
         empty={
           <EmptyState illustration="chart" title={t('earnings.noSalesTitle')} message={t('earnings.noSalesMessage')} />
         }

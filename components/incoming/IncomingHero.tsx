@@ -5,7 +5,6 @@ import { VendorHero } from '@/components/vendorSettings/VendorHero';
 import { useVendorPath } from '@/lib/account/staffVendor';
 import { getVendorEarningsOptions } from '@/lib/api/queries';
 import { useFormatter } from '@/lib/i18n/format';
-import { joinParts } from '@/lib/text';
 
 const TOTALS_POLL_INTERVAL_MS = 60_000;
 
@@ -15,10 +14,8 @@ export function IncomingHero() {
   const earningsOptions = getVendorEarningsOptions({ path: useVendorPath() });
   const today = useQuery({ ...earningsOptions, refetchInterval: TOTALS_POLL_INTERVAL_MS }).data?.today;
   if (!today) return <VendorHero subtitle={t('tabs.incoming')} />;
+  if (today.order_count === 0) return <VendorHero subtitle={t('incoming.noSalesToday')} />;
 
-  const totals = joinParts(
-    t('earnings.orders', { count: today.order_count }),
-    today.order_count > 0 && formatMoney(today.amount),
-  );
-  return <VendorHero subtitle={t('incoming.todayTotals', { totals })} />;
+  const orders = t('earnings.orders', { count: today.order_count });
+  return <VendorHero subtitle={t('incoming.todayTotals', { orders, amount: formatMoney(today.amount) })} />;
 }

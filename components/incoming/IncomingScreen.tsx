@@ -15,6 +15,7 @@ import { AcceptedOrderCard } from './AcceptedOrderCard';
 import { IncomingHero } from './IncomingHero';
 import { NewOrderCard } from './NewOrderCard';
 import { EmptyStage, NoOrders } from './NoOrders';
+import { OrderCardsSkeleton } from './OrderSkeleton';
 import { PastOrders } from './PastOrders';
 
 export function IncomingScreen() {
@@ -42,7 +43,7 @@ export function IncomingScreen() {
         <PastOrders />
       ) : (
         <ScrollScreen onRefresh={query.refetch}>
-          <QueryContent query={query}>
+          <QueryContent query={query} skeleton={<OrderCardsSkeleton />}>
             {(orders) =>
               stage === 'new' ? <OrderOverview orders={orders} /> : <StageOrders orders={orders} stage={stage} />
             }

@@ -31,6 +31,7 @@ import { CancellationSheet } from './CancellationSheet';
 import { NextStepButton } from './NextStepButton';
 import { OrderHeading } from './OrderHeading';
 import { OrderNotes } from './OrderNotes';
+import { OrderDetailsSkeleton } from './OrderSkeleton';
 import { PrescriptionPages } from './PrescriptionPages';
 import { ReducibleLines } from './ReducibleLines';
 
@@ -45,7 +46,9 @@ export function VendorOrderScreen() {
       footer={query.data && getStage(query.data) === 'preparing' && <NextStepButton order={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>{(order) => <OrderDetails order={order} />}</QueryContent>
+      <QueryContent query={query} skeleton={<OrderDetailsSkeleton />}>
+        {(order) => <OrderDetails order={order} />}
+      </QueryContent>
     </ScrollScreen>
   );
 }

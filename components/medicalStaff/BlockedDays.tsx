@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup, SwitchRow } from '@/components/ui/Row';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useVendorPath } from '@/lib/account/staffVendor';
@@ -17,7 +18,7 @@ export function BlockedDays() {
   const { t } = useTranslation();
   const query = useAgendaOverviewQuery();
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<RowsSkeleton rowCount={7} />}>
       {({ days }) => (
         <>
           <Text color="muted">{t('medicalStaff.slots.daysHint')}</Text>

@@ -23,7 +23,7 @@ export function ServiceFields({ control }: { control: Control<ServiceValues> }) 
     <>
       <FieldFrame label={t('medicalStaff.services.kind')}>
         <ChoiceChips
-          layout="wrap"
+          layout="scroll"
           options={BOOKING_KINDS}
           value={kind.value}
           getLabel={(option) => t(`bookings.kinds.${option}`)}

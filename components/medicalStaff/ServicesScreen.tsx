@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useMedicalServicesQuery } from '@/lib/bookings/staffQueries';
 
 function openEditor(serviceId?: string): void {
@@ -21,7 +22,7 @@ export function ServicesScreen() {
   );
   return (
     <ScrollScreen header={<Header isTabRoot title={t('tabs.services')} action={addButton} />} onRefresh={query.refetch}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<RowsSkeleton rowCount={6} />}>
         {(services) =>
           services.length > 0 ? (
             <ServiceSections services={services} onPress={({ id }) => openEditor(id)} />

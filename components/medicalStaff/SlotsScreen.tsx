@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { FigureCard } from '@/components/ui/FigureCard';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { SummaryCard } from '@/components/ui/SummaryCard';
+import { Text } from '@/components/ui/Text';
 import { useCurrentVendor, useVendorPath } from '@/lib/account/staffVendor';
 import type { SlotScheduleInput, SlotScheduleOut } from '@/lib/api/generated';
 import { getSlotScheduleOptions, saveSlotScheduleMutation } from '@/lib/api/queries';
@@ -50,7 +52,7 @@ function SlotsEditor() {
 
   return (
     <ScrollScreen header={<Header isTabRoot title={t('tabs.slots')} />} footer={saveButton} onRefresh={query.refetch}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DetailSkeleton top="summary" rowCount={7} />}>
         {(schedule) => (
           <>
             <ScheduleSummary schedule={schedule} />
@@ -73,11 +75,15 @@ function ScheduleSummary({ schedule: { free_slot_count, excess_booking_count } }
   const bookings = t('bookings.bookingCount', { count: excess_booking_count });
   return (
     <>
-      <FigureCard
-        label={t('medicalStaff.slots.freeSlots')}
-        figure={formatNumber(free_slot_count)}
+      <SummaryCard
         illustration="calendar"
-      />
+        title={t('medicalStaff.slots.freeSlots')}
+        subtitle={t('medicalStaff.slots.freeSlotsPeriod')}
+      >
+        <Text variant="headline" color="brand">
+          {formatNumber(free_slot_count)}
+        </Text>
+      </SummaryCard>
       {excess_booking_count > 0 && (
         <Notice icon="alert-circle" message={t('medicalStaff.slots.excess', { bookings })} />
       )}

@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { IconTile } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useVendorPath } from '@/lib/account/staffVendor';
 import type { StaffBooking } from '@/lib/api/generated';
@@ -33,7 +34,7 @@ export function StaffBookingScreen() {
       footer={query.data && <BookingActions booking={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DetailSkeleton top="figure" rowCount={2} />}>
         {(booking) => (
           <>
             <BookingTimeCard booking={booking} />

@@ -11,7 +11,7 @@ import { Row, RowGroup } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { IllustrationName } from '@/constants/illustrations';
-import type { ApprovalStatus, CaptainMembership } from '@/lib/api/generated';
+import type { ApprovalStatus } from '@/lib/api/generated';
 import { getProfileOptions } from '@/lib/api/queries';
 import { POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 import { goBack } from '@/lib/navigation';
@@ -26,7 +26,7 @@ const ILLUSTRATIONS: Record<ApprovalStatus, IllustrationName> = {
 type ApplicationStatusProps = {
   role: 'vendor' | 'captain';
   name: string;
-  application: CaptainMembership;
+  application: { status: ApprovalStatus; status_reason: string };
   onEdit(): void;
   onStart(): void;
 };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ChoiceTiles } from '@/components/forms/ChoiceTiles';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { IconButton } from '@/components/ui/Button';
+import { BackButton } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { PhotoField } from '@/components/ui/PhotoField';
@@ -77,7 +77,7 @@ function StepHero({ step, onBack }: { step: Step; onBack(): void }) {
   return (
     <Hero>
       <View className="flex-row items-center gap-3">
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+        <BackButton onPress={onBack} />
         <View className="flex-1 flex-row gap-1">
           {STEPS.map((name, index) => (
             <View key={name} className={`h-1.5 flex-1 rounded-full ${index < stepNumber ? 'bg-ink' : 'bg-surface'}`} />

@@ -1,6 +1,7 @@
 import { useController, useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FieldFrame } from '@/components/ui/FieldFrame';
@@ -49,10 +50,10 @@ export function OfferComposer({ request, onClose }: { request: StaffPrescription
   const linesError = formState.errors.lines?.message;
 
   const sendButton = (
-    <Button
-      title={t(fields.length > 0 ? 'pharmacyStaff.send' : 'pharmacyStaff.addLineFirst')}
+    <SubmitButton
+      title={t('pharmacyStaff.send')}
       trailingText={total === undefined ? undefined : formatMoney(total)}
-      isDisabled={fields.length === 0}
+      blocker={fields.length === 0 ? t('pharmacyStaff.addLineFirst') : undefined}
       isLoading={sending.isPending}
       onPress={form.handleSubmit((values) => sending.mutate({ path, body: buildOfferInput(values) }))}
     />

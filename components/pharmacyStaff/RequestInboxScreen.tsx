@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +10,8 @@ import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { useVendorPath } from '@/lib/account/staffVendor';
-import { listStaffPrescriptionRequestsInfiniteOptions } from '@/lib/api/queries';
-import { CURSOR_PAGINATION, POLL_INTERVAL_MS } from '@/lib/api/queryClient';
 import { useFormatter } from '@/lib/i18n/format';
+import { useRequestInboxQuery } from '@/lib/pharmacy/staffQueries';
 import { joinParts } from '@/lib/text';
 
 const FILTERS = ['open', 'past'] as const;
@@ -31,14 +28,8 @@ export function RequestInboxScreen() {
   const { formatDayAndTime, formatDistance, pickText } = useFormatter();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
   const isOpen = filter === 'open';
-  const query = useInfiniteQuery({
-    ...listStaffPrescriptionRequestsInfiniteOptions({
-      path: useVendorPath(),
-      query: { is_open: isOpen },
-    }),
-    ...CURSOR_PAGINATION,
-    refetchInterval: isOpen && POLL_INTERVAL_MS,
-  });
+  const query = useRequestInboxQuery(filter);
+
   return (
     <Screen header={<Header isTabRoot title={t('pharmacyStaff.inboxTitle')} />}>
       <PagedList

@@ -11,9 +11,10 @@ import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { QueryPlaceholder } from '@/components/ui/QueryContent';
+import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useVendorPath } from '@/lib/account/staffVendor';
 import type { PrescriptionOfferOut } from '@/lib/api/generated';
@@ -32,15 +33,9 @@ export function StaffRequestScreen() {
   const query = useQuery({ ...getStaffPrescriptionRequestOptions({ path }), refetchInterval: POLL_INTERVAL_MS });
   const [isReplacing, setIsReplacing] = useState(false);
   const request = query.data;
-  const header = <Header title={t('pharmacy.list.request')} />;
+  const title = t('pharmacy.list.request');
+  if (!request) return <PlaceholderScreen title={title} query={query} skeleton={<DetailSkeleton top="summary" />} />;
 
-  if (!request) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryPlaceholder query={query} />
-      </ScrollScreen>
-    );
-  }
   const { status, offer, order_id } = request;
   if (status === 'new' || (status === 'offered' && isReplacing)) {
     return <OfferComposer request={request} onClose={() => setIsReplacing(false)} />;
@@ -54,7 +49,7 @@ export function StaffRequestScreen() {
     );
   const noticeKey = status === 'accepted' && !order_id ? 'unreleased' : status;
   return (
-    <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
+    <ScrollScreen header={<Header title={title} />} footer={footer} onRefresh={query.refetch}>
       <RequestOverview request={request} />
       <Notice tone={order_id ? 'success' : 'brand'} message={t(`pharmacyStaff.notices.${noticeKey}`)} />
       {offer && <SentOffer offer={offer} />}

@@ -6,6 +6,7 @@ import { useSaveAndLeave } from '@/components/forms/useSaveAndLeave';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { FormSkeleton } from '@/components/ui/Skeleton';
 import type { VendorSettings } from '@/lib/api/generated';
 import { updateVendorProfileMutation } from '@/lib/api/queries';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -18,7 +19,11 @@ import { AreaFields, BrandPhotoFields, IdentityFields } from './VendorFields';
 export function BusinessProfileScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('vendorSettings.profile.title')} query={useVendorSettings()}>
+    <QueryScreen
+      title={t('vendorSettings.profile.title')}
+      query={useVendorSettings()}
+      skeleton={<FormSkeleton hasPhoto />}
+    >
       {(vendor) => <BusinessProfileForm vendor={vendor} />}
     </QueryScreen>
   );

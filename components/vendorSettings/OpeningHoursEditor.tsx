@@ -41,12 +41,16 @@ export function OpeningHoursEditor({ value, onChange, error }: OpeningHoursEdito
           />
         ))}
       </RowGroup>
-      <Sheet title={formatDayName(editedWeekday)} isOpen={sheet.isOpen} onClose={sheet.close}>
+      <Sheet
+        title={formatDayName(editedWeekday)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        footer={<Button title={t('vendorSettings.hours.done')} onPress={sheet.close} />}
+      >
         <DayPeriodsEditor
           periods={editedPeriods}
           onChange={(periods) => onChange(replacePeriods(value, [editedWeekday], periods))}
         />
-        <Button title={t('vendorSettings.hours.done')} onPress={sheet.close} />
         {editedPeriods.length > 0 && (
           <Button
             variant="secondary"

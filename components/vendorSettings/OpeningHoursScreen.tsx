@@ -5,6 +5,7 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useSaveAndLeave } from '@/components/forms/useSaveAndLeave';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { VendorSettings } from '@/lib/api/generated';
 import { setOpeningHoursMutation } from '@/lib/api/queries';
@@ -17,7 +18,11 @@ import { HoursField } from './VendorFields';
 export function OpeningHoursScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('vendorSettings.hours.title')} query={useVendorSettings()}>
+    <QueryScreen
+      title={t('vendorSettings.hours.title')}
+      query={useVendorSettings()}
+      skeleton={<RowsSkeleton rowCount={7} />}
+    >
       {(vendor) => <OpeningHoursForm vendor={vendor} />}
     </QueryScreen>
   );

@@ -12,6 +12,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { FormField } from '@/components/ui/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useCurrentVendor, useVendorPath } from '@/lib/account/staffVendor';
@@ -27,17 +28,15 @@ export function TeamScreen() {
   const membersQuery = useQuery(listStaffMembersOptions({ path: useVendorPath() }));
   return (
     <ScrollScreen header={<Header title={t('vendorSettings.team.title')} />} onRefresh={membersQuery.refetch}>
-      <QueryContent query={membersQuery}>
+      <AddMemberCard />
+      <SectionTitle title={t('vendorSettings.team.members')} />
+      <QueryContent query={membersQuery} skeleton={<RowsSkeleton rowCount={2} />}>
         {(members) => (
-          <>
-            <AddMemberCard />
-            <SectionTitle title={t('vendorSettings.team.members')} />
-            <RowGroup>
-              {members.map((member) => (
-                <MemberRow key={member.id} member={member} />
-              ))}
-            </RowGroup>
-          </>
+          <RowGroup>
+            {members.map((member) => (
+              <MemberRow key={member.id} member={member} />
+            ))}
+          </RowGroup>
         )}
       </QueryContent>
     </ScrollScreen>

@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { PhotoField } from '@/components/ui/PhotoField';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { ChipsSkeleton } from '@/components/ui/Skeleton';
 import { FormField } from '@/components/ui/TextField';
 import type { VendorTag } from '@/lib/api/generated';
 import { listTagsByCategoryOptions } from '@/lib/api/queries';
@@ -54,7 +55,7 @@ function TagsField({ control }: VendorFieldsProps) {
       hint={t('vendorSettings.fields.tagsHint')}
       error={fieldState.error?.message}
     >
-      <QueryContent query={tagsQuery}>
+      <QueryContent query={tagsQuery} skeleton={<ChipsSkeleton rowCount={2} />}>
         {(tagsByCategory) => (
           <View className="flex-row flex-wrap gap-2">
             {tagsByCategory[category]?.map((tag) => (

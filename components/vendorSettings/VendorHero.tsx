@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,7 +10,7 @@ import { useFormatter } from '@/lib/i18n/format';
 import { useVendorPause } from '@/lib/vendorSettings/useVendorPause';
 import { useVendorSettings } from '@/lib/vendorSettings/useVendorSettings';
 
-/** The top of the first staff tab: the vendor's name, its pause switch and the notification bell. */
+/** The top of the first staff tab: the vendor's name and its pause switch. */
 export function VendorHero({ subtitle }: { subtitle: string }) {
   const { pickName } = useFormatter();
   const vendor = useCurrentVendor();
@@ -19,8 +18,8 @@ export function VendorHero({ subtitle }: { subtitle: string }) {
 
   return (
     <Hero>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <View className="min-w-40 flex-1">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
           <Text role="heading" variant="title" numberOfLines={1}>
             {pickName(vendor)}
           </Text>
@@ -28,10 +27,7 @@ export function VendorHero({ subtitle }: { subtitle: string }) {
             {subtitle}
           </Text>
         </View>
-        <View className="flex-row gap-2">
-          {settings && <PauseSwitch vendor={settings} />}
-          <NotificationBell />
-        </View>
+        {settings && <PauseSwitch vendor={settings} />}
       </View>
     </Hero>
   );

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useProfile } from '@/lib/account/profile';
@@ -29,7 +30,7 @@ export function VendorSettingsScreen() {
   const isOwner = useIsOwner();
   return (
     <ScrollScreen header={<Header title={t('vendorSettings.title')} />} onRefresh={settingsQuery.refetch}>
-      <QueryContent query={settingsQuery}>
+      <QueryContent query={settingsQuery} skeleton={<DetailSkeleton top="summary" />}>
         {(vendor) => (
           <>
             <VendorSummary vendor={vendor} />

@@ -2,6 +2,7 @@ import { illustrationNames } from './illustrationNames';
 
 export const catalogEditor = {
   search: 'ابحث بالاسم أو الباركود',
+  searchMenu: 'ابحث في المنيو',
   scan: 'امسح الباركود',
   all: 'الكل',
   inStock: 'متوفر',

@@ -9,7 +9,7 @@ export const earnings = {
   orders_other: '{{count}} طلب',
   owed: {
     title: 'كاش عليك لسَبَت',
-    hint: 'اللي حصّلته بعد خصم أرباحك',
+    hint: 'بعد خصم أرباحك',
   },
   due: {
     title: 'مستحقاتك عند سَبَت',

@@ -1,5 +1,6 @@
 export const incoming = {
-  todayTotals: 'النهارده: {{totals}}',
+  todayTotals: 'النهارده: {{orders}} · {{amount}}',
+  noSalesToday: 'لسه مفيش مبيعات النهارده',
   notificationReason: 'شغّل الإشعارات عشان مفيش طلب يفوتك.',
   stages: { new: 'جديد', preparing: 'جاري التحضير', ready: 'جاهز', past: 'السابقة' },
   statuses: {

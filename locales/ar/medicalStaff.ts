@@ -33,7 +33,8 @@ export const medicalStaff = {
     emptyMessage: 'ضيف أول خدمة عشان تظهر للمرضى في البحث.',
   },
   slots: {
-    freeSlots: 'مواعيد فاضية في الـ 4 أسابيع الجاية',
+    freeSlots: 'مواعيد فاضية',
+    freeSlotsPeriod: 'الـ 4 أسابيع الجاية',
     patternTab: 'جدول الأسبوع',
     daysTab: 'الإجازات',
     length: 'مدة الميعاد',

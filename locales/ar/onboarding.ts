@@ -26,7 +26,7 @@ export const onboarding = {
   },
   captain: {
     title: 'اشتغل كابتن',
-    hint: 'اشتغل في الوقت اللي يناسبك واكسب من كل طلب.',
+    hint: 'مواعيدك على مزاجك، واكسب من كل طلب.',
     name: 'حساب الكابتن',
     vehicle: 'هتوصّل بإيه؟',
     vehicles: { motorcycle: 'موتوسيكل', bicycle: 'عجلة', car: 'عربية' },

@@ -20,8 +20,6 @@ export const vendorSettings = {
     },
   },
   fields: {
-    nameAr: 'الاسم بالعربي',
-    nameEn: 'الاسم بالإنجليزي (اختياري)',
     phone: 'موبايل النشاط',
     phoneHint: 'العملاء والكباتن هيكلموك على الرقم ده.',
     tags: 'مشهور بإيه؟',

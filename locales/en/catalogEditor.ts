@@ -2,6 +2,7 @@ import { illustrationNames } from './illustrationNames';
 
 export const catalogEditor = {
   search: 'Search name or barcode',
+  searchMenu: 'Search the menu',
   scan: 'Scan barcode',
   all: 'All',
   inStock: 'In stock',

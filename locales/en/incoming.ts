@@ -1,5 +1,6 @@
 export const incoming = {
-  todayTotals: 'Today: {{totals}}',
+  todayTotals: 'Today: {{orders}} · {{amount}}',
+  noSalesToday: 'No sales yet today',
   notificationReason: 'Allow notifications so that you never miss an order.',
   stages: { new: 'New', preparing: 'Preparing', ready: 'Ready', past: 'History' },
   statuses: {

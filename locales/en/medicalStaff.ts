@@ -33,7 +33,8 @@ export const medicalStaff = {
     emptyMessage: 'Add your first service to appear in patients’ searches.',
   },
   slots: {
-    freeSlots: 'Free slots in the next 4 weeks',
+    freeSlots: 'Free slots',
+    freeSlotsPeriod: 'In the next 4 weeks',
     patternTab: 'Weekly pattern',
     daysTab: 'Days off',
     length: 'Slot length',

@@ -20,8 +20,6 @@ export const vendorSettings = {
     },
   },
   fields: {
-    nameAr: 'Name in Arabic',
-    nameEn: 'Name in English (optional)',
     phone: 'Business mobile',
     phoneHint: 'Customers and captains call this number.',
     tags: 'What are you known for?',

@@ -1,22 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { StaffProduct, VendorMembership } from '@/lib/api/generated';
+import type { StaffProduct } from '@/lib/api/generated';
 import { createProfile } from '@/tests/support/factories';
 import { NETWORK_FAILURE, type Routes } from '@/tests/support/mockApi';
+import { createMembership } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 jest.mock('expo-haptics');
 
 const VENDOR_PATH = '/staff/vendors/vendor-1';
-const GROCERY: VendorMembership = {
-  id: 'vendor-1',
-  owner_id: 'user-1',
-  category: 'grocery',
-  name_ar: 'ماركت',
-  name_en: '',
-  status: 'approved',
-  status_reason: '',
-};
 const RICE: StaffProduct = {
   id: 'product-1',
   section_id: 'section-1',
@@ -38,7 +30,7 @@ function renderEditor(location: string, products: StaffProduct[], routes: Routes
   return renderApp(location, {
     mode: { role: 'vendor', vendorId: 'vendor-1' },
     routes: {
-      'GET /me': createProfile({ roles: ['customer', 'vendor'], vendors: [GROCERY] }),
+      'GET /me': createProfile({ roles: ['customer', 'vendor'], vendors: [createMembership()] }),
       [`GET ${VENDOR_PATH}/sections`]: [{ id: 'section-1', name_ar: 'بقالة', name_en: 'Pantry', product_count: 1 }],
       [`GET ${VENDOR_PATH}/products`]: { items: products, next_cursor: null },
       ...routes,

@@ -1,21 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import type { CatalogImportPreview, VendorMembership } from '@/lib/api/generated';
+import type { CatalogImportPreview } from '@/lib/api/generated';
 import type { FileService } from '@/lib/services/files';
 import { createProfile } from '@/tests/support/factories';
 import { createErrorResponse, type Routes, TIMEOUT_FAILURE } from '@/tests/support/mockApi';
+import { createMembership } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 const IMPORT_ROUTE = 'POST /staff/vendors/vendor-1/catalog/import';
-const VENDOR: VendorMembership = {
-  id: 'vendor-1',
-  owner_id: 'user-1',
-  category: 'grocery',
-  name_ar: 'ماركت التحرير',
-  name_en: 'Tahrir Market',
-  status: 'approved',
-  status_reason: '',
-};
+const VENDOR = createMembership();
 const PREVIEW: CatalogImportPreview = {
   sheet_name: null,
   columns: [
@@ -69,4 +62,13 @@ test('a failed import keeps the preview for another try', async () => {
 
   expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save 1 product' })).toBeEnabled();
+});
+
+test('going back from the column editor returns to the preview', async () => {
+  await chooseFile({ [`${IMPORT_ROUTE}/preview`]: PREVIEW });
+  await userEvent.press(await screen.findByRole('button', { name: /Match columns/ }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('button', { name: 'Save 1 product' })).toBeOnTheScreen();
 });

@@ -1,12 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { VendorMembership, VendorOrderOut } from '@/lib/api/generated';
+import type { VendorDetail, VendorOrderOut } from '@/lib/api/generated';
+import { createVendor } from '@/tests/support/catalogFactories';
 import { createProfile } from '@/tests/support/factories';
+import { createMembership } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 const MINUTE_MS = 60_000;
 const ORDERS_PATH = '/staff/vendors/vendor-1/orders';
-const VENDOR = { id: 'vendor-1', category: 'food', status: 'approved', name_ar: 'مطعم', name_en: 'Grill' };
+const VENDOR = createMembership();
 
 function createNewOrder(ageMinutes: number): VendorOrderOut {
   const releaseTime = Date.now() - ageMinutes * MINUTE_MS;
@@ -42,7 +44,7 @@ async function renderIncoming(order: VendorOrderOut) {
     mode: { role: 'vendor', vendorId: VENDOR.id },
     services: { sound: { startChime } },
     routes: {
-      'GET /me': createProfile({ vendors: [VENDOR as VendorMembership] }),
+      'GET /me': createProfile({ vendors: [VENDOR] }),
       [`GET ${ORDERS_PATH}/open`]: [order],
       [`POST ${ORDERS_PATH}/order-1/accept`]: {},
     },
@@ -78,4 +80,28 @@ test('accepting sends the vendor’s usual preparation time by default', async (
   await waitFor(() =>
     expect(requests.find(({ route }) => route.endsWith('/accept'))?.body).toEqual({ preparation_minutes: 20 }),
   );
+});
+
+test('the Orders tab counts the orders that await an answer', async () => {
+  await renderIncoming(createNewOrder(1));
+
+  expect(screen.getByRole('tab', { name: 'Orders (1)' })).toBeOnTheScreen();
+});
+
+test.each<[string, Partial<VendorDetail>, string]>([
+  ['an open vendor', {}, 'Waiting for orders'],
+  ['a paused vendor', { is_open: false, is_paused: true }, 'Orders are paused'],
+  ['a vendor without products', { sections: [] }, 'Add your products'],
+  ['a closed vendor', { is_open: false, next_open_at: '2030-01-01T07:00:00Z' }, 'You’re closed right now'],
+])('%s with no orders is told why', async (_, vendor, expectedTitle) => {
+  await renderApp('/staff', {
+    mode: { role: 'vendor', vendorId: VENDOR.id },
+    routes: {
+      'GET /me': createProfile({ vendors: [VENDOR] }),
+      'GET /vendors/vendor-1': createVendor(vendor),
+      [`GET ${ORDERS_PATH}/open`]: [],
+    },
+  });
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
