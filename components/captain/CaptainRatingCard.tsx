@@ -11,7 +11,7 @@ export function CaptainRatingCard() {
 
   return (
     <SummaryCard
-      illustration="star"
+      illustration="scooter"
       title={t('captain.ratingTitle')}
       subtitle={
         state.rating_count > 0 ? t('captain.ratingCount', { count: state.rating_count }) : t('captain.noRatings')

@@ -8,9 +8,10 @@ import { Header } from '@/components/ui/Header';
 import { PhotoField } from '@/components/ui/PhotoField';
 import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { FormSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { FormField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { radii } from '@/constants/theme';
 import { showFormError } from '@/lib/api/formErrors';
 import type { ErrandOut } from '@/lib/api/generated';
 import { submitReceiptMutation } from '@/lib/api/queries';
@@ -27,12 +28,15 @@ export function ReceiptScreen() {
 
   if (job?.errand) return <ReceiptForm orderId={job.id} errand={job.errand} />;
   if (query.data) return <Redirect href="/captain" />;
+  return <PlaceholderScreen title={t('captain.receipt')} query={query} skeleton={<ReceiptSkeleton />} />;
+}
+
+function ReceiptSkeleton() {
   return (
-    <PlaceholderScreen
-      title={t('captain.receipt')}
-      query={query}
-      skeleton={<DetailSkeleton top="figure" rowCount={1} />}
-    />
+    <>
+      <Skeleton height={148} radius={radii.card} color="ink" />
+      <FormSkeleton hasPhoto fieldCount={1} />
+    </>
   );
 }
 

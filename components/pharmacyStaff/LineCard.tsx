@@ -47,13 +47,15 @@ export function LineCard({ control, index, onRemove }: LineCardProps) {
       )}
       {availability.value !== 'unavailable' && (
         <>
-          <ChoiceChips
-            isOnCard
-            options={SALE_UNITS}
-            value={saleUnit.value}
-            getLabel={(value) => t(`vendors.saleUnits.${value}`)}
-            onChange={saleUnit.onChange}
-          />
+          <FieldFrame label={t('catalogEditor.fields.saleUnit')}>
+            <ChoiceChips
+              isOnCard
+              options={SALE_UNITS}
+              value={saleUnit.value}
+              getLabel={(value) => t(`vendors.saleUnits.${value}`)}
+              onChange={saleUnit.onChange}
+            />
+          </FieldFrame>
           <View className="flex-row items-start gap-3">
             <View className="flex-1">
               <FormField

@@ -30,6 +30,9 @@ import { LineSearch } from './LineSearch';
 import { RefusalButton } from './RefusalButton';
 import { RequestOverview } from './RequestOverview';
 
+/** The first two search results. */
+const SUGGESTIONS_HEIGHT = 128;
+
 export function OfferComposer({ request, onClose }: { request: StaffPrescriptionRequest; onClose(): void }) {
   const { t } = useTranslation();
   const { formatMoney, pickName } = useFormatter();
@@ -59,7 +62,11 @@ export function OfferComposer({ request, onClose }: { request: StaffPrescription
     />
   );
   return (
-    <ScrollScreen header={<Header title={t('pharmacy.list.request')} />} footer={sendButton}>
+    <ScrollScreen
+      header={<Header title={t('pharmacy.list.request')} />}
+      footer={sendButton}
+      fieldClearance={SUGGESTIONS_HEIGHT}
+    >
       <RequestOverview request={request} />
       <SectionTitle title={t('pharmacyStaff.yourOffer')} />
       {previousStatus && previousStatus !== 'accepted' && (

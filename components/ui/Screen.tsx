@@ -35,19 +35,22 @@ type ScrollScreenProps = Pick<ScrollViewProps, 'onScroll'> & {
   hero?: ReactNode;
   /** The content of an `ActionBar`. */
   footer?: ReactNode;
+  /** Extra height that stays visible below the focused field, such as for its suggestions. */
+  fieldClearance?: number;
   onRefresh?(): Promise<unknown>;
   children: ReactNode;
 };
 
 /** A screen whose content scrolls, and keeps the focused field above the keyboard and the footer. */
-export function ScrollScreen({ header, hero, footer, onRefresh, onScroll, children }: ScrollScreenProps) {
+export function ScrollScreen(props: ScrollScreenProps) {
+  const { header, hero, footer, fieldClearance = 0, onRefresh, onScroll, children } = props;
   const refreshProps = usePullToRefresh(onRefresh);
   const bottomPadding = useContentBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + 2 * sizes.gutter}
+        bottomOffset={footerHeight + fieldClearance + 2 * sizes.gutter}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
