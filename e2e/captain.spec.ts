@@ -14,7 +14,7 @@ import { acceptNextOffer, startCaptainShift } from './support/captain';
 import { createDeliveredOrder } from './support/delivery';
 import { BASMATI_RICE, GROCERY, HOME_ADDRESS, RESTAURANT } from './support/demoData';
 import { expect, test } from './support/fixtures';
-import { addPhoto, clickButton } from './support/forms';
+import { addPhoto, clickButton, getButton } from './support/forms';
 import { createOrder } from './support/orders';
 import { captureScreen } from './support/screenshots';
 import { DEMO_PHONES, type TestServer, type TestUser } from './support/testServer';
@@ -85,11 +85,11 @@ test('a captain goes online, accepts an offer and delivers the order', async ({ 
   expect(await page.evaluate(() => globalThis.sabatNotifications.shown.map(({ id }) => id))).toContain('job-offer');
   await captureScreen(page, 'captain-offer');
   await clickButton(page, 'Accept');
-  await expect(page.getByRole('button', { name: 'Still being prepared' })).toBeDisabled();
+  await expect(getButton(page, 'Still being prepared')).toBeDisabled();
 
   await startPreparingOrder(order);
   await markOrderReady(order);
-  await expect(page.getByRole('button', { name: 'I’ve picked it up' })).toBeVisible();
+  await expect(getButton(page, 'I’ve picked it up')).toBeVisible();
   await captureScreen(page, 'captain-pickup');
   await clickButton(page, 'I’ve picked it up');
   await expect(page.getByText(/Paying with EGP 300/)).toBeVisible();
@@ -102,7 +102,7 @@ test('a captain goes online, accepts an offer and delivers the order', async ({ 
 
   await expect(page.getByText('Looking for jobs')).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
-  await expect(page.getByRole('button', { name: /Tahrir Market.*Delivered/ })).toBeVisible();
+  await expect(getButton(page, /Tahrir Market.*Delivered/)).toBeVisible();
   await captureScreen(page, 'captain-history');
 });
 
@@ -133,7 +133,7 @@ test('an errand’s declined receipt is corrected, and the errand is delivered',
   await captureScreen(page, 'captain-receipt');
 
   await sendReceipt(page, '١٣٠');
-  await expect(page.getByRole('button', { name: 'Waiting for approval' })).toBeDisabled();
+  await expect(getButton(page, 'Waiting for approval')).toBeDisabled();
   await captureScreen(page, 'captain-receipt-pending');
   await answerReceipt(server, captain, false);
   await expect(page.getByText(/declined the EGP 130 receipt/)).toBeVisible();
@@ -144,7 +144,7 @@ test('an errand’s declined receipt is corrected, and the errand is delivered',
   await expect(page.getByText('Collect EGP 138 in cash from the customer')).toBeVisible();
   await clickButton(page, 'I’ve delivered it');
   await clickButton(page, 'I have the cash');
-  await expect(page.getByRole('button', { name: /Today.*EGP 15/ })).toBeVisible();
+  await expect(getButton(page, /Today.*EGP 15/)).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
   await clickButton(page, /Errand.*Delivered/);
   await expect(page.getByText('EGP 120', { exact: true })).toBeVisible();

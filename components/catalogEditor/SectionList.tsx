@@ -54,9 +54,11 @@ export function SectionList({ onEdit }: { onEdit(section: StaffSection): void })
         />
       )}
       ListHeaderComponent={
-        <Text color="muted" className="pb-3">
-          {t('catalogEditor.sections.orderHint')}
-        </Text>
+        sections.length > 1 ? (
+          <Text color="muted" className="pb-3">
+            {t('catalogEditor.sections.orderHint')}
+          </Text>
+        ) : null
       }
       ListEmptyComponent={
         <QueryContent query={sectionsQuery} skeleton={<ListSkeleton pictureSize={40} />}>

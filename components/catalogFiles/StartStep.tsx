@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -33,7 +33,7 @@ export function StartStep({ isReading, error, onPickFile }: StartStepProps) {
             <Text color="muted-on-dark">{t('catalogFiles.introMessage')}</Text>
           </View>
         </View>
-        <Button
+        <SubmitButton
           icon="cloud-upload"
           title={t(isReading ? 'catalogFiles.reading' : 'catalogFiles.pickFile')}
           isLoading={isReading}

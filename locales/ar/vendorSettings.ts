@@ -1,11 +1,6 @@
 export const vendorSettings = {
   title: 'إعدادات النشاط',
   ownerOnly: 'بيانات النشاط والفريق بيديرهم صاحب النشاط.',
-  submit: {
-    offline: 'محتاج نت عشان تكمّل',
-    uploading: 'بنرفع الصورة…',
-    uploadFailed: 'ارفع الصورة تاني أو شيلها',
-  },
   pause: {
     pausedLabel: 'متوقف',
     orders: {

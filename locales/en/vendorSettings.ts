@@ -1,11 +1,6 @@
 export const vendorSettings = {
   title: 'Business settings',
   ownerOnly: 'The owner manages the business profile and the team.',
-  submit: {
-    offline: 'Connect to the internet first',
-    uploading: 'Uploading photo…',
-    uploadFailed: 'Upload the photo again or remove it',
-  },
   pause: {
     pausedLabel: 'Paused',
     orders: {

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { StaffProduct } from '@/lib/api/generated';
-import { createProfile } from '@/tests/support/factories';
+import { createMembership, createProfile } from '@/tests/support/factories';
 import { NETWORK_FAILURE, type Routes } from '@/tests/support/mockApi';
-import { createMembership } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 jest.mock('expo-haptics');

@@ -2,9 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { CatalogImportPreview } from '@/lib/api/generated';
 import type { FileService } from '@/lib/services/files';
-import { createProfile } from '@/tests/support/factories';
+import { createMembership, createProfile } from '@/tests/support/factories';
 import { createErrorResponse, type Routes, TIMEOUT_FAILURE } from '@/tests/support/mockApi';
-import { createMembership } from '@/tests/support/notificationFactories';
 import { renderApp } from '@/tests/support/renderApp';
 
 const IMPORT_ROUTE = 'POST /staff/vendors/vendor-1/catalog/import';

@@ -2,8 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { VendorDetail, VendorOrderOut } from '@/lib/api/generated';
 import { createVendor } from '@/tests/support/catalogFactories';
-import { createProfile } from '@/tests/support/factories';
-import { createMembership } from '@/tests/support/notificationFactories';
+import { createMembership, createProfile } from '@/tests/support/factories';
 import { renderApp } from '@/tests/support/renderApp';
 
 const MINUTE_MS = 60_000;

@@ -36,7 +36,7 @@ test.each<[ApprovalStatus, string, string]>([
   ['approved', 'You’re approved!', 'Start working'],
   ['rejected', 'Not approved yet', 'Edit and send again'],
   ['suspended', 'Suspended', 'OK'],
-])('a %s captain sees "%s" and the action "%s"', async (status, title, action) => {
+])('a captain who is %s sees "%s" and the action "%s"', async (status, title, action) => {
   const profile = createProfile({ captain: { status, status_reason: '' } });
 
   await renderApp('/apply/captain', { routes: { 'GET /me': profile } });
