@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { Agent } from 'node:http';
 import path from 'node:path';
 
 import { expect } from '@playwright/test';
@@ -23,6 +24,9 @@ export const DEMO_PHONES = {
 
 const START_TIMEOUT_MS = 90_000;
 
+// Uvicorn closes a connection after 5 idle seconds, which resets a request that reuses it at that moment.
+const httpAgent = new Agent({ keepAlive: false });
+
 /** Pass `client` to a generated API function to call it as this user. */
 export type TestUser = { id: string; phone: string; client: Client };
 
@@ -44,7 +48,7 @@ export async function startTestServer(hasSimulator: boolean) {
   const url = `http://127.0.0.1:${port}`;
   await expect(() => fetch(`${url}/health`)).toPass({ intervals: [100] });
 
-  const { instance } = createClient({ baseURL: url });
+  const { instance } = createClient({ baseURL: url, httpAgent });
 
   async function createLogin(phone: string): Promise<TokenPair> {
     return (await instance.post('/dev/logins', { phone })).data;
@@ -58,7 +62,7 @@ export async function startTestServer(hasSimulator: boolean) {
     async signIn(phone: string): Promise<TestUser> {
       // A new login for each request, so that advancing the clock never expires the token.
       const auth = async () => (await createLogin(phone)).access_token;
-      const client = createClient({ baseURL: url, auth, throwOnError: true });
+      const client = createClient({ baseURL: url, httpAgent, auth, throwOnError: true });
       return { id: (await createLogin(phone)).user_id, phone, client };
     },
     async listSmsMessages(phone: string): Promise<{ text: string; code: string | null }[]> {
