@@ -90,7 +90,7 @@ function TabBar({ state, navigateToTab, insets, tabs, accessory }: BottomTabBarP
             >
               <View>
                 <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} color={color} />
-                <CornerBadge count={tab.badgeCount} className="-top-1.5 start-3.5" />
+                <CornerBadge count={tab.badgeCount} className="-top-1.5 start-5" />
               </View>
               <Text
                 variant="caption"

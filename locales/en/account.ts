@@ -31,6 +31,6 @@ export const account = {
   deleteAccount: 'Delete account',
   version: 'Sabat {{version}}',
   crashTitle: 'Something went wrong',
-  crashMessage: 'Your orders and wallet are safe. Let’s get you back to the app.',
+  crashMessage: 'Your orders and wallet are safe. Let’s try again.',
   crashAction: 'Back to Sabat',
 };
