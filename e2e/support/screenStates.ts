@@ -6,8 +6,8 @@ type ScreenState = (typeof SCREEN_STATES)[number];
 
 /** The profile and images, without which no screen renders. */
 const ALWAYS_REAL_PATHS = /^\/me$|\/(images?|receipt)\b/;
-/** The delivery addresses, the cart's products and an order's lines, which are inputs of a screen and not its list. */
-const NEVER_EMPTY_PATHS = /^\/(addresses|products)$|\/orders\/[\da-f-]{36}$/;
+/** The delivery addresses, and the lines of a cart, quote or order, which are never empty on their screens. */
+const NEVER_EMPTY_PATHS = /^\/(addresses|products|checkout\/quote)$|\/orders\/[\da-f-]{36}$/;
 const EMPTY_FIELDS = {
   items: [],
   next_cursor: null,
