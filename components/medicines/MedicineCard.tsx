@@ -6,9 +6,9 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
+import { ProductPicture } from '@/components/vendors/ProductPicture';
 import type { ChronicMedicineOut } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/i18n/format';
-import { getIllustration } from '@/lib/vendors/illustrations';
 
 import { useMedicineReorder } from './useMedicineReorder';
 
@@ -23,11 +23,11 @@ export function MedicineCard({ medicine, addToCart, onEdit }: MedicineCardProps)
   return (
     <Card role="group" aria-label={name} className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Picture
-          illustration={product ? getIllustration(product, 'pharmacy') : 'pill'}
-          imageId={product?.image_id}
-          size={56}
-        />
+        {product ? (
+          <ProductPicture product={product} category="pharmacy" size={56} />
+        ) : (
+          <Picture illustration="pill" size={56} />
+        )}
         <View className="flex-1">
           <Text variant="button" weight="black">
             {name}

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
-import { Picture } from '@/components/ui/Illustration';
 import { Row, RowGroup } from '@/components/ui/Row';
+import { ProductPicture } from '@/components/vendors/ProductPicture';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { ProductOut } from '@/lib/api/generated';
 import { searchMarketplaceOptions } from '@/lib/api/queries';
 import { useFormatter } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/text';
-import { getIllustration } from '@/lib/vendors/illustrations';
 import { type Destination, SEARCH_CACHE_OPTIONS, useDestination } from '@/lib/vendors/queries';
 
 const MIN_SEARCH_LENGTH = 3;
@@ -28,7 +27,7 @@ export function ProductField({ searchText, value, onChange }: ProductFieldProps)
   if (value) {
     return (
       <Row
-        leading={<ProductPicture product={value} />}
+        leading={<ProductPicture product={value} category="pharmacy" size={40} />}
         title={pickName(value)}
         subtitle={t('medicines.form.productHint')}
         trailing={
@@ -65,7 +64,7 @@ function ProductSuggestions({ q, destination, onSelect }: ProductSuggestionsProp
         {suggestions.slice(0, SUGGESTION_COUNT).map(({ product, vendor }) => (
           <Row
             key={product.id}
-            leading={<ProductPicture product={product} />}
+            leading={<ProductPicture product={product} category="pharmacy" size={40} />}
             title={pickName(product)}
             subtitle={joinParts(formatMoney(product.price_egp), pickName(vendor))}
             trailing={<Icon name="add" />}
@@ -75,8 +74,4 @@ function ProductSuggestions({ q, destination, onSelect }: ProductSuggestionsProp
       </RowGroup>
     </FieldFrame>
   );
-}
-
-function ProductPicture({ product }: { product: ProductOut }) {
-  return <Picture illustration={getIllustration(product, 'pharmacy')} imageId={product.image_id} size={40} />;
 }

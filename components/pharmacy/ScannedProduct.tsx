@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Picture } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { ProductBadges } from '@/components/vendors/ProductBadges';
+import { ProductPicture } from '@/components/vendors/ProductPicture';
 import type { ProductOut } from '@/lib/api/generated';
 import { useProductQuantity } from '@/lib/cart/cartStore';
 import { useFormatter } from '@/lib/i18n/format';
 import { openRequestForm } from '@/lib/pharmacy/requests';
-import { getIllustration } from '@/lib/vendors/illustrations';
 
 export function ScannedProduct({ product }: { product: ProductOut }) {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export function ScannedProduct({ product }: { product: ProductOut }) {
   return (
     <Card aria-live="polite" className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Picture illustration={getIllustration(product, 'pharmacy')} imageId={product.image_id} size={56} />
+        <ProductPicture product={product} category="pharmacy" size={56} />
         <View className="flex-1 gap-1">
           <Text weight="bold">{pickName(product)}</Text>
           <View className="flex-row flex-wrap gap-1">
