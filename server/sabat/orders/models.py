@@ -1,4 +1,4 @@
-"""Lock rows in this order: order, captain, user, the rows that belong to those, then the ledger."""
+"""Lock rows in this order: order, captain, user, vendor, the rows that belong to those, then the ledger."""
 
 from datetime import datetime
 from decimal import Decimal

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from itertools import batched
 from uuid import UUID
 
 from sqlmodel import col, or_, select
@@ -20,8 +19,6 @@ from sabat.vendors.service import is_in_range, is_vendor_open
 
 MAX_INVITATION_COUNT = 10
 INVITATION_RADIUS_KM = 5
-# PostgreSQL limits a NOTIFY payload to 8000 bytes, which holds about 200 user ids.
-EVENT_BATCH_SIZE = 100
 
 
 async def select_pharmacies(
@@ -50,8 +47,7 @@ async def notify_pharmacies(session: AsyncSession, request: PrescriptionRequest,
     staff = (await session.exec(select(VendorStaff).where(col(VendorStaff.vendor_id).in_(pharmacy_ids)))).all()
     values = {"target_id": request.id, "created_at": now, **vars(messages.REQUEST_RECEIVED)}
     session.add_all(Notification(user_id=member.user_id, vendor_id=member.vendor_id, **values) for member in staff)
-    for user_ids in batched({member.user_id for member in staff}, EVENT_BATCH_SIZE):
-        await publish_event(session, user_ids, Topic.NOTIFICATIONS)
+    await publish_event(session, [member.user_id for member in staff], Topic.NOTIFICATIONS)
 
 
 async def notify_customer(
@@ -63,5 +59,4 @@ async def notify_customer(
 async def publish_request_change(session: AsyncSession, request: PrescriptionRequest) -> None:
     pharmacy_ids = select(PrescriptionInvitation.pharmacy_id).where(PrescriptionInvitation.request_id == request.id)
     staff_ids = await session.exec(select(VendorStaff.user_id).where(col(VendorStaff.vendor_id).in_(pharmacy_ids)))
-    for user_ids in batched([request.customer_id, *staff_ids], EVENT_BATCH_SIZE):
-        await publish_event(session, user_ids, Topic.PRESCRIPTIONS, record_id=request.id)
+    await publish_event(session, [request.customer_id, *staff_ids], Topic.PRESCRIPTIONS, record_id=request.id)

@@ -16,13 +16,12 @@ from sabat.core.text_search import build_match_parameters, find_corrections, mat
 from sabat.integrations.road_router import RoadRouter
 from sabat.search.schemas import SearchParams, SearchResults
 from sabat.vendors.discovery import DISTANCE_KM, IS_APPROVED, IS_IN_RANGE, VENDOR_STATE_COLUMNS, describe_vendors
-from sabat.vendors.models import Vendor, VendorCategory
+from sabat.vendors.models import CATALOG_CATEGORIES, Vendor
 from sabat.vendors.schemas import VendorSummary
 
 MAX_VENDOR_COUNT = 5
 # Bounds the cost of ranking for a query as general as "tab".
 MAX_CANDIDATE_COUNT = 1000
-CATALOG_CATEGORIES = (VendorCategory.FOOD, VendorCategory.GROCERY, VendorCategory.PHARMACY, VendorCategory.STORE)
 
 HAS_CATALOG = or_(*(Vendor.category == category for category in CATALOG_CATEGORIES))
 # As an array, the vendors narrow the index scan. A join would first read every matching product in the city.

@@ -22,6 +22,9 @@ class VendorCategory(StrEnum):
     RENTAL = auto()
 
 
+CATALOG_CATEGORIES = (VendorCategory.FOOD, VendorCategory.GROCERY, VendorCategory.PHARMACY, VendorCategory.STORE)
+
+
 class VendorTag(StrEnum):
     KOSHARI = auto()
     FOUL = auto()

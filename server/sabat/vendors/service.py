@@ -10,7 +10,7 @@ from sabat.core.errors import ForbiddenError, NotFoundError
 from sabat.core.types import ApprovalStatus
 from sabat.notifications.service import NotificationMessage, notify_users
 from sabat.vendors.hours import is_within_hours
-from sabat.vendors.models import Vendor, VendorCategory, VendorStaff
+from sabat.vendors.models import CATALOG_CATEGORIES, Vendor, VendorStaff
 
 
 async def get_approved_vendor(session: AsyncSession, vendor_id: UUID) -> Vendor:
@@ -29,7 +29,7 @@ async def lock_vendor(session: AsyncSession, vendor_id: UUID) -> Vendor:
 
 
 def require_catalog(vendor: Vendor) -> None:
-    if vendor.category in (VendorCategory.MEDICAL, VendorCategory.RENTAL):
+    if vendor.category not in CATALOG_CATEGORIES:
         raise ForbiddenError(f"A vendor of category {vendor.category} has no catalog")
 
 

@@ -10,7 +10,7 @@ from sabat.vendors.models import Vendor, VendorStaff
 from tests.admin.support import post_movement, post_review, report_as_customer
 from tests.listings.support import Agency, create_agency, create_rental
 from tests.support.responses import get_error
-from tests.vendors.support import create_shop
+from tests.vendors.support import create_staffed_vendor
 
 
 async def fetch_check(user):
@@ -98,12 +98,12 @@ async def test_phone_registers_again_as_a_new_user(marketplace, factory, client,
 
 
 async def test_owners_deletion_closes_the_vendor_for_its_staff_and_customers(factory):
-    shop = await create_shop(factory)
+    staffed_vendor = await create_staffed_vendor(factory)
 
-    await shop.owner.client.delete("/me")
+    await staffed_vendor.owner.client.delete("/me")
 
-    assert (await shop.member.client.get("/me")).json()["vendors"] == []
-    assert (await shop.member.client.get(f"/vendors/{shop.vendor.id}")).status_code == 404
+    assert (await staffed_vendor.member.client.get("/me")).json()["vendors"] == []
+    assert (await staffed_vendor.member.client.get(f"/vendors/{staffed_vendor.vendor.id}")).status_code == 404
 
 
 async def test_closed_vendor_cannot_be_approved_again(marketplace, factory):
@@ -125,12 +125,15 @@ async def test_admin_can_write_off_the_wallet_of_a_deleted_account(marketplace, 
 
 
 async def test_product_photo_that_a_staff_member_uploaded_stays(factory, client):
-    shop = await create_shop(factory)
-    section, image_id = await factory.create_section(shop.vendor), await factory.upload_image(shop.member, "product")
+    staffed_vendor = await create_staffed_vendor(factory)
+    section, image_id = (
+        await factory.create_section(staffed_vendor.vendor),
+        await factory.upload_image(staffed_vendor.member, "product"),
+    )
     body = {"section_id": str(section.id), "name_ar": "كشري", "price_egp": "35", "image_id": image_id}
-    await shop.member.client.post(f"{shop.url}/products", json=body)
+    await staffed_vendor.member.client.post(f"{staffed_vendor.url}/products", json=body)
 
-    await shop.member.client.delete("/me")
+    await staffed_vendor.member.client.delete("/me")
 
     [product] = await factory.fetch_all(Product)
     assert (await client.get(f"/images/{product.image_id}")).status_code == 200

@@ -15,15 +15,15 @@ PROFILE = VENDOR_POINT | {
 
 
 @dataclass
-class Shop:
+class StaffedVendor:
     vendor: Vendor
     owner: Actor
     member: Actor
     url: str
 
 
-async def create_shop(factory, **values):
+async def create_staffed_vendor(factory, **values):
     owner, member = await factory.create_user(), await factory.create_user()
     vendor = await factory.create_vendor(owner, **values)
     await factory.save(VendorStaff(vendor_id=vendor.id, user_id=member.id))
-    return Shop(vendor, owner, member, f"/staff/vendors/{vendor.id}")
+    return StaffedVendor(vendor, owner, member, f"/staff/vendors/{vendor.id}")

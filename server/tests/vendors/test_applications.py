@@ -5,7 +5,7 @@ import pytest
 from sabat.core.types import ApprovalStatus
 from sabat.vendors.models import Vendor
 from tests.support.responses import get_error, get_field_rules
-from tests.vendors.support import PROFILE, create_shop
+from tests.vendors.support import PROFILE, create_staffed_vendor
 
 pytestmark = pytest.mark.anyio
 
@@ -113,8 +113,8 @@ async def test_only_a_rejected_application_can_be_resubmitted(factory, user, app
 
 @pytest.mark.parametrize("method", ["GET", "PUT"])
 async def test_application_is_hidden_from_other_staff(factory, application, method):
-    shop = await create_shop(factory)
+    staffed_vendor = await create_staffed_vendor(factory)
 
-    response = await shop.member.client.request(method, f"{URL}/{shop.vendor.id}", json=application)
+    response = await staffed_vendor.member.client.request(method, f"{URL}/{staffed_vendor.vendor.id}", json=application)
 
     assert response.status_code == 404

@@ -6,7 +6,7 @@ import pytest
 
 from sabat.core.types import ApprovalStatus
 from tests.support.responses import get_error
-from tests.vendors.support import create_shop
+from tests.vendors.support import create_staffed_vendor
 
 pytestmark = pytest.mark.anyio
 
@@ -41,19 +41,25 @@ async def test_anonymous_caller_gets_401(client):
 
 
 async def test_owner_of_another_vendor_gets_404(factory):
-    shop, other_shop = await create_shop(factory), await create_shop(factory)
+    staffed_vendor, other_staffed_vendor = await create_staffed_vendor(factory), await create_staffed_vendor(factory)
 
-    assert await collect_errors(other_shop.owner.client, shop.url, ENDPOINTS) == {(404, "not_found")}
+    assert await collect_errors(other_staffed_vendor.owner.client, staffed_vendor.url, ENDPOINTS) == {
+        (404, "not_found")
+    }
 
 
 @pytest.mark.parametrize("status", [ApprovalStatus.PENDING, ApprovalStatus.REJECTED, ApprovalStatus.SUSPENDED])
 async def test_unapproved_vendor_gets_403(factory, status):
-    shop = await create_shop(factory, status=status)
+    staffed_vendor = await create_staffed_vendor(factory, status=status)
 
-    assert await collect_errors(shop.owner.client, shop.url, ENDPOINTS) == {(403, "vendor_not_approved")}
+    assert await collect_errors(staffed_vendor.owner.client, staffed_vendor.url, ENDPOINTS) == {
+        (403, "vendor_not_approved")
+    }
 
 
 async def test_member_cannot_call_owner_endpoints(factory):
-    shop = await create_shop(factory)
+    staffed_vendor = await create_staffed_vendor(factory)
 
-    assert await collect_errors(shop.member.client, shop.url, OWNER_ENDPOINTS) == {(403, "owner_required")}
+    assert await collect_errors(staffed_vendor.member.client, staffed_vendor.url, OWNER_ENDPOINTS) == {
+        (403, "owner_required")
+    }
