@@ -37,7 +37,10 @@ export function StopCard(props: StopCardProps) {
       <Row
         icon={name === 'pickup' ? 'flag' : 'location'}
         title={`${t(`parcels.${name}.title`)}: ${stop.contact_name}`}
-        subtitle={joinParts(isolateLeftToRight(stop.contact_phone), formatAddressDetails({ ...stop, text: stop.location.label }))}
+        subtitle={joinParts(
+          isolateLeftToRight(stop.contact_phone),
+          formatAddressDetails({ ...stop, text: stop.location.label }),
+        )}
         trailing={<Badge tone="brand" label={t('common.edit')} />}
         onPress={() => setIsEditing(true)}
       />

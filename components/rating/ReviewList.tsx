@@ -29,7 +29,9 @@ export function ReviewList<Review extends VendorReview>({ vendorId, query, rende
       <PagedList
         query={query}
         onRefresh={refetch}
-        header={isLoading ? <Skeleton height={148} radius={radii.card} /> : hasAverage && <AverageCard vendor={vendor} />}
+        header={
+          isLoading ? <Skeleton height={148} radius={radii.card} /> : hasAverage && <AverageCard vendor={vendor} />
+        }
         renderItem={renderReview}
         empty={
           <EmptyState
