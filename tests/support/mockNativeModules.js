@@ -25,5 +25,7 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // The test renderer has no native views, and the bottom sheet warns about a scroll view without a handle.
 Object.defineProperty(require('react-native'), 'findNodeHandle', { value: () => 1 });
+// Gesture Handler's mock reads this unused component, whose getter logs a deprecation warning.
+Object.defineProperty(require('react-native'), 'DrawerLayoutAndroid', { value: undefined });
 
 globalThis.WebSocket = require('./FakeWebSocket').FakeWebSocket;
