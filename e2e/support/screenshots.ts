@@ -29,7 +29,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await captureVariants(page, path.join(SCREENSHOT_DIRECTORY, name));
   if (process.env.SCREENSHOTS !== 'all') return;
 
-  const directory = getStateDirectory(findRoute(new URL(page.url()).pathname));
+  const { pathname, searchParams } = new URL(page.url());
+  const tab = searchParams.get('tab');
+  const directory = getStateDirectory(findRoute(pathname)) + (tab ? `-${tab}` : '');
   // Only the worker that creates the directory captures the route.
   const isCreated = mkdirSync(directory, { recursive: true }) !== undefined;
   if (!isCreated) return;
