@@ -76,7 +76,11 @@ export function MedicalScreen() {
             title={t('bookings.directory.emptyTitle')}
             message={t(isFiltered ? 'bookings.directory.emptyMessage' : 'bookings.directory.noCentersMessage')}
           >
-            {isFiltered && <Button title={t('bookings.directory.clearFilters')} onPress={clearFilters} />}
+            {isFiltered ? (
+              <Button title={t('bookings.directory.clearFilters')} onPress={clearFilters} />
+            ) : (
+              <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+            )}
           </EmptyState>
         }
       />

@@ -23,7 +23,9 @@ export function SpecialtySheet({ selected, hasAllOption, onSelect, ...sheetProps
   return (
     <Sheet title={t('bookings.specialty')} {...sheetProps}>
       <View className="flex-row flex-wrap gap-2">
-        {hasAllOption && <Chip label={t('bookings.directory.allSpecialties')} onPress={selectSpecialty} />}
+        {hasAllOption && (
+          <Chip label={t('bookings.directory.allSpecialties')} isSelected={!selected} onPress={selectSpecialty} />
+        )}
         {SPECIALTIES.map((specialty) => (
           <Chip
             key={specialty}

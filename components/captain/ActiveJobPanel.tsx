@@ -45,9 +45,9 @@ export function ActiveJobPanel({ job, toggle }: { job: ActiveJob; toggle: Online
       {isDelayed && <Notice icon="cloud-offline" message={t('captain.stepQueued')} />}
       <LocationNotice isOnline toggle={toggle} />
       <StageNotice job={job} />
+      <JobCashNotice job={job} />
       {isDelivering ? <DropoffCard job={job} isCurrent /> : <PickupCard job={job} />}
       {!isDelivering && <JobContents job={job} />}
-      <JobCashNotice job={job} />
       {isDelivering ? <JobContents job={job} /> : <DropoffCard job={job} />}
     </Panel>
   );

@@ -34,7 +34,7 @@ export function ReceiptScreen() {
 function ReceiptSkeleton() {
   return (
     <>
-      <Skeleton height={148} radius={radii.card} color="ink" />
+      <Skeleton height={148} radius={radii.card} />
       <FormSkeleton hasPhoto fieldCount={1} />
     </>
   );

@@ -102,7 +102,11 @@ export function ListingsScreen() {
             title={t('listings.browse.emptyTitle')}
             message={t(isFiltered ? 'listings.browse.noMatchMessage' : 'listings.browse.emptyMessage')}
           >
-            {isFiltered && <Button title={t('listings.browse.clear')} onPress={clearFilters} />}
+            {isFiltered ? (
+              <Button title={t('listings.browse.clear')} onPress={clearFilters} />
+            ) : (
+              <Button title={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+            )}
           </EmptyState>
         }
       />

@@ -39,7 +39,7 @@ export const catalogFiles = {
   savedTitle: 'منتجاتك اتحفظت',
   counts: { created: 'جديد', updated: 'تعديل', unchanged: 'زي ما هو', rejected: 'مرفوض' },
   newSections_zero: 'مفيش أقسام جديدة',
-  newSections_one: 'قسم جديد',
+  newSections_one: 'قسم واحد جديد',
   newSections_two: 'قسمين جداد',
   newSections_few: '{{count}} أقسام جديدة',
   newSections_many: '{{count}} قسم جديد',

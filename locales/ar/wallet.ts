@@ -40,7 +40,7 @@ export const wallet = {
       message: 'ادفع {{amount}} في صفحة الدفع الآمنة.',
     },
     paid: {
-      title: 'الدفع تم',
+      title: 'تم الدفع',
       message: 'استلمنا {{amount}}. شكرًا!',
     },
     declined: {

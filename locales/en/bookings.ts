@@ -22,7 +22,7 @@ export const bookings = {
   symptoms: 'Symptoms',
   notes: 'Notes',
   requestPhoto: 'Doctor’s request',
-  paidAtVisit: 'Paid directly to the centre',
+  paidAtVisit: 'Payable to the centre',
   cancel: 'Cancel booking',
   cancelTitle: 'Cancel this booking?',
   cancellationReason: 'Reason for cancelling',

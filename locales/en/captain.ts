@@ -123,7 +123,7 @@ export const captain = {
   delivered: 'Delivered',
   cancelled: 'Cancelled',
   underReview: 'In review',
-  earning: 'Your earning',
+  earning: 'Your earnings',
   cashDue: 'Cash collected',
   disputeOutcomes: {
     open: 'Support is reviewing it.',

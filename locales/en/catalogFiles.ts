@@ -20,7 +20,7 @@ export const catalogFiles = {
   mappingTitle: 'Match columns',
   mappingMessage: 'Tap each column of your file and choose what it holds.',
   columnNumber: 'Column {{number}}',
-  usedColumns: 'Reading {{used}} of {{total}}',
+  usedColumns: '{{used}} of {{total}} matched',
   missing: { name: 'Choose the name column', price: 'Choose the price column' },
   columns: {
     name_ar: 'Arabic name',

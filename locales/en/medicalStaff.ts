@@ -42,7 +42,7 @@ export const medicalStaff = {
     hours: 'Booking hours',
     save: 'Save and update slots',
     excess: 'Kept outside this pattern: {{bookings}}. Attend or cancel them from the agenda.',
-    daysHint: 'Switch a day off to stop bookings on it.',
+    daysHint: 'Turn off a day’s switch to stop its bookings.',
     blocked: 'Day off',
     noBookings: 'No bookings',
     blockTitle: 'Take this day off?',

@@ -24,7 +24,7 @@ export const medicines = {
     suggestions: 'From nearby pharmacies',
     productHint: 'Reorder adds this to your cart.',
     removeProduct: 'Remove the product',
-    interval: 'Days that one order lasts',
+    interval: 'How many days does it last?',
     remaining: 'Days left now (optional)',
     remainingHint: 'Leave it empty if you just bought it.',
   },

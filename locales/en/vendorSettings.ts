@@ -31,7 +31,7 @@ export const vendorSettings = {
     logo: 'Logo',
     logoHint: 'Optional. Shown in lists.',
     cover: 'Cover photo',
-    coverHint: 'Optional. Tops your page.',
+    coverHint: 'Optional. Shown on your page.',
   },
   profile: { title: 'Business profile', hint: 'Name, photos, phone, location and range', area: 'Location and range' },
   hours: {

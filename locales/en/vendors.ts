@@ -9,7 +9,7 @@ export const vendors = {
   },
   tags: {
     koshari: 'Koshary',
-    foul: 'Foul & falafel',
+    foul: 'Ful & falafel',
     shawarma: 'Shawarma',
     grill: 'Grills',
     chicken: 'Chicken',

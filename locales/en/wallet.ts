@@ -45,7 +45,7 @@ export const wallet = {
     },
     declined: {
       title: 'The card was declined',
-      message: 'We didn’t take {{amount}} from your card.',
+      message: 'Your payment of {{amount}} didn’t go through.',
     },
     timed_out: {
       title: 'The payment didn’t go through',
